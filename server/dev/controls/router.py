@@ -1,0 +1,8 @@
+"""Routes under /dev, with which end-to-end tests arrange what the API cannot."""
+
+from fastapi import APIRouter
+
+from dev.controls import courses
+
+router = APIRouter(prefix="/dev", include_in_schema=False)
+router.include_router(courses.router)

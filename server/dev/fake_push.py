@@ -1,0 +1,17 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dewline.notifications.streams import StreamRegistry, StreamSignal
+
+
+class FakePushSender:
+    """Delivers to the streams of this process. Every send fails while is_failing is true."""
+
+    def __init__(self) -> None:
+        self.streams = StreamRegistry()
+        self.is_failing = False
+
+    async def send(self, session: AsyncSession, push_tokens: set[str]) -> None:
+        if self.is_failing:
+            raise ConnectionError("FakePushSender.is_failing is true")
+        for push_token in push_tokens:
+            self.streams.send_signal(push_token, StreamSignal.NOTIFICATION)

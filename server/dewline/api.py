@@ -1,0 +1,37 @@
+"""Every router of the HTTP API."""
+
+from dewline.areas.router import router as areas_router
+from dewline.auth.router import public_router as public_auth_router
+from dewline.auth.router import router as auth_router
+from dewline.courses.router import router as courses_router
+from dewline.dashboard.router import router as dashboard_router
+from dewline.health.router import router as health_router
+from dewline.machines.router import router as machines_router
+from dewline.media.router import router as media_router
+from dewline.notifications.router import router as notifications_router
+from dewline.plans.router import router as plans_router
+from dewline.products.router import router as products_router
+from dewline.spreadsheets.router import router as spreadsheets_router
+from dewline.time_entries.router import router as time_entries_router
+from dewline.users.profile_router import router as profile_router
+from dewline.users.router import router as users_router
+from dewline.weather.router import router as weather_router
+
+ROUTERS = (
+    health_router,
+    plans_router,
+    time_entries_router,
+    notifications_router,
+    dashboard_router,
+    weather_router,
+    public_auth_router,
+    auth_router,
+    profile_router,
+    courses_router,
+    spreadsheets_router,
+    users_router,
+    areas_router,
+    machines_router,
+    products_router,
+    media_router,
+)

@@ -1,0 +1,23 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from dewline.clock import get_current_time
+from dewline.database import JsonObject
+from dewline.scoping import CourseRecord
+
+
+class AuditEntry(CourseRecord):
+    """One change to a record. before is null for a creation, and after for a deletion."""
+
+    __tablename__ = "audit_entries"
+
+    table: Mapped[str]
+    record_id: Mapped[UUID] = mapped_column(index=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    before: Mapped[JsonObject | None]
+    after: Mapped[JsonObject | None]
+    reason: Mapped[str | None]
+    at: Mapped[datetime] = mapped_column(default=get_current_time)

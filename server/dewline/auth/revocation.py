@@ -1,0 +1,25 @@
+"""Ends sessions, together with their push tokens and open streams."""
+
+from sqlalchemy import ColumnElement, delete
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dewline.auth.models import AuthSession
+from dewline.auth.push_tokens import lock_user
+from dewline.notifications.broadcast import broadcast_signal
+from dewline.notifications.streams import StreamSignal
+from dewline.users.models import User
+
+
+async def revoke_sessions(
+    session: AsyncSession, *, user: User, condition: ColumnElement[bool]
+) -> None:
+    """Delete those of user's sessions that match condition."""
+    await lock_user(session, user)
+    statement = (
+        delete(AuthSession)
+        .where(AuthSession.user_id == user.id, condition)
+        .returning(AuthSession.push_token)
+    )
+    push_tokens = {token for token in await session.scalars(statement) if token}
+    user.push_tokens = [token for token in user.push_tokens if token not in push_tokens]
+    await broadcast_signal(session, signal=StreamSignal.CLOSE, push_tokens=push_tokens)

@@ -1,0 +1,29 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import Field
+
+from dewline.notifications.payloads import NotificationPayload
+from dewline.pagination import PageQuery
+from dewline.schemas import ApiModel
+
+MAX_READ_RECEIPT_ID_COUNT = 1000
+
+
+class NotificationQuery(PageQuery):
+    unread: bool = False
+
+
+class NotificationRead(ApiModel):
+    id: UUID
+    payload: NotificationPayload
+    created_at: datetime
+    read_at: datetime | None
+
+
+class ReadReceipt(ApiModel):
+    ids: list[UUID] = Field(max_length=MAX_READ_RECEIPT_ID_COUNT)
+
+
+class PushTokenRead(ApiModel):
+    push_token: str

@@ -1,0 +1,104 @@
+"""Applies a manager's edit to a day plan."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dewline.areas.models import Area
+from dewline.clock import get_current_time
+from dewline.errors import InvalidInputError
+from dewline.machines.models import Machine
+from dewline.notifications.payloads import PlanChangedPayload
+from dewline.notifications.service import notify
+from dewline.plans.models import Plan, PlanScope, PlanStatus, Task
+from dewline.plans.schemas import PlanUpdate, TaskUpsert
+from dewline.plans.service import require_assignees
+from dewline.scoping import get_course_record, get_course_records
+from dewline.users.models import User
+
+REQUIRED_TASK_FIELDS = {"type", "start", "durationMin"}
+
+
+async def validate_references(
+    session: AsyncSession, *, course_id: UUID, upserts: list[TaskUpsert]
+) -> None:
+    area_ids = {upsert.area_id for upsert in upserts if upsert.area_id}
+    user_ids = {upsert.assignee_id for upsert in upserts if upsert.assignee_id}
+    machine_ids = {upsert.machine_id for upsert in upserts if upsert.machine_id}
+    await get_course_records(session, Area, course_id=course_id, record_ids=area_ids)
+    await get_course_records(session, User, course_id=course_id, record_ids=user_ids)
+    await get_course_records(session, Machine, course_id=course_id, record_ids=machine_ids)
+
+
+def build_task(plan: Plan, upsert: TaskUpsert) -> Task:
+    missing_fields = sorted(REQUIRED_TASK_FIELDS - upsert.model_dump(exclude_unset=True).keys())
+    if missing_fields:
+        raise InvalidInputError(
+            f"new task {upsert.id} lacks {', '.join(missing_fields)}",
+            field_errors=dict.fromkeys(missing_fields, "missing"),
+        )
+    values = upsert.model_dump(exclude_unset=True, by_alias=False, exclude={"id"})
+    return Task(id=upsert.id, course_id=plan.course_id, plan_id=plan.id, **values)
+
+
+def update_task(task: Task, upsert: TaskUpsert) -> set[UUID | None]:
+    """Apply upsert, and return the assignee ids before and after it if any value changed."""
+    values = upsert.model_dump(exclude_unset=True, by_alias=False)
+    changed_values = {name: value for name, value in values.items() if getattr(task, name) != value}
+    if task.removed_at or not changed_values:
+        return set()
+    previous_assignee_id = task.assignee_id
+    for name, value in changed_values.items():
+        setattr(task, name, value)
+    if previous_assignee_id and previous_assignee_id != task.assignee_id:
+        task.former_assignee_ids = [*task.former_assignee_ids, previous_assignee_id]
+    return {previous_assignee_id, task.assignee_id}
+
+
+def create_revision(
+    session: AsyncSession, *, plan: Plan, tasks: list[Task], affected_ids: set[UUID | None]
+) -> None:
+    require_assignees(tasks)
+    plan.revision += 1
+    for user_id in filter(None, affected_ids):
+        task_count = sum(task.assignee_id == user_id for task in tasks)
+        payload = PlanChangedPayload(date=plan.date, task_count=task_count)
+        notify(session, course_id=plan.course_id, user_ids=[user_id], payload=payload)
+
+
+async def update_plan(
+    session: AsyncSession, *, course_id: UUID, plan_id: UUID, changes: PlanUpdate
+) -> Plan:
+    """Apply changes. On a published plan, they make one revision and notify whom they affect."""
+    plan = await get_course_record(
+        session, Plan, course_id=course_id, record_id=plan_id, for_update=True
+    )
+    if plan.scope != PlanScope.DAY:
+        raise InvalidInputError(f"plan {plan_id} has scope {plan.scope}; edit its day plans")
+    if len({upsert.id for upsert in changes.upsert_tasks}) < len(changes.upsert_tasks):
+        raise InvalidInputError("upsertTasks contains a duplicate id")
+    await validate_references(session, course_id=course_id, upserts=changes.upsert_tasks)
+
+    stored_tasks = await session.scalars(select(Task).where(Task.plan_id == plan.id))
+    tasks_by_id = {task.id: task for task in stored_tasks}
+    affected_ids: set[UUID | None] = set()
+    for upsert in changes.upsert_tasks:
+        if upsert.id in tasks_by_id:
+            affected_ids |= update_task(tasks_by_id[upsert.id], upsert)
+        else:
+            tasks_by_id[upsert.id] = build_task(plan, upsert)
+            session.add(tasks_by_id[upsert.id])
+            affected_ids.add(upsert.assignee_id)
+    for task_id in changes.remove_task_ids:
+        if (task := tasks_by_id.get(task_id)) and task.removed_at is None:
+            task.removed_at = get_current_time()
+            affected_ids.add(task.assignee_id)
+
+    tasks = [task for task in tasks_by_id.values() if task.removed_at is None]
+    if changes.notice is not None and changes.notice != plan.notice:
+        plan.notice = changes.notice
+        affected_ids |= {task.assignee_id for task in tasks}
+    if plan.status == PlanStatus.PUBLISHED and affected_ids:
+        create_revision(session, plan=plan, tasks=tasks, affected_ids=affected_ids)
+    return plan

@@ -1,0 +1,20 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dewline.users.models import Role, User
+
+
+async def list_users(session: AsyncSession, *, course_id: UUID) -> Sequence[User]:
+    statement = select(User).where(User.course_id == course_id).order_by(User.name)
+    return (await session.scalars(statement)).all()
+
+
+async def list_manager_ids(session: AsyncSession, *, course_id: UUID) -> set[UUID]:
+    """Return the ids of the course's active managers and administrators."""
+    statement = select(User.id).where(
+        User.course_id == course_id, User.active, User.role != Role.CREW
+    )
+    return set(await session.scalars(statement))

@@ -1,0 +1,297 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "courses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lon", sa.Double(), nullable=True),
+        sa.Column(
+            "boundary", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column(
+            "grass_type",
+            sa.Enum("cool", "warm", name="grasstype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "units",
+            sa.Enum("metric", "us", name="unitsystem", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("first_day_of_week", sa.Integer(), nullable=False),
+        sa.Column("firmness_unit", sa.Text(), nullable=False),
+        sa.Column("logo_key", sa.Text(), nullable=True),
+        sa.Column("brand_color", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_courses")),
+    )
+    op.create_table(
+        "areas",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "green",
+                "tee",
+                "fairway",
+                "rough",
+                "bunker",
+                "other",
+                name="areakind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "polygon", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("size_m2", sa.Double(), nullable=False),
+        sa.Column("surveyed_size_m2", sa.Double(), nullable=True),
+        sa.Column("hole_number", sa.Integer(), nullable=True),
+        sa.Column("member_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["course_id"], ["courses.id"], name=op.f("fk_areas_course_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_areas")),
+    )
+    op.create_index(op.f("ix_areas_course_id"), "areas", ["course_id"], unique=False)
+    op.create_table(
+        "machines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "greensMower",
+                "teeMower",
+                "fairwayMower",
+                "roughMower",
+                "roller",
+                "bunkerRake",
+                "sprayer",
+                "spreader",
+                "aerator",
+                "blower",
+                "utilityVehicle",
+                "tractor",
+                "other",
+                name="machinecategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("hour_meter", sa.Double(), nullable=False),
+        sa.Column("service_interval_hours", sa.Double(), nullable=True),
+        sa.Column("out_of_service", sa.Boolean(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["course_id"], ["courses.id"], name=op.f("fk_machines_course_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_machines")),
+    )
+    op.create_index(op.f("ix_machines_course_id"), "machines", ["course_id"], unique=False)
+    op.create_table(
+        "plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "scope",
+            sa.Enum("day", "week", name="planscope", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("draft", "published", name="planstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("notice", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["course_id"], ["courses.id"], name=op.f("fk_plans_course_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
+        sa.UniqueConstraint(
+            "course_id", "scope", "date", name=op.f("uq_plans_course_id_scope_date")
+        ),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum("crew", "manager", "admin", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "es", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("spray_cert_no", sa.Text(), nullable=True),
+        sa.Column("spray_cert_expiry", sa.Date(), nullable=True),
+        sa.Column("working_days", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("shift_start", sa.Time(), nullable=False),
+        sa.Column("shift_end", sa.Time(), nullable=False),
+        sa.Column("push_tokens", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["course_id"], ["courses.id"], name=op.f("fk_users_course_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(op.f("ix_users_course_id"), "users", ["course_id"], unique=False)
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_auth_sessions_token_hash")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "idempotency_records",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("status_code", sa.Integer(), nullable=False),
+        sa.Column("response_body", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_idempotency_records_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_index(
+        op.f("ix_idempotency_records_created_at"),
+        "idempotency_records",
+        ["created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "payload", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_notifications_course_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_next_attempt_at"),
+        "notifications",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("area_id", sa.Uuid(), nullable=True),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("former_assignee_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("machine_id", sa.Uuid(), nullable=True),
+        sa.Column("start", sa.Time(), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("cut_direction", sa.Integer(), nullable=True),
+        sa.Column("cut_height_mm", sa.Double(), nullable=True),
+        sa.Column(
+            "cleanup_pass",
+            sa.Enum(
+                "clockwise",
+                "counterclockwise",
+                "none",
+                name="cleanuppass",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("ai_suggested", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "todo",
+                "inProgress",
+                "done",
+                "blocked",
+                name="taskstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("blocked_reason", sa.Text(), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("status_corrected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["area_id"], ["areas.id"], name=op.f("fk_tasks_area_id")),
+        sa.ForeignKeyConstraint(["assignee_id"], ["users.id"], name=op.f("fk_tasks_assignee_id")),
+        sa.ForeignKeyConstraint(["course_id"], ["courses.id"], name=op.f("fk_tasks_course_id")),
+        sa.ForeignKeyConstraint(["machine_id"], ["machines.id"], name=op.f("fk_tasks_machine_id")),
+        sa.ForeignKeyConstraint(["plan_id"], ["plans.id"], name=op.f("fk_tasks_plan_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+    )
+    op.create_index(op.f("ix_tasks_plan_id"), "tasks", ["plan_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_tasks_plan_id"), table_name="tasks")
+    op.drop_table("tasks")
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_next_attempt_at"),
+        table_name="notifications",
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
+    op.drop_table("idempotency_records")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_users_course_id"), table_name="users")
+    op.drop_table("users")
+    op.drop_table("plans")
+    op.drop_index(op.f("ix_machines_course_id"), table_name="machines")
+    op.drop_table("machines")
+    op.drop_index(op.f("ix_areas_course_id"), table_name="areas")
+    op.drop_table("areas")
+    op.drop_table("courses")
