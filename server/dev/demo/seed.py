@@ -6,9 +6,13 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.accounts import DEV_ACCOUNTS
+from dev.demo.application_records import seed_application_records
 from dev.demo.areas import seed_areas
 from dev.demo.branding import seed_branding
+from dev.demo.issues import seed_issues
+from dev.demo.machine_logs import seed_machine_logs
 from dev.demo.machines import seed_machines
+from dev.demo.measurements import seed_measurements
 from dev.demo.plans import seed_plans
 from dev.demo.products import seed_products
 from dev.demo.time_entries import seed_time_entries
@@ -40,6 +44,10 @@ async def create_demo_course(
     await seed_weather(session, course=course)
     await seed_plans(session, course=course)
     await seed_time_entries(session, course=course)
+    await seed_machine_logs(session, course=course)
+    await seed_application_records(session, course=course)
+    await seed_measurements(session, course=course)
+    await seed_issues(session, course=course, media_directory=media_directory)
     return course
 
 

@@ -1,0 +1,7 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dewline.courses.models import Course
+
+
+async def seed_measurements(session: AsyncSession, *, course: Course) -> None:
+    pass

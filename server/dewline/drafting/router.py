@@ -1,0 +1,3 @@
+from dewline.routing import create_router
+
+router = create_router("drafting")
