@@ -128,6 +128,65 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "fungicide",
+                "herbicide",
+                "insecticide",
+                "growthRegulator",
+                "fertiliser",
+                "wettingAgent",
+                "other",
+                name="productcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("manufacturer", sa.Text(), nullable=False),
+        sa.Column("reg_number", sa.Text(), nullable=False),
+        sa.Column("active_ingredient", sa.Text(), nullable=False),
+        sa.Column("resistance_groups", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum("L", "kg", name="productunit", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("max_rate_per_ha", sa.Double(), nullable=False),
+        sa.Column(
+            "label_rate_unit",
+            sa.Enum(
+                "L/ha",
+                "mL/ha",
+                "floz/1000ft2",
+                "floz/acre",
+                "kg/ha",
+                "g/ha",
+                "g/m2",
+                "oz/1000ft2",
+                "oz/acre",
+                "lb/1000ft2",
+                "lb/acre",
+                name="rateunit",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("re_entry_hours", sa.Integer(), nullable=False),
+        sa.Column("regulator_base_c", sa.Double(), nullable=True),
+        sa.Column("regulator_target_degree_days", sa.Double(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["course_id"], ["courses.id"], name=op.f("fk_products_course_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+    )
+    op.create_index(op.f("ix_products_course_id"), "products", ["course_id"], unique=False)
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("course_id", sa.Uuid(), nullable=False),
@@ -289,6 +348,8 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_users_course_id"), table_name="users")
     op.drop_table("users")
+    op.drop_index(op.f("ix_products_course_id"), table_name="products")
+    op.drop_table("products")
     op.drop_table("plans")
     op.drop_index(op.f("ix_machines_course_id"), table_name="machines")
     op.drop_table("machines")
