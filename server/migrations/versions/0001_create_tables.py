@@ -216,6 +216,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_course_id"), "users", ["course_id"], unique=False)
     op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("table", sa.Text(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "before", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "after", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_audit_entries_course_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_audit_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_record_id"), "audit_entries", ["record_id"], unique=False
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -347,9 +371,76 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
     )
     op.create_index(op.f("ix_tasks_plan_id"), "tasks", ["plan_id"], unique=False)
+    op.create_table(
+        "time_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("clock_in", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("clock_out", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("work_date", sa.Date(), nullable=False),
+        sa.Column("auto_open_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lon", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("boundary_distance_m", sa.Double(), nullable=True),
+        sa.Column("flags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("reviewed_flags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("added_by_manager", sa.Boolean(), nullable=False),
+        sa.Column("corrected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("clock_out >= clock_in", name=op.f("ck_time_entries_time_range")),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_time_entries_course_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_time_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_entries")),
+    )
+    op.create_index(
+        op.f("ix_time_entries_course_id_clock_in_id"),
+        "time_entries",
+        ["course_id", "clock_in", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_time_entries_unreviewed",
+        "time_entries",
+        ["course_id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "(NOT flags <@ reviewed_flags OR (clock_out > auto_open_at AND NOT 'autoOpen' = ANY(reviewed_flags)))"
+        ),
+    )
+    op.create_index(
+        op.f("ix_time_entries_user_id_clock_in_id"),
+        "time_entries",
+        ["user_id", "clock_in", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_time_entries_open",
+        "time_entries",
+        ["course_id", "user_id", "work_date"],
+        unique=True,
+        postgresql_where=sa.text("clock_out IS NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "uq_time_entries_open",
+        table_name="time_entries",
+        postgresql_where=sa.text("clock_out IS NULL"),
+    )
+    op.drop_index(op.f("ix_time_entries_user_id_clock_in_id"), table_name="time_entries")
+    op.drop_index(
+        "ix_time_entries_unreviewed",
+        table_name="time_entries",
+        postgresql_where=sa.text(
+            "(NOT flags <@ reviewed_flags OR (clock_out > auto_open_at AND NOT 'autoOpen' = ANY(reviewed_flags)))"
+        ),
+    )
+    op.drop_index(op.f("ix_time_entries_course_id_clock_in_id"), table_name="time_entries")
+    op.drop_table("time_entries")
     op.drop_index(op.f("ix_tasks_plan_id"), table_name="tasks")
     op.drop_table("tasks")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
@@ -364,6 +455,8 @@ def downgrade() -> None:
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_audit_entries_record_id"), table_name="audit_entries")
+    op.drop_table("audit_entries")
     op.drop_index(op.f("ix_users_course_id"), table_name="users")
     op.drop_table("users")
     op.drop_index(op.f("ix_products_course_id"), table_name="products")
