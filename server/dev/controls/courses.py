@@ -10,6 +10,7 @@ from dewline.auth.sessions import create_auth_session
 from dewline.courses.models import Course
 from dewline.database import DatabaseSession
 from dewline.schemas import ApiModel
+from dewline.task_templates.service import create_starter_templates
 from dewline.users.models import Role, User
 from dewline.users.schemas import UserRead
 
@@ -39,6 +40,7 @@ async def create_empty_course(
     ]
     session.add_all(users)
     await session.flush()
+    await create_starter_templates(session, course_id=course.id)
     return {
         user.role: LoginResponse(
             session_token=create_auth_session(session, user=user),

@@ -12,12 +12,16 @@ from dewline.machines.models import Machine
 from dewline.notifications.payloads import PlanChangedPayload
 from dewline.notifications.service import notify
 from dewline.plans.models import Plan, PlanScope, PlanStatus, Task
-from dewline.plans.schemas import PlanUpdate, TaskUpsert
+from dewline.plans.schemas import MAX_TASKS_PER_DAY, PlanUpdate, TaskUpsert
 from dewline.plans.service import require_assignees
 from dewline.scoping import get_course_record, get_course_records
 from dewline.users.models import User
 
 REQUIRED_TASK_FIELDS = {"type", "start", "durationMin"}
+
+
+class TooManyTasksError(InvalidInputError):
+    code = "too_many_tasks"
 
 
 async def validate_references(
@@ -26,9 +30,11 @@ async def validate_references(
     area_ids = {upsert.area_id for upsert in upserts if upsert.area_id}
     user_ids = {upsert.assignee_id for upsert in upserts if upsert.assignee_id}
     machine_ids = {upsert.machine_id for upsert in upserts if upsert.machine_id}
+    task_ids = {upsert.original_task_id for upsert in upserts if upsert.original_task_id}
     await get_course_records(session, Area, course_id=course_id, record_ids=area_ids)
     await get_course_records(session, User, course_id=course_id, record_ids=user_ids)
     await get_course_records(session, Machine, course_id=course_id, record_ids=machine_ids)
+    await get_course_records(session, Task, course_id=course_id, record_ids=task_ids)
 
 
 def build_task(plan: Plan, upsert: TaskUpsert) -> Task:
@@ -52,7 +58,7 @@ def update_task(task: Task, upsert: TaskUpsert) -> set[UUID | None]:
     for name, value in changed_values.items():
         setattr(task, name, value)
     if previous_assignee_id and previous_assignee_id != task.assignee_id:
-        task.former_assignee_ids = [*task.former_assignee_ids, previous_assignee_id]
+        task.former_assignee_ids = sorted({*task.former_assignee_ids, previous_assignee_id})
     return {previous_assignee_id, task.assignee_id}
 
 
@@ -78,6 +84,8 @@ async def update_plan(
         raise InvalidInputError(f"plan {plan_id} has scope {plan.scope}; edit its day plans")
     if len({upsert.id for upsert in changes.upsert_tasks}) < len(changes.upsert_tasks):
         raise InvalidInputError("upsertTasks contains a duplicate id")
+    if {upsert.id for upsert in changes.upsert_tasks} & set(changes.remove_task_ids):
+        raise InvalidInputError("upsertTasks and removeTaskIds contain the same id")
     await validate_references(session, course_id=course_id, upserts=changes.upsert_tasks)
 
     stored_tasks = await session.scalars(select(Task).where(Task.plan_id == plan.id))
@@ -96,6 +104,8 @@ async def update_plan(
             affected_ids.add(task.assignee_id)
 
     tasks = [task for task in tasks_by_id.values() if task.removed_at is None]
+    if len(tasks) > MAX_TASKS_PER_DAY:
+        raise TooManyTasksError(f"task count {len(tasks)} exceeds {MAX_TASKS_PER_DAY}")
     if changes.notice is not None and changes.notice != plan.notice:
         plan.notice = changes.notice
         affected_ids |= {task.assignee_id for task in tasks}

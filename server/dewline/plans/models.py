@@ -2,7 +2,7 @@ from datetime import date, datetime, time
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint, Uuid
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -48,6 +48,7 @@ class Plan(CourseRecord):
 
 class Task(CourseRecord):
     __tablename__ = "tasks"
+    __table_args__ = (Index(None, "course_id", "type"),)
 
     plan_id: Mapped[UUID] = mapped_column(ForeignKey("plans.id"), index=True)
     area_id: Mapped[UUID | None] = mapped_column(ForeignKey("areas.id"))
@@ -64,6 +65,8 @@ class Task(CourseRecord):
     cut_height_mm: Mapped[float | None]
     cleanup_pass: Mapped[CleanupPass | None]
     ai_suggested: Mapped[bool] = mapped_column(default=False)
+    # Set on carried-over work: the task as first planned, however often it was carried over.
+    original_task_id: Mapped[UUID | None] = mapped_column(ForeignKey("tasks.id"))
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.TODO)
     blocked_reason: Mapped[str | None]
     started_at: Mapped[datetime | None]

@@ -17,7 +17,7 @@ from dewline.schemas import (
     Timestamp,
 )
 
-MAX_TASKS_PER_REQUEST = 1000
+MAX_TASKS_PER_DAY = 1000
 MINUTES_PER_DAY = 1440
 
 DurationMinutes = Annotated[int, Field(ge=1, le=MINUTES_PER_DAY)]
@@ -53,11 +53,12 @@ class TaskUpsert(ApiModel):
     cut_height_mm: CutHeightMm | None = None
     cleanup_pass: CleanupPass | None = None
     ai_suggested: bool = OMITTED
+    original_task_id: UUID | None = None
 
 
 class PlanUpdate(ApiModel):
-    upsert_tasks: list[TaskUpsert] = Field([], max_length=MAX_TASKS_PER_REQUEST)
-    remove_task_ids: list[UUID] = Field([], max_length=MAX_TASKS_PER_REQUEST)
+    upsert_tasks: list[TaskUpsert] = Field([], max_length=MAX_TASKS_PER_DAY)
+    remove_task_ids: list[UUID] = Field([], max_length=MAX_TASKS_PER_DAY)
     notice: LongText | None = None
 
 
@@ -87,6 +88,7 @@ class TaskRead(ApiModel):
     cut_height_mm: float | None
     cleanup_pass: CleanupPass | None
     ai_suggested: bool
+    original_task_id: UUID | None
     status: TaskStatus
     blocked_reason: str | None
     started_at: datetime | None

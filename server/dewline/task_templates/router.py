@@ -1,3 +1,36 @@
+from uuid import UUID
+
+from dewline.auth.dependencies import CurrentManager, CurrentUser
+from dewline.database import DatabaseSession
+from dewline.pagination import Page
 from dewline.routing import create_router
+from dewline.task_templates import service
+from dewline.task_templates.schemas import TaskTemplateCreate, TaskTemplateRead, TaskTemplateUpdate
 
 router = create_router("task-templates")
+
+
+@router.get("/task-templates")
+async def list_task_templates(
+    session: DatabaseSession, user: CurrentUser
+) -> Page[TaskTemplateRead]:
+    templates = await service.list_templates(session, course_id=user.course_id)
+    return Page(items=[TaskTemplateRead.model_validate(template) for template in templates])
+
+
+@router.post("/task-templates", status_code=201)
+async def create_task_template(
+    session: DatabaseSession, manager: CurrentManager, body: TaskTemplateCreate
+) -> TaskTemplateRead:
+    template = await service.create_template(session, course_id=manager.course_id, body=body)
+    return TaskTemplateRead.model_validate(template)
+
+
+@router.patch("/task-templates/{id}")
+async def update_task_template(
+    session: DatabaseSession, manager: CurrentManager, id: UUID, body: TaskTemplateUpdate
+) -> TaskTemplateRead:
+    template = await service.update_template(
+        session, course_id=manager.course_id, template_id=id, changes=body
+    )
+    return TaskTemplateRead.model_validate(template)

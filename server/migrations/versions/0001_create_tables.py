@@ -216,6 +216,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_course_id"), "users", ["course_id"], unique=False)
     op.create_table(
+        "absences",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(["course_id"], ["courses.id"], name=op.f("fk_absences_course_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_absences_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_absences")),
+    )
+    op.create_index(
+        op.f("ix_absences_course_id_end_date"), "absences", ["course_id", "end_date"], unique=False
+    )
+    op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("course_id", sa.Uuid(), nullable=False),
@@ -318,6 +332,93 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "task_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("starter_key", sa.Text(), nullable=True),
+        sa.Column(
+            "icon",
+            sa.Enum(
+                "mower",
+                "roller",
+                "flag",
+                "tee",
+                "rake",
+                "water",
+                "spray",
+                "seed",
+                "leaf",
+                "shovel",
+                "shears",
+                "tree",
+                "magnifier",
+                "ruler",
+                "wrench",
+                "clipboard",
+                name="taskicon",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("area_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "area_kind",
+            sa.Enum(
+                "green",
+                "tee",
+                "fairway",
+                "rough",
+                "bunker",
+                "other",
+                name="areakind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("crew_size", sa.Integer(), nullable=False),
+        sa.Column(
+            "machine_category",
+            sa.Enum(
+                "greensMower",
+                "teeMower",
+                "fairwayMower",
+                "roughMower",
+                "roller",
+                "bunkerRake",
+                "sprayer",
+                "spreader",
+                "aerator",
+                "blower",
+                "utilityVehicle",
+                "tractor",
+                "other",
+                name="machinecategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("requires_certificate", sa.Boolean(), nullable=False),
+        sa.Column("is_mowing", sa.Boolean(), nullable=False),
+        sa.Column("cut_height_mm", sa.Double(), nullable=True),
+        sa.Column("interval_days", sa.Integer(), nullable=True),
+        sa.Column("max_rain_mm", sa.Double(), nullable=True),
+        sa.Column("max_wind_kph", sa.Double(), nullable=True),
+        sa.Column("avoid_frost", sa.Boolean(), nullable=False),
+        sa.Column("before_play", sa.Boolean(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["area_id"], ["areas.id"], name=op.f("fk_task_templates_area_id")),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_task_templates_course_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_task_templates")),
+        sa.UniqueConstraint("course_id", "name", name=op.f("uq_task_templates_course_id_name")),
+    )
+    op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("course_id", sa.Uuid(), nullable=False),
@@ -345,6 +446,7 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("ai_suggested", sa.Boolean(), nullable=False),
+        sa.Column("original_task_id", sa.Uuid(), nullable=True),
         sa.Column(
             "status",
             sa.Enum(
@@ -367,9 +469,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["assignee_id"], ["users.id"], name=op.f("fk_tasks_assignee_id")),
         sa.ForeignKeyConstraint(["course_id"], ["courses.id"], name=op.f("fk_tasks_course_id")),
         sa.ForeignKeyConstraint(["machine_id"], ["machines.id"], name=op.f("fk_tasks_machine_id")),
+        sa.ForeignKeyConstraint(
+            ["original_task_id"], ["tasks.id"], name=op.f("fk_tasks_original_task_id")
+        ),
         sa.ForeignKeyConstraint(["plan_id"], ["plans.id"], name=op.f("fk_tasks_plan_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
     )
+    op.create_index(op.f("ix_tasks_course_id_type"), "tasks", ["course_id", "type"], unique=False)
     op.create_index(op.f("ix_tasks_plan_id"), "tasks", ["plan_id"], unique=False)
     op.create_table(
         "time_entries",
@@ -442,7 +548,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_time_entries_course_id_clock_in_id"), table_name="time_entries")
     op.drop_table("time_entries")
     op.drop_index(op.f("ix_tasks_plan_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_course_id_type"), table_name="tasks")
     op.drop_table("tasks")
+    op.drop_table("task_templates")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index(
         op.f("ix_notifications_next_attempt_at"),
@@ -457,6 +565,8 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_audit_entries_record_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
+    op.drop_index(op.f("ix_absences_course_id_end_date"), table_name="absences")
+    op.drop_table("absences")
     op.drop_index(op.f("ix_users_course_id"), table_name="users")
     op.drop_table("users")
     op.drop_index(op.f("ix_products_course_id"), table_name="products")
