@@ -1,4 +1,4 @@
-from dewline.errors import ApiError, ForbiddenError
+from dewline.errors import ApiError, ForbiddenError, InvalidInputError
 
 
 class UnauthenticatedError(ApiError):
@@ -12,3 +12,12 @@ class InvalidCredentialsError(UnauthenticatedError):
 
 class AccountDisabledError(ForbiddenError):
     code = "account_disabled"
+
+
+class InvalidTokenError(InvalidInputError):
+    code = "invalid_token"
+
+
+class RateLimitedError(ApiError):
+    status_code = 429
+    code = "rate_limited"

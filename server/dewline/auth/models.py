@@ -22,3 +22,26 @@ class AuthSession(Base):
     last_used_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+
+class OneTimeToken(Base):
+    """The token of an invitation or a password reset. Either one lets its holder set a password."""
+
+    __tablename__ = "one_time_tokens"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    expires_at: Mapped[datetime]
+
+    user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+
+class AttemptCounter(Base):
+    """The attempts against one rate limit in its current window, shared by all processes."""
+
+    __tablename__ = "attempt_counters"
+
+    # Hashed, because a key contains an email or a client address.
+    key_hash: Mapped[str] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]

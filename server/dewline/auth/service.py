@@ -1,8 +1,11 @@
-from sqlalchemy import select
+from sqlalchemy import select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dewline.auth.errors import InvalidCredentialsError
-from dewline.auth.passwords import verify_password
+from dewline.auth.models import AuthSession
+from dewline.auth.one_time_tokens import consume_one_time_token, delete_one_time_tokens
+from dewline.auth.passwords import hash_password, verify_password
+from dewline.auth.revocation import revoke_sessions
 from dewline.auth.sessions import require_active_user
 from dewline.users.models import User
 
@@ -15,3 +18,22 @@ async def verify_credentials(session: AsyncSession, *, email: str, password: str
         raise InvalidCredentialsError("email or password is incorrect")
     require_active_user(user)
     return user
+
+
+async def set_password(session: AsyncSession, *, typed_token: str, password: str) -> User:
+    """Accept an invitation or complete a reset, and revoke all of the user's sessions."""
+    user = await consume_one_time_token(session, typed_token=typed_token)
+    require_active_user(user)
+    user.password_hash = await hash_password(password)
+    await revoke_sessions(session, user=user, condition=true())
+    return user
+
+
+async def change_password(
+    session: AsyncSession, *, auth_session: AuthSession, password: str
+) -> None:
+    """Replace the password, and revoke every credential of the user except auth_session."""
+    user = auth_session.user
+    user.password_hash = await hash_password(password)
+    await revoke_sessions(session, user=user, condition=AuthSession.id != auth_session.id)
+    await delete_one_time_tokens(session, user=user)

@@ -26,7 +26,8 @@ class SmtpMailSender:
         email["Subject"] = " ".join(message.subject.split())
         email["Date"] = formatdate()
         email["Message-ID"] = make_msgid(domain=settings.smtp_host)
-        email.set_content(message.body)
+        # Not every SMTP server accepts an 8-bit body.
+        email.set_content(message.body, cte="quoted-printable")
         with self.open_connection() as connection:
             if settings.smtp_security == "starttls":
                 connection.starttls(context=ssl.create_default_context())

@@ -1,10 +1,17 @@
 from dewline.auth.dependencies import CurrentUser
 from dewline.routing import create_router
-from dewline.users.schemas import UserRead
+from dewline.schemas import apply_changes
+from dewline.users.schemas import ProfileUpdate, UserRead
 
 router = create_router("profile")
 
 
 @router.get("/me")
 async def get_profile(user: CurrentUser) -> UserRead:
+    return UserRead.model_validate(user)
+
+
+@router.patch("/me")
+async def update_profile(user: CurrentUser, body: ProfileUpdate) -> UserRead:
+    apply_changes(user, body)
     return UserRead.model_validate(user)

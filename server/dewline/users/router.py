@@ -1,14 +1,73 @@
-from dewline.auth.dependencies import CurrentManager
+from uuid import UUID
+
+from fastapi import BackgroundTasks, Request
+
+from dewline.auth.dependencies import CurrentAdmin, CurrentManager
 from dewline.database import DatabaseSession
+from dewline.mail.sender import AppMailSender
 from dewline.pagination import Page
-from dewline.routing import create_router
-from dewline.users import service
-from dewline.users.schemas import UserRead
+from dewline.routing import create_router, set_replay_body
+from dewline.settings import AppSettings
+from dewline.users import editing, service
+from dewline.users.invitations import Invitation, invite_user, renew_invitation, send_invitations
+from dewline.users.schemas import InvitedUserRead, UserCreate, UserRead, UserUpdate
+from dewline.users.validation import require_unused_email
 
 router = create_router("users")
+
+
+def build_invitation_response(request: Request, invitation: Invitation) -> InvitedUserRead:
+    """Return the token once: the body that is stored for a repeated request omits it."""
+    body = InvitedUserRead.model_validate(invitation.user)
+    set_replay_body(request, body)
+    return body.model_copy(update={"invitation_token": invitation.token})
 
 
 @router.get("/users")
 async def list_users(session: DatabaseSession, manager: CurrentManager) -> Page[UserRead]:
     users = await service.list_users(session, course_id=manager.course_id)
     return Page(items=[UserRead.model_validate(user) for user in users])
+
+
+@router.post("/users", status_code=201)
+async def create_user(
+    request: Request,
+    background_tasks: BackgroundTasks,
+    session: DatabaseSession,
+    mail_sender: AppMailSender,
+    settings: AppSettings,
+    admin: CurrentAdmin,
+    body: UserCreate,
+) -> InvitedUserRead:
+    await require_unused_email(session, email=body.email)
+    invitation = invite_user(session, course=admin.course, body=body)
+    await session.flush()
+    background_tasks.add_task(
+        send_invitations, mail_sender, invitations=[invitation], public_url=settings.public_url
+    )
+    return build_invitation_response(request, invitation)
+
+
+@router.post("/users/{id}/invitation")
+async def resend_invitation(
+    request: Request,
+    background_tasks: BackgroundTasks,
+    session: DatabaseSession,
+    mail_sender: AppMailSender,
+    settings: AppSettings,
+    admin: CurrentAdmin,
+    id: UUID,
+) -> InvitedUserRead:
+    invitation = await renew_invitation(session, course_id=admin.course_id, user_id=id)
+    background_tasks.add_task(
+        send_invitations, mail_sender, invitations=[invitation], public_url=settings.public_url
+    )
+    return build_invitation_response(request, invitation)
+
+
+@router.patch("/users/{id}")
+async def update_user(
+    session: DatabaseSession, admin: CurrentAdmin, id: UUID, body: UserUpdate
+) -> UserRead:
+    user = await editing.update_user(session, course_id=admin.course_id, user_id=id, changes=body)
+    return UserRead.model_validate(user)

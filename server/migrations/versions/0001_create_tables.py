@@ -10,6 +10,13 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "attempt_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_attempt_counters")),
+    )
+    op.create_table(
         "courses",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -332,6 +339,17 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "one_time_tokens",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_one_time_tokens_user_id")),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_one_time_tokens")),
+    )
+    op.create_index(
+        op.f("ix_one_time_tokens_user_id"), "one_time_tokens", ["user_id"], unique=False
+    )
+    op.create_table(
         "task_templates",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("course_id", sa.Uuid(), nullable=False),
@@ -551,6 +569,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tasks_course_id_type"), table_name="tasks")
     op.drop_table("tasks")
     op.drop_table("task_templates")
+    op.drop_index(op.f("ix_one_time_tokens_user_id"), table_name="one_time_tokens")
+    op.drop_table("one_time_tokens")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index(
         op.f("ix_notifications_next_attempt_at"),
@@ -577,3 +597,4 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_areas_course_id"), table_name="areas")
     op.drop_table("areas")
     op.drop_table("courses")
+    op.drop_table("attempt_counters")
