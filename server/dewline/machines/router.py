@@ -1,9 +1,15 @@
 from uuid import UUID
 
-from dewline.auth.dependencies import CurrentAdmin, CurrentUser
+from dewline.auth.dependencies import CurrentAdmin, CurrentManager, CurrentUser
 from dewline.database import DatabaseSession
-from dewline.machines import service
-from dewline.machines.schemas import MachineCreate, MachineRead, MachineUpdate
+from dewline.machines import service, service_history
+from dewline.machines.schemas import (
+    MachineCreate,
+    MachineRead,
+    MachineServiceCreate,
+    MachineServiceRead,
+    MachineUpdate,
+)
 from dewline.pagination import Page
 from dewline.routing import create_router
 
@@ -32,3 +38,30 @@ async def update_machine(
         session, course_id=admin.course_id, machine_id=id, changes=body
     )
     return MachineRead.model_validate(machine)
+
+
+@router.get("/machines/{id}/services")
+async def list_machine_services(
+    session: DatabaseSession, manager: CurrentManager, id: UUID
+) -> Page[MachineServiceRead]:
+    services = await service_history.list_services(
+        session, course_id=manager.course_id, machine_id=id
+    )
+    return Page(items=[MachineServiceRead.model_validate(item) for item in services])
+
+
+@router.post("/machines/{id}/services", status_code=201)
+async def create_machine_service(
+    session: DatabaseSession, manager: CurrentManager, id: UUID, body: MachineServiceCreate
+) -> MachineServiceRead:
+    created = await service_history.create_service(session, user=manager, machine_id=id, body=body)
+    return MachineServiceRead.model_validate(created)
+
+
+@router.delete("/machines/{id}/services/{service_id}", status_code=204)
+async def delete_machine_service(
+    session: DatabaseSession, manager: CurrentManager, id: UUID, service_id: UUID
+) -> None:
+    await service_history.delete_service(
+        session, user=manager, machine_id=id, service_id=service_id
+    )

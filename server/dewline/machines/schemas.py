@@ -1,10 +1,11 @@
+from datetime import date
 from typing import Annotated
 from uuid import UUID, uuid4
 
 from pydantic import Field
 
 from dewline.machines.models import MachineCategory
-from dewline.schemas import OMITTED, ApiModel, Name
+from dewline.schemas import OMITTED, ApiModel, LocalDate, LongText, Name
 
 MAX_METER_HOURS = 100_000
 
@@ -18,6 +19,7 @@ class MachineCreate(ApiModel):
     category: MachineCategory = MachineCategory.OTHER
     hour_meter: MeterHours = 0
     service_interval_hours: IntervalHours | None = None
+    last_service_meter: MeterHours | None = Field(default=None, description="Defaults to hourMeter")
     out_of_service: bool = False
     active: bool = True
 
@@ -38,5 +40,25 @@ class MachineRead(ApiModel):
     category: MachineCategory
     hour_meter: float
     service_interval_hours: float | None
+    last_service_meter: float
+    next_service_meter: float | None
+    service_due: bool
     out_of_service: bool
     active: bool
+
+
+class MachineServiceCreate(ApiModel):
+    id: UUID = Field(default_factory=uuid4)
+    date: LocalDate
+    hour_meter: MeterHours
+    note: LongText = ""
+
+
+class MachineServiceRead(ApiModel):
+    id: UUID
+    machine_id: UUID
+    user_id: UUID
+    user_name: str
+    date: date
+    hour_meter: float
+    note: str

@@ -103,13 +103,59 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("hour_meter", sa.Double(), nullable=False),
+        sa.Column("baseline_meter", sa.Double(), nullable=False),
+        sa.Column("baseline_set_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("service_interval_hours", sa.Double(), nullable=True),
+        sa.Column("initial_service_meter", sa.Double(), nullable=False),
+        sa.Column("last_service_meter", sa.Double(), nullable=False),
+        sa.Column(
+            "next_service_meter",
+            sa.Double(),
+            sa.Computed(
+                "last_service_meter::numeric + service_interval_hours::numeric", persisted=True
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "service_due",
+            sa.Boolean(),
+            sa.Computed(
+                "(hour_meter::numeric >= last_service_meter::numeric + service_interval_hours::numeric) IS TRUE",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("out_of_service", sa.Boolean(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["course_id"], ["courses.id"], name=op.f("fk_machines_course_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_machines")),
     )
     op.create_index(op.f("ix_machines_course_id"), "machines", ["course_id"], unique=False)
+    op.create_table(
+        "measurement_targets",
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "greenSpeedFt",
+                "moisturePercent",
+                "firmness",
+                "clipHeightMm",
+                "clippingVolumeL",
+                "soilTemperatureC",
+                name="measurementtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("minimum", sa.Double(), nullable=False),
+        sa.Column("maximum", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_measurement_targets_course_id")
+        ),
+        sa.PrimaryKeyConstraint("course_id", "type", name=op.f("pk_measurement_targets")),
+    )
     op.create_table(
         "plans",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -288,6 +334,88 @@ def upgrade() -> None:
         op.f("ix_idempotency_records_created_at"),
         "idempotency_records",
         ["created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "machine_services",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("machine_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("hour_meter", sa.Double(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_machine_services_course_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["machine_id"], ["machines.id"], name=op.f("fk_machine_services_machine_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_machine_services_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_machine_services")),
+    )
+    op.create_index(
+        op.f("ix_machine_services_machine_id_date"),
+        "machine_services",
+        ["machine_id", "date"],
+        unique=False,
+    )
+    op.create_table(
+        "measurements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("area_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "greenSpeedFt",
+                "moisturePercent",
+                "firmness",
+                "clipHeightMm",
+                "clippingVolumeL",
+                "soilTemperatureC",
+                name="measurementtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("value", sa.Double(), nullable=False),
+        sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("corrected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["area_id"], ["areas.id"], name=op.f("fk_measurements_area_id")),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_measurements_course_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_measurements_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_measurements")),
+    )
+    op.create_index(
+        op.f("ix_measurements_area_id_taken_at"),
+        "measurements",
+        ["area_id", "taken_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_measurements_course_id_taken_at_id"),
+        "measurements",
+        ["course_id", "taken_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_measurements_course_id_type_taken_at_id"),
+        "measurements",
+        ["course_id", "type", "taken_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_measurements_user_id_taken_at_id"),
+        "measurements",
+        ["user_id", "taken_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -547,9 +675,64 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("clock_out IS NULL"),
     )
+    op.create_table(
+        "machine_logs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("machine_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("minutes", sa.Integer(), nullable=False),
+        sa.Column("meter_start", sa.Double(), nullable=True),
+        sa.Column("meter_end", sa.Double(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("corrected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_machine_logs_course_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["machine_id"], ["machines.id"], name=op.f("fk_machine_logs_machine_id")
+        ),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_machine_logs_task_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_machine_logs_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_machine_logs")),
+    )
+    op.create_index(
+        op.f("ix_machine_logs_course_id_date_id"),
+        "machine_logs",
+        ["course_id", "date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_machine_logs_machine_id_date_id"),
+        "machine_logs",
+        ["machine_id", "date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_machine_logs_machine_id_meter_end"),
+        "machine_logs",
+        ["machine_id", "meter_end"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_machine_logs_task_id"), "machine_logs", ["task_id"], unique=False)
+    op.create_index(
+        op.f("ix_machine_logs_user_id_date_id"),
+        "machine_logs",
+        ["user_id", "date", "id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_machine_logs_user_id_date_id"), table_name="machine_logs")
+    op.drop_index(op.f("ix_machine_logs_task_id"), table_name="machine_logs")
+    op.drop_index(op.f("ix_machine_logs_machine_id_meter_end"), table_name="machine_logs")
+    op.drop_index(op.f("ix_machine_logs_machine_id_date_id"), table_name="machine_logs")
+    op.drop_index(op.f("ix_machine_logs_course_id_date_id"), table_name="machine_logs")
+    op.drop_table("machine_logs")
     op.drop_index(
         "uq_time_entries_open",
         table_name="time_entries",
@@ -579,6 +762,13 @@ def downgrade() -> None:
     )
     op.drop_table("notifications")
     op.drop_table("media")
+    op.drop_index(op.f("ix_measurements_user_id_taken_at_id"), table_name="measurements")
+    op.drop_index(op.f("ix_measurements_course_id_type_taken_at_id"), table_name="measurements")
+    op.drop_index(op.f("ix_measurements_course_id_taken_at_id"), table_name="measurements")
+    op.drop_index(op.f("ix_measurements_area_id_taken_at"), table_name="measurements")
+    op.drop_table("measurements")
+    op.drop_index(op.f("ix_machine_services_machine_id_date"), table_name="machine_services")
+    op.drop_table("machine_services")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
@@ -592,6 +782,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_products_course_id"), table_name="products")
     op.drop_table("products")
     op.drop_table("plans")
+    op.drop_table("measurement_targets")
     op.drop_index(op.f("ix_machines_course_id"), table_name="machines")
     op.drop_table("machines")
     op.drop_index(op.f("ix_areas_course_id"), table_name="areas")
