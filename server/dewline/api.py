@@ -16,6 +16,7 @@ from dewline.machines.router import router as machines_router
 from dewline.measurements.router import router as measurements_router
 from dewline.media.router import router as media_router
 from dewline.notifications.router import router as notifications_router
+from dewline.plans.issue_router import router as issue_tasks_router
 from dewline.plans.router import router as plans_router
 from dewline.products.router import router as products_router
 from dewline.reports.router import router as reports_router
@@ -45,6 +46,7 @@ ROUTERS = (
     products_router,
     media_router,
     issues_router,
+    issue_tasks_router,
     application_records_router,
     machine_logs_router,
     measurements_router,

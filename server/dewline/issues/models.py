@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, Text
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, relationship, synonym
 
 from dewline.scoping import CourseRecord
 from dewline.users.models import User
@@ -69,6 +69,8 @@ class Issue(CourseRecord):
     corrected_at: Mapped[datetime | None]
 
     reporter: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+    # The name under which audit.corrections reads the author of any record.
+    user_id: Mapped[UUID] = synonym("reporter_id")
 
     @property
     def reporter_name(self) -> str:

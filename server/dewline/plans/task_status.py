@@ -5,6 +5,8 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dewline.errors import ForbiddenError, NotFoundError
+from dewline.issues.linked_tasks import follow_task_status
+from dewline.issues.models import IssueStatus
 from dewline.notifications.payloads import TaskBlockedPayload
 from dewline.notifications.service import notify
 from dewline.plans.models import Plan, PlanStatus, Task, TaskStatus
@@ -12,6 +14,13 @@ from dewline.plans.schemas import TaskStatusUpdate
 from dewline.scoping import get_course_record
 from dewline.users.models import User
 from dewline.users.service import list_manager_ids
+
+ISSUE_STATUS_BY_TASK_STATUS = {
+    TaskStatus.TODO: IssueStatus.OPEN,
+    TaskStatus.IN_PROGRESS: IssueStatus.IN_PROGRESS,
+    TaskStatus.DONE: IssueStatus.RESOLVED,
+    TaskStatus.BLOCKED: IssueStatus.OPEN,
+}
 
 
 def require_task_access(*, user: User, plan: Plan, task: Task) -> None:
@@ -51,6 +60,14 @@ async def update_task_status(
 
     was_blocked = task.status == TaskStatus.BLOCKED
     apply_status(task, update)
+    await follow_task_status(
+        session,
+        user=user,
+        task_id=task.original_task_id or task.id,
+        status=ISSUE_STATUS_BY_TASK_STATUS[task.status],
+        blocked_reason=task.blocked_reason,
+        at=update.occurred_at,
+    )
     if task.blocked_reason and not was_blocked and task.removed_at is None:
         manager_ids = await list_manager_ids(session, course_id=user.course_id)
         payload = TaskBlockedPayload(

@@ -676,6 +676,75 @@ def upgrade() -> None:
         postgresql_where=sa.text("clock_out IS NULL"),
     )
     op.create_table(
+        "issues",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("area_id", sa.Uuid(), nullable=True),
+        sa.Column("machine_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "irrigation",
+                "turfDamage",
+                "hazard",
+                "equipment",
+                "other",
+                name="issuecategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "priority",
+            sa.Enum("low", "med", "high", name="issuepriority", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("photo_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "inProgress", "resolved", name="issuestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_by_task", sa.Boolean(), nullable=False),
+        sa.Column("status_corrected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("corrected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["area_id"], ["areas.id"], name=op.f("fk_issues_area_id")),
+        sa.ForeignKeyConstraint(["course_id"], ["courses.id"], name=op.f("fk_issues_course_id")),
+        sa.ForeignKeyConstraint(["machine_id"], ["machines.id"], name=op.f("fk_issues_machine_id")),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_issues_reporter_id")),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_issues_task_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_issues")),
+        sa.UniqueConstraint("task_id", name=op.f("uq_issues_task_id")),
+    )
+    op.create_index(
+        op.f("ix_issues_course_id_created_at_id"),
+        "issues",
+        ["course_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_issues_course_id_resolved_at"),
+        "issues",
+        ["course_id", "resolved_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_issues_course_id_status_created_at"),
+        "issues",
+        ["course_id", "status", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "machine_logs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("course_id", sa.Uuid(), nullable=False),
@@ -724,15 +793,54 @@ def upgrade() -> None:
         ["user_id", "date", "id"],
         unique=False,
     )
+    op.create_table(
+        "issue_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("issue_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "edited",
+                "taskCreated",
+                "taskBlocked",
+                "taskRemoved",
+                "started",
+                "resolved",
+                "reopened",
+                name="issueeventkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("user_name", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_issue_events_course_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["issue_id"], ["issues.id"], name=op.f("fk_issue_events_issue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_issue_events")),
+    )
+    op.create_index(op.f("ix_issue_events_issue_id"), "issue_events", ["issue_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_issue_events_issue_id"), table_name="issue_events")
+    op.drop_table("issue_events")
     op.drop_index(op.f("ix_machine_logs_user_id_date_id"), table_name="machine_logs")
     op.drop_index(op.f("ix_machine_logs_task_id"), table_name="machine_logs")
     op.drop_index(op.f("ix_machine_logs_machine_id_meter_end"), table_name="machine_logs")
     op.drop_index(op.f("ix_machine_logs_machine_id_date_id"), table_name="machine_logs")
     op.drop_index(op.f("ix_machine_logs_course_id_date_id"), table_name="machine_logs")
     op.drop_table("machine_logs")
+    op.drop_index(op.f("ix_issues_course_id_status_created_at"), table_name="issues")
+    op.drop_index(op.f("ix_issues_course_id_resolved_at"), table_name="issues")
+    op.drop_index(op.f("ix_issues_course_id_created_at_id"), table_name="issues")
+    op.drop_table("issues")
     op.drop_index(
         "uq_time_entries_open",
         table_name="time_entries",

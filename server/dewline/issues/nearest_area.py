@@ -1,0 +1,45 @@
+"""Finds the area that an issue's pin is on or next to."""
+
+import asyncio
+from collections.abc import Mapping
+from math import cos, radians
+from uuid import UUID
+
+import shapely
+from shapely.geometry import Point, shape
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dewline.areas.models import Area
+from dewline.database import JsonObject
+
+MAX_DISTANCE_M = 100
+METERS_PER_DEGREE = 111_195  # of latitude, on the mean sphere
+
+
+def select_nearest_area_id(
+    polygons_by_area_id: Mapping[UUID, JsonObject], *, lat: float, lon: float
+) -> UUID | None:
+    """Return the nearest area within MAX_DISTANCE_M. Of nested areas, the smallest wins."""
+    # An equirectangular projection around the pin, in metres.
+    scale = (METERS_PER_DEGREE * cos(radians(lat)), METERS_PER_DEGREE)
+    polygons = shapely.transform(
+        [shape(polygon) for polygon in polygons_by_area_id.values()],
+        lambda positions: (positions - (lon, lat)) * scale,
+    )
+    distances_m = shapely.distance(polygons, Point(0, 0))
+    candidates = zip(distances_m, shapely.area(polygons), polygons_by_area_id, strict=True)
+    distance_m, _, area_id = min(candidates)
+    return area_id if distance_m <= MAX_DISTANCE_M else None
+
+
+async def find_nearest_area_id(
+    session: AsyncSession, *, course_id: UUID, lat: float, lon: float
+) -> UUID | None:
+    rows = await session.execute(
+        select(Area.id, Area.polygon).where(Area.course_id == course_id, Area.active)
+    )
+    polygons_by_area_id = {area_id: polygon for area_id, polygon in rows if polygon}
+    if not polygons_by_area_id:
+        return None
+    return await asyncio.to_thread(select_nearest_area_id, polygons_by_area_id, lat=lat, lon=lon)
