@@ -7,6 +7,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.fake_mail import FakeMailSender
 from dev.fake_push import FakePushSender
+from dev.fake_weather import FakeWeatherProvider
 from dewline.app import create_app
 from dewline.settings import Settings
 
@@ -15,6 +16,7 @@ from dewline.settings import Settings
 class FakeAdapters:
     mail_sender: FakeMailSender = field(default_factory=FakeMailSender)
     push_sender: FakePushSender = field(default_factory=FakePushSender)
+    weather_provider: FakeWeatherProvider = field(default_factory=FakeWeatherProvider)
 
 
 def create_dev_app(settings: Settings, fakes: FakeAdapters, *, run_jobs: bool = True) -> FastAPI:
@@ -23,6 +25,7 @@ def create_dev_app(settings: Settings, fakes: FakeAdapters, *, run_jobs: bool = 
         mail_sender=fakes.mail_sender,
         push_sender=fakes.push_sender,
         streams=fakes.push_sender.streams,
+        weather_provider=fakes.weather_provider,
         run_jobs=run_jobs,
     )
     app.state.fakes = fakes

@@ -18,6 +18,7 @@ from dewline.notifications.push_sender import PushSender
 from dewline.notifications.streams import StreamRegistry
 from dewline.scheduler import run_scheduler
 from dewline.settings import Settings
+from dewline.weather.provider import WeatherProvider
 
 # The largest upload is a 20 MB import file; the remainder is for multipart framing.
 MAX_REQUEST_BYTES = 21 * 1024 * 1024
@@ -29,6 +30,7 @@ def create_app(
     mail_sender: MailSender,
     push_sender: PushSender,
     streams: StreamRegistry,
+    weather_provider: WeatherProvider,
     run_jobs: bool = True,
 ) -> FastAPI:
     """Return the application. With run_jobs false, it starts no periodic job."""
@@ -43,8 +45,10 @@ def create_app(
             asyncio.create_task(run_dispatcher(session_factory, push_sender, dispatch_event)),
             asyncio.create_task(listen_for_signals(settings.database_url, streams)),
         ]
-        jobs = list_jobs(session_factory, push_sender=push_sender) if run_jobs else []
-        async with run_scheduler(session_factory, jobs):
+        jobs = list_jobs(
+            session_factory, settings, push_sender=push_sender, weather_provider=weather_provider
+        )
+        async with run_scheduler(session_factory, jobs if run_jobs else []):
             yield
         for task in tasks:
             task.cancel()

@@ -8,9 +8,18 @@ from dewline.database import SessionFactory
 from dewline.notifications.dispatcher import RETRY_INTERVAL, dispatch_due_notifications
 from dewline.notifications.push_sender import PushSender
 from dewline.scheduler import ScheduledJob
+from dewline.settings import Settings
+from dewline.weather.provider import WeatherProvider
+from dewline.weather.refresh import POLL_INTERVAL, refresh_due_courses
 
 
-def list_jobs(session_factory: SessionFactory, *, push_sender: PushSender) -> list[ScheduledJob]:
+def list_jobs(
+    session_factory: SessionFactory,
+    settings: Settings,
+    *,
+    push_sender: PushSender,
+    weather_provider: WeatherProvider,
+) -> list[ScheduledJob]:
     return [
         ScheduledJob(
             "retry_notifications",
@@ -21,5 +30,10 @@ def list_jobs(session_factory: SessionFactory, *, push_sender: PushSender) -> li
             "delete_expired_credentials",
             timedelta(hours=1),
             partial(delete_expired_credentials, session_factory),
+        ),
+        ScheduledJob(
+            "refresh_weather",
+            POLL_INTERVAL,
+            partial(refresh_due_courses, session_factory, weather_provider, settings),
         ),
     ]

@@ -2,7 +2,8 @@
 
 from fastapi import APIRouter
 
-from dev.controls import courses
+from dev.controls import courses, weather
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
 router.include_router(courses.router)
+router.include_router(weather.router)

@@ -1,3 +1,55 @@
+from datetime import date, timedelta
+from typing import Annotated
+
+from fastapi import Query
+
+from dewline.auth.dependencies import CurrentUser
+from dewline.clock import InvalidDateRangeError, get_current_date, validate_date_range
+from dewline.database import DatabaseSession
+from dewline.pagination import Page
 from dewline.routing import create_router
+from dewline.settings import AppSettings
+from dewline.weather import queries
+from dewline.weather.schemas import WeatherHourRead, WeatherQuery, WeatherRead
+
+DEFAULT_RANGE = timedelta(days=7)
+MAX_DAILY_RANGE_DAYS = 366
+MAX_HOURLY_RANGE_DAYS = 16
 
 router = create_router("weather")
+
+
+def validate_range_length(from_date: date, to_date: date, max_day_count: int) -> None:
+    validate_date_range(from_date, to_date)
+    if (to_date - from_date).days >= max_day_count:
+        raise InvalidDateRangeError(f"{from_date} to {to_date} exceeds {max_day_count} days")
+
+
+@router.get("/weather")
+async def get_weather(
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+    query: Annotated[WeatherQuery, Query()],
+) -> WeatherRead:
+    """from defaults to the current date, and to defaults to 7 days after from."""
+    from_date = query.from_date or get_current_date(user.course.timezone)
+    to_date = query.to_date or from_date + DEFAULT_RANGE
+    validate_range_length(from_date, to_date, MAX_DAILY_RANGE_DAYS)
+    return await queries.read_weather(
+        session, course=user.course, from_date=from_date, to_date=to_date, settings=settings
+    )
+
+
+@router.get("/weather/hours")
+async def list_weather_hours(
+    session: DatabaseSession, user: CurrentUser, query: Annotated[WeatherQuery, Query()]
+) -> Page[WeatherHourRead]:
+    """from defaults to the current date, and to defaults to from."""
+    from_date = query.from_date or get_current_date(user.course.timezone)
+    to_date = query.to_date or from_date
+    validate_range_length(from_date, to_date, MAX_HOURLY_RANGE_DAYS)
+    hours = await queries.read_hours(
+        session, course=user.course, from_date=from_date, to_date=to_date
+    )
+    return Page(items=hours)

@@ -240,6 +240,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_products_course_id"), "products", ["course_id"], unique=False)
     op.create_table(
+        "risk_alert_states",
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("risk", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_risk_alert_states_course_id")
+        ),
+        sa.PrimaryKeyConstraint("course_id", "risk", name=op.f("pk_risk_alert_states")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("course_id", sa.Uuid(), nullable=False),
@@ -268,6 +278,82 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_index(op.f("ix_users_course_id"), "users", ["course_id"], unique=False)
+    op.create_table(
+        "weather_days",
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("t_max", sa.Double(), nullable=True),
+        sa.Column("t_min", sa.Double(), nullable=True),
+        sa.Column("t_mean", sa.Double(), nullable=True),
+        sa.Column("humidity", sa.Double(), nullable=True),
+        sa.Column("precip_mm", sa.Double(), nullable=True),
+        sa.Column("wind_kph", sa.Double(), nullable=True),
+        sa.Column("evapotranspiration_mm", sa.Double(), nullable=True),
+        sa.Column(
+            "sky",
+            sa.Enum(
+                "clear",
+                "partlyCloudy",
+                "overcast",
+                "fog",
+                "drizzle",
+                "rain",
+                "snow",
+                "thunderstorm",
+                name="skycondition",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("morning_min_c", sa.Double(), nullable=True),
+        sa.Column("frost_end", sa.Time(), nullable=True),
+        sa.Column("pythium_alert", sa.Boolean(), nullable=True),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_weather_days_course_id")
+        ),
+        sa.PrimaryKeyConstraint("course_id", "date", name=op.f("pk_weather_days")),
+    )
+    op.create_table(
+        "weather_fetch_states",
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("needs_backfill", sa.Boolean(), nullable=False),
+        sa.Column("next_fetch_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "current_sample",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_weather_fetch_states_course_id")
+        ),
+        sa.PrimaryKeyConstraint("course_id", name=op.f("pk_weather_fetch_states")),
+    )
+    op.create_table(
+        "weather_hours",
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("temp_c", sa.Double(), nullable=True),
+        sa.Column("humidity", sa.Double(), nullable=True),
+        sa.Column("precip_mm", sa.Double(), nullable=True),
+        sa.Column("wind_kph", sa.Double(), nullable=True),
+        sa.Column("wind_direction_deg", sa.Double(), nullable=True),
+        sa.Column("gust_kph", sa.Double(), nullable=True),
+        sa.Column("weather_code", sa.SmallInteger(), nullable=True),
+        sa.Column("dew_point_c", sa.Double(), nullable=True),
+        sa.Column("soil_temp_c", sa.Double(), nullable=True),
+        sa.Column("evapotranspiration_mm", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_weather_hours_course_id")
+        ),
+        sa.PrimaryKeyConstraint("course_id", "time", name=op.f("pk_weather_hours")),
+    )
     op.create_table(
         "absences",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -885,8 +971,12 @@ def downgrade() -> None:
     op.drop_table("audit_entries")
     op.drop_index(op.f("ix_absences_course_id_end_date"), table_name="absences")
     op.drop_table("absences")
+    op.drop_table("weather_hours")
+    op.drop_table("weather_fetch_states")
+    op.drop_table("weather_days")
     op.drop_index(op.f("ix_users_course_id"), table_name="users")
     op.drop_table("users")
+    op.drop_table("risk_alert_states")
     op.drop_index(op.f("ix_products_course_id"), table_name="products")
     op.drop_table("products")
     op.drop_table("plans")
