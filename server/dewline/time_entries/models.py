@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -12,11 +12,6 @@ from dewline.time_entries.rules import calculate_minutes
 from dewline.users.models import User
 
 OPEN_ENTRY_INDEX_NAME = "uq_time_entries_open"
-# Literal SQL, because PostgreSQL uses a partial index only for a query with the same constants.
-HAS_UNREVIEWED_FLAG = text(
-    "(NOT flags <@ reviewed_flags"
-    " OR (clock_out > auto_open_at AND NOT 'autoOpen' = ANY(reviewed_flags)))"
-)
 
 
 class TimeEntryFlag(StrEnum):
@@ -40,7 +35,7 @@ class TimeEntry(CourseRecord):
             unique=True,
             postgresql_where=text("clock_out IS NULL"),
         ),
-        Index("ix_time_entries_unreviewed", "course_id", postgresql_where=HAS_UNREVIEWED_FLAG),
+        Index(None, "course_id", postgresql_where=text("has_unreviewed_flag")),
         Index(None, "course_id", "clock_in", "id"),
         Index(None, "user_id", "clock_in", "id"),
         CheckConstraint("clock_out >= clock_in", name="time_range"),
@@ -60,6 +55,13 @@ class TimeEntry(CourseRecord):
     stored_flags: Mapped[list[str]] = mapped_column("flags", ARRAY(Text), default=list)
     # Per flag, so that one raised after a review puts the entry back on the review list.
     reviewed_flags: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    # A column has planner statistics; with the bare expression, the review list scans every row.
+    has_unreviewed_flag: Mapped[bool] = mapped_column(
+        Computed(
+            "NOT flags <@ reviewed_flags OR (clock_out IS NOT NULL AND clock_out > auto_open_at"
+            " AND NOT 'autoOpen' = ANY(reviewed_flags))"
+        )
+    )
     added_by_manager: Mapped[bool] = mapped_column(default=False)
     corrected_at: Mapped[datetime | None]
 

@@ -9,7 +9,7 @@ from dewline.clock import get_current_date, get_current_time
 from dewline.errors import NotFoundError
 from dewline.pagination import RecordFilter, build_date_conditions, fetch_page
 from dewline.scoping import get_course_record
-from dewline.time_entries.models import HAS_UNREVIEWED_FLAG, TimeEntry
+from dewline.time_entries.models import TimeEntry
 from dewline.time_entries.rules import OVERNIGHT_SHIFT_LIMIT
 from dewline.time_entries.schemas import TimeEntryQuery
 from dewline.users.models import User
@@ -33,7 +33,7 @@ def build_time_entry_conditions(
 def build_needs_review_condition() -> ColumnElement[bool]:
     """Return TimeEntry.needs_review as SQL."""
     return or_(
-        HAS_UNREVIEWED_FLAG,
+        TimeEntry.has_unreviewed_flag,
         and_(TimeEntry.clock_out.is_(None), TimeEntry.auto_open_at < get_current_time()),
     )
 

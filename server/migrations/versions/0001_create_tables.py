@@ -724,6 +724,14 @@ def upgrade() -> None:
         sa.Column("boundary_distance_m", sa.Double(), nullable=True),
         sa.Column("flags", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("reviewed_flags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "has_unreviewed_flag",
+            sa.Boolean(),
+            sa.Computed(
+                "NOT flags <@ reviewed_flags OR (clock_out IS NOT NULL AND clock_out > auto_open_at AND NOT 'autoOpen' = ANY(reviewed_flags))",
+            ),
+            nullable=False,
+        ),
         sa.Column("added_by_manager", sa.Boolean(), nullable=False),
         sa.Column("corrected_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("clock_out >= clock_in", name=op.f("ck_time_entries_time_range")),
@@ -734,19 +742,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_time_entries")),
     )
     op.create_index(
+        op.f("ix_time_entries_course_id"),
+        "time_entries",
+        ["course_id"],
+        unique=False,
+        postgresql_where=sa.text("has_unreviewed_flag"),
+    )
+    op.create_index(
         op.f("ix_time_entries_course_id_clock_in_id"),
         "time_entries",
         ["course_id", "clock_in", "id"],
         unique=False,
-    )
-    op.create_index(
-        "ix_time_entries_unreviewed",
-        "time_entries",
-        ["course_id"],
-        unique=False,
-        postgresql_where=sa.text(
-            "(NOT flags <@ reviewed_flags OR (clock_out > auto_open_at AND NOT 'autoOpen' = ANY(reviewed_flags)))"
-        ),
     )
     op.create_index(
         op.f("ix_time_entries_user_id_clock_in_id"),
@@ -933,14 +939,12 @@ def downgrade() -> None:
         postgresql_where=sa.text("clock_out IS NULL"),
     )
     op.drop_index(op.f("ix_time_entries_user_id_clock_in_id"), table_name="time_entries")
-    op.drop_index(
-        "ix_time_entries_unreviewed",
-        table_name="time_entries",
-        postgresql_where=sa.text(
-            "(NOT flags <@ reviewed_flags OR (clock_out > auto_open_at AND NOT 'autoOpen' = ANY(reviewed_flags)))"
-        ),
-    )
     op.drop_index(op.f("ix_time_entries_course_id_clock_in_id"), table_name="time_entries")
+    op.drop_index(
+        op.f("ix_time_entries_course_id"),
+        table_name="time_entries",
+        postgresql_where=sa.text("has_unreviewed_flag"),
+    )
     op.drop_table("time_entries")
     op.drop_index(op.f("ix_tasks_plan_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_course_id_type"), table_name="tasks")
