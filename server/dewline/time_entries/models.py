@@ -59,7 +59,8 @@ class TimeEntry(CourseRecord):
     has_unreviewed_flag: Mapped[bool] = mapped_column(
         Computed(
             "NOT flags <@ reviewed_flags OR (clock_out IS NOT NULL AND clock_out > auto_open_at"
-            " AND NOT 'autoOpen' = ANY(reviewed_flags))"
+            " AND NOT 'autoOpen' = ANY(reviewed_flags))",
+            persisted=True,
         )
     )
     added_by_manager: Mapped[bool] = mapped_column(default=False)

@@ -729,6 +729,7 @@ def upgrade() -> None:
             sa.Boolean(),
             sa.Computed(
                 "NOT flags <@ reviewed_flags OR (clock_out IS NOT NULL AND clock_out > auto_open_at AND NOT 'autoOpen' = ANY(reviewed_flags))",
+                persisted=True,
             ),
             nullable=False,
         ),
