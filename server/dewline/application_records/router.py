@@ -21,7 +21,7 @@ from dewline.pagination import Page, RecordQuery
 from dewline.routing import create_router
 from dewline.schemas import LongText
 
-router = create_router("application records")
+router = create_router("application-records")
 
 
 @router.get("/application-records")

@@ -58,3 +58,15 @@ def list_operating_warnings(
     if exceeds_limit(wind_kph, HIGH_WIND_KPH):
         warnings.append(ApplicationWarning.HIGH_WIND)
     return warnings
+
+
+def repeats_resistance_group(
+    *,
+    member_area_ids: Sequence[UUID],
+    resistance_groups: Sequence[str],
+    previous_member_area_ids: Sequence[UUID],
+    previous_resistance_groups: Sequence[str],
+) -> bool:
+    shared_area_ids = set(member_area_ids) & set(previous_member_area_ids)
+    shared_groups = set(resistance_groups) & set(previous_resistance_groups)
+    return bool(shared_area_ids and shared_groups)

@@ -62,11 +62,6 @@ def is_fungicide(record: ApplicationRecord) -> bool:
     return record.product_category == ProductCategory.FUNGICIDE
 
 
-def repeats_resistance_group(record: ApplicationRecord, previous: Treatment) -> bool:
-    shares_area = not set(previous.member_area_ids).isdisjoint(record.member_area_ids)
-    return shares_area and not set(previous.resistance_groups).isdisjoint(record.resistance_groups)
-
-
 def list_warnings(
     record: ApplicationRecord,
     *,
@@ -85,7 +80,13 @@ def list_warnings(
     ):
         warnings.append(ApplicationWarning.TOTAL_ABOVE_MAXIMUM)
     if is_fungicide(record) and any(
-        repeats_resistance_group(record, previous) for previous in previous_fungicides
+        rules.repeats_resistance_group(
+            member_area_ids=record.member_area_ids,
+            resistance_groups=record.resistance_groups,
+            previous_member_area_ids=previous.member_area_ids,
+            previous_resistance_groups=previous.resistance_groups,
+        )
+        for previous in previous_fungicides
     ):
         warnings.append(ApplicationWarning.REPEATED_RESISTANCE_GROUP)
     return warnings
