@@ -96,6 +96,7 @@ async def apply_record_changes(
         record.cert_expiry = None  # It belonged to the replaced number.
     if changed_fields & RATE_FIELDS:
         validate_rate(record, product)
+        record.max_rate_per_ha = product.max_rate_per_ha
     if changed_fields & TOTAL_QUANTITY_INPUTS and "total_qty" not in values:
         record.total_qty = rules.calculate_total_quantity(
             record.rate, record.rate_unit, record.area_treated_m2
@@ -103,7 +104,7 @@ async def apply_record_changes(
     record.acknowledged_warnings = list(
         dict.fromkeys([*record.acknowledged_warnings, *changes.acknowledged_warnings])
     )
-    await finalize_records(session, course=course, records=[record], products={product.id: product})
+    await finalize_records(session, course=course, records=[record])
 
 
 def extends_restriction(before: ApplicationRecordRead, record: ApplicationRecord) -> bool:

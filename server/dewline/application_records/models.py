@@ -86,6 +86,7 @@ class ApplicationRecord(CourseRecord):
     reg_number: Mapped[str]
     active_ingredient: Mapped[str]
     resistance_groups: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    max_rate_per_ha: Mapped[float]
     re_entry_hours: Mapped[int]
 
     area_id: Mapped[UUID] = mapped_column(ForeignKey("areas.id"))

@@ -3,7 +3,13 @@ from uuid import UUID
 
 from fastapi import Query
 
-from dewline.application_records import corrections, queries, restrictions, service
+from dewline.application_records import (
+    corrections,
+    queries,
+    restrictions,
+    service,
+    treatment_status,
+)
 from dewline.application_records.schemas import (
     AmendmentCreate,
     ApplicationRecordCreate,
@@ -13,6 +19,7 @@ from dewline.application_records.schemas import (
     RestrictionRead,
     TankMixCreate,
     TankMixRead,
+    TreatmentStatusRead,
 )
 from dewline.auth.dependencies import CurrentUser
 from dewline.clock import get_current_time
@@ -96,6 +103,14 @@ async def list_restrictions(session: DatabaseSession, user: CurrentUser) -> Page
         session, course_id=user.course_id, ending_after=get_current_time()
     )
     return Page(items=items)
+
+
+@router.get("/treatment-status")
+async def get_treatment_status(session: DatabaseSession, user: CurrentUser) -> TreatmentStatusRead:
+    return TreatmentStatusRead(
+        fungicides=await treatment_status.list_fungicide_statuses(session, course=user.course),
+        regulators=await treatment_status.list_regulator_statuses(session, course=user.course),
+    )
 
 
 @router.get("/certificate-holders")

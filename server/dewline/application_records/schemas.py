@@ -137,6 +137,7 @@ class ApplicationRecordRead(ApiModel):
     reg_number: str
     active_ingredient: str
     resistance_groups: list[str]
+    max_rate_per_ha: float
     re_entry_hours: int
     area_id: UUID
     area_name: str

@@ -90,7 +90,7 @@ async def prepare_tank_records(
         validate_rate(record, products[record.product_id])
         snapshots.copy_machine(record, machine)
         snapshots.copy_supervisor(record, supervisor)
-    await finalize_records(session, course=user.course, records=records, products=products)
+    await finalize_records(session, course=user.course, records=records)
     return records
 
 

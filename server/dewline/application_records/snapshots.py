@@ -90,6 +90,7 @@ def copy_product(record: ApplicationRecord, product: Product) -> None:
     record.reg_number = product.reg_number
     record.active_ingredient = product.active_ingredient
     record.resistance_groups = product.resistance_groups
+    record.max_rate_per_ha = product.max_rate_per_ha
     record.re_entry_hours = product.re_entry_hours
 
 

@@ -12,7 +12,7 @@ from dewline.application_records.models import IS_EFFECTIVE, ApplicationRecord
 from dewline.application_records.queries import group_by_tank
 from dewline.products.models import ProductCategory
 
-LOOKBACK_PERIOD = timedelta(days=365)
+DEFAULT_LOOKBACK_PERIOD = timedelta(days=365)
 
 
 @dataclass(frozen=True)
@@ -53,9 +53,10 @@ async def list_latest_treatments(
     course_id: UUID,
     category: ProductCategory,
     as_of: datetime,
+    lookback_period: timedelta = DEFAULT_LOOKBACK_PERIOD,
     excluded_tank_mix_id: UUID | None = None,
 ) -> list[Treatment]:
-    """Return the treatments in the LOOKBACK_PERIOD up to as_of, newest first."""
+    """Return the treatments in the lookback_period up to as_of, newest first."""
     statement = (
         select(ApplicationRecord)
         .options(
@@ -72,7 +73,7 @@ async def list_latest_treatments(
         .where(
             ApplicationRecord.course_id == course_id,
             ApplicationRecord.product_category == category,
-            ApplicationRecord.start_at.between(as_of - LOOKBACK_PERIOD, as_of),
+            ApplicationRecord.start_at.between(as_of - lookback_period, as_of),
             ApplicationRecord.tank_mix_id.is_distinct_from(excluded_tank_mix_id),
             IS_EFFECTIVE,
         )

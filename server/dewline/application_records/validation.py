@@ -1,8 +1,7 @@
 """Applies the rules to a record that is about to be saved."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from datetime import timedelta
-from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -63,11 +62,7 @@ def is_fungicide(record: ApplicationRecord) -> bool:
 
 
 def list_warnings(
-    record: ApplicationRecord,
-    *,
-    product: Product,
-    previous_fungicides: Sequence[Treatment],
-    timezone: str,
+    record: ApplicationRecord, *, previous_fungicides: Sequence[Treatment], timezone: str
 ) -> list[ApplicationWarning]:
     warnings = rules.list_operating_warnings(
         cert_no=record.cert_no,
@@ -76,7 +71,7 @@ def list_warnings(
         wind_kph=record.wind_kph,
     )
     if rules.is_total_above_maximum(
-        record.total_qty, record.area_treated_m2, product.max_rate_per_ha
+        record.total_qty, record.area_treated_m2, record.max_rate_per_ha
     ):
         warnings.append(ApplicationWarning.TOTAL_ABOVE_MAXIMUM)
     if is_fungicide(record) and any(
@@ -93,11 +88,7 @@ def list_warnings(
 
 
 async def finalize_records(
-    session: AsyncSession,
-    *,
-    course: Course,
-    records: Sequence[ApplicationRecord],
-    products: Mapping[UUID, Product],
+    session: AsyncSession, *, course: Course, records: Sequence[ApplicationRecord]
 ) -> None:
     """Validate the times of one tank's records, and set their warnings and restricted_until."""
     previous_fungicides = []
@@ -113,10 +104,7 @@ async def finalize_records(
         validate_time_range(record)
         record.restricted_until = record.end_at + timedelta(hours=record.re_entry_hours)
         warnings = list_warnings(
-            record,
-            product=products[record.product_id],
-            previous_fungicides=previous_fungicides,
-            timezone=course.timezone,
+            record, previous_fungicides=previous_fungicides, timezone=course.timezone
         )
         record.warnings = [warning.value for warning in warnings]
         require_acknowledgements(record)

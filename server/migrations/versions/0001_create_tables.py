@@ -769,6 +769,195 @@ def upgrade() -> None:
         postgresql_where=sa.text("clock_out IS NULL"),
     )
     op.create_table(
+        "application_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("tank_mix_id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("product_name", sa.Text(), nullable=False),
+        sa.Column(
+            "product_category",
+            sa.Enum(
+                "fungicide",
+                "herbicide",
+                "insecticide",
+                "growthRegulator",
+                "fertiliser",
+                "wettingAgent",
+                "other",
+                name="productcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("manufacturer", sa.Text(), nullable=False),
+        sa.Column("reg_number", sa.Text(), nullable=False),
+        sa.Column("active_ingredient", sa.Text(), nullable=False),
+        sa.Column("resistance_groups", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("max_rate_per_ha", sa.Double(), nullable=False),
+        sa.Column("re_entry_hours", sa.Integer(), nullable=False),
+        sa.Column("area_id", sa.Uuid(), nullable=False),
+        sa.Column("area_name", sa.Text(), nullable=False),
+        sa.Column("member_area_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("member_area_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lon", sa.Double(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("user_name", sa.Text(), nullable=False),
+        sa.Column("cert_no", sa.Text(), nullable=False),
+        sa.Column("cert_expiry", sa.Date(), nullable=True),
+        sa.Column("supervisor_id", sa.Uuid(), nullable=True),
+        sa.Column("supervisor_name", sa.Text(), nullable=True),
+        sa.Column("supervisor_cert_no", sa.Text(), nullable=True),
+        sa.Column("machine_id", sa.Uuid(), nullable=True),
+        sa.Column("machine_name", sa.Text(), nullable=True),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("restricted_until", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("rate", sa.Double(), nullable=False),
+        sa.Column(
+            "rate_unit",
+            sa.Enum(
+                "L/ha",
+                "mL/ha",
+                "floz/1000ft2",
+                "floz/acre",
+                "kg/ha",
+                "g/ha",
+                "g/m2",
+                "oz/1000ft2",
+                "oz/acre",
+                "lb/1000ft2",
+                "lb/acre",
+                name="rateunit",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("area_treated_m2", sa.Double(), nullable=False),
+        sa.Column("total_qty", sa.Double(), nullable=False),
+        sa.Column("water_l", sa.Double(), nullable=False),
+        sa.Column("tank_size_l", sa.Double(), nullable=True),
+        sa.Column("wind_kph", sa.Double(), nullable=False),
+        sa.Column(
+            "wind_dir",
+            sa.Enum(
+                "N",
+                "NNE",
+                "NE",
+                "ENE",
+                "E",
+                "ESE",
+                "SE",
+                "SSE",
+                "S",
+                "SSW",
+                "SW",
+                "WSW",
+                "W",
+                "WNW",
+                "NW",
+                "NNW",
+                name="winddirection",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("temp_c", sa.Double(), nullable=False),
+        sa.Column("target", sa.Text(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "boomSprayer",
+                "knapsack",
+                "spotTreatment",
+                "spreader",
+                "other",
+                name="applicationmethod",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "site_type",
+            sa.Enum(
+                "turf",
+                "ornamental",
+                "hardSurface",
+                "other",
+                name="sitetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("eppo_code", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("warnings", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("acknowledged_warnings", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("corrected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("amends_id", sa.Uuid(), nullable=True),
+        sa.Column("amendment_reason", sa.Text(), nullable=True),
+        sa.Column("amendment_author_name", sa.Text(), nullable=True),
+        sa.Column("voided", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["amends_id"], ["application_records.id"], name=op.f("fk_application_records_amends_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["area_id"], ["areas.id"], name=op.f("fk_application_records_area_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_application_records_course_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["machine_id"], ["machines.id"], name=op.f("fk_application_records_machine_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_application_records_product_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["supervisor_id"], ["users.id"], name=op.f("fk_application_records_supervisor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_application_records_task_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_application_records_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_application_records")),
+        sa.UniqueConstraint("amends_id", name=op.f("uq_application_records_amends_id")),
+    )
+    op.create_index(
+        op.f("ix_application_records_course_id_restricted_until"),
+        "application_records",
+        ["course_id", "restricted_until"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_application_records_course_id_start_at_id"),
+        "application_records",
+        ["course_id", "start_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_application_records_tank_mix_id"),
+        "application_records",
+        ["tank_mix_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_application_records_user_id_start_at_id"),
+        "application_records",
+        ["user_id", "start_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "issues",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("course_id", sa.Uuid(), nullable=False),
@@ -934,6 +1123,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_issues_course_id_resolved_at"), table_name="issues")
     op.drop_index(op.f("ix_issues_course_id_created_at_id"), table_name="issues")
     op.drop_table("issues")
+    op.drop_index(
+        op.f("ix_application_records_user_id_start_at_id"), table_name="application_records"
+    )
+    op.drop_index(op.f("ix_application_records_tank_mix_id"), table_name="application_records")
+    op.drop_index(
+        op.f("ix_application_records_course_id_start_at_id"), table_name="application_records"
+    )
+    op.drop_index(
+        op.f("ix_application_records_course_id_restricted_until"), table_name="application_records"
+    )
+    op.drop_table("application_records")
     op.drop_index(
         "uq_time_entries_open",
         table_name="time_entries",

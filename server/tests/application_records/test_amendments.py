@@ -35,7 +35,11 @@ def test_audit_entry_links_both_copies(database, locked_record, amendment):
 
     entry = database.scalars(statement).one()
 
-    assert (entry.before, entry.after, entry.reason) == (locked_record, amendment, "Misread the jug")
+    assert (entry.before, entry.after, entry.reason) == (
+        locked_record,
+        amendment,
+        "Misread the jug",
+    )
 
 
 @pytest.mark.parametrize("reason", [None, "  "])

@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import update
 
 from dewline.users.models import Role, User
-from tests.support.application_records import build_record_body, create_application_record
+from tests.support.application_records import build_record_body
 from tests.support.areas import COURSE_LAT, COURSE_LON, create_area
 from tests.support.machines import create_machine
 from tests.support.products import create_product

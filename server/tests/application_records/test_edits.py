@@ -56,7 +56,11 @@ def test_changed_area_sets_the_size_and_total(factory, course, operator, record_
 
     edited = operator.patch(record_url, json={"areaId": str(green.id)}).json()
 
-    assert (edited["areaName"], edited["areaTreatedM2"], edited["totalQty"]) == ("Green 2", 500, 0.1)
+    assert (edited["areaName"], edited["areaTreatedM2"], edited["totalQty"]) == (
+        "Green 2",
+        500,
+        0.1,
+    )
 
 
 def test_edit_does_not_postpone_the_lock(database, operator, record, record_url):
