@@ -18,11 +18,17 @@ class AreaKind(StrEnum):
     OTHER = "other"
 
 
+class HoleRange(StrEnum):
+    ALL = "all"
+    FRONT_NINE = "frontNine"
+    BACK_NINE = "backNine"
+
+
 class Area(CourseRecord):
     """A polygon on the course, or a group: an Area with member_ids and no polygon."""
 
     __tablename__ = "areas"
-    __table_args__ = (Index(None, "course_id"),)
+    __table_args__ = (Index(None, "course_id", "import_fingerprint", unique=True),)
 
     name: Mapped[str]
     kind: Mapped[AreaKind]
@@ -31,5 +37,14 @@ class Area(CourseRecord):
     size_m2: Mapped[float]
     surveyed_size_m2: Mapped[float | None]
     hole_number: Mapped[int | None]
+    # Active areas only, and never another group.
     member_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     active: Mapped[bool] = mapped_column(default=True)
+    # Set on a standard group such as "Front nine greens": new areas of its kind and holes join it.
+    hole_range: Mapped[HoleRange | None]
+    # Hash of the outline as imported, so a repeated import recognises the area after any edit.
+    import_fingerprint: Mapped[str | None]
+
+    @property
+    def is_group(self) -> bool:
+        return self.polygon is None

@@ -1,7 +1,8 @@
-from dewline.auth.dependencies import CurrentUser
+from dewline.auth.dependencies import CurrentAdmin, CurrentUser
 from dewline.courses import service
-from dewline.courses.schemas import CourseRead
+from dewline.courses.schemas import CourseRead, CourseUpdate
 from dewline.database import DatabaseSession
+from dewline.media.service import get_course_media
 from dewline.routing import create_router
 
 router = create_router("course")
@@ -11,3 +12,14 @@ router = create_router("course")
 async def get_course(session: DatabaseSession, user: CurrentUser) -> CourseRead:
     await service.load_boundary(session, course=user.course)
     return CourseRead.model_validate(user.course)
+
+
+@router.patch("/course")
+async def update_course(
+    session: DatabaseSession, admin: CurrentAdmin, body: CourseUpdate
+) -> CourseRead:
+    if body.logo_key:
+        await get_course_media(session, course_id=admin.course_id, key=body.logo_key)
+    service.update_course(course=admin.course, changes=body)
+    await service.load_boundary(session, course=admin.course)
+    return CourseRead.model_validate(admin.course)

@@ -71,10 +71,21 @@ def upgrade() -> None:
         sa.Column("hole_number", sa.Integer(), nullable=True),
         sa.Column("member_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "hole_range",
+            sa.Enum("all", "frontNine", "backNine", name="holerange", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("import_fingerprint", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(["course_id"], ["courses.id"], name=op.f("fk_areas_course_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_areas")),
     )
-    op.create_index(op.f("ix_areas_course_id"), "areas", ["course_id"], unique=False)
+    op.create_index(
+        op.f("ix_areas_course_id_import_fingerprint"),
+        "areas",
+        ["course_id", "import_fingerprint"],
+        unique=True,
+    )
     op.create_table(
         "machines",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1188,7 +1199,7 @@ def downgrade() -> None:
     op.drop_table("measurement_targets")
     op.drop_index(op.f("ix_machines_course_id"), table_name="machines")
     op.drop_table("machines")
-    op.drop_index(op.f("ix_areas_course_id"), table_name="areas")
+    op.drop_index(op.f("ix_areas_course_id_import_fingerprint"), table_name="areas")
     op.drop_table("areas")
     op.drop_table("courses")
     op.drop_table("attempt_counters")
