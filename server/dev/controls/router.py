@@ -2,8 +2,9 @@
 
 from fastapi import APIRouter
 
-from dev.controls import courses, weather
+from dev.controls import application_records, courses, weather
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
+router.include_router(application_records.router)
 router.include_router(courses.router)
 router.include_router(weather.router)
