@@ -72,6 +72,8 @@ def get_hole_number(feature: SourceFeature) -> int | None:
     for value in list_tag_values(feature, HOLE_KEYS):
         if match := HOLE_TAG_PATTERN.fullmatch(value):
             return int(match[1])
+        if hole_number := parse_name(value).explicit_hole_number:
+            return hole_number
     labels = parse_labels(feature)
     # "Bunker 2" in the folder "Hole 7" is on hole 7.
     numbers = [label.explicit_hole_number for label in labels]
@@ -93,4 +95,4 @@ def get_skip_label(feature: SourceFeature) -> str:
         for key in OPENSTREETMAP_KEYS
         if key in feature.tags
     ]
-    return tag_values[0].replace("_", " ").capitalize() if tag_values else feature.name
+    return feature.name or next(iter(tag_values), "").replace("_", " ").capitalize()

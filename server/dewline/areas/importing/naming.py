@@ -66,13 +66,20 @@ def format_area_name(area: ParsedArea, letters: str, language: Language) -> str:
     return f"{name}, {area.hole_name}" if area.hole_name else name
 
 
+def has_informative_name(area: ParsedArea) -> bool:
+    """Return whether area.name is written for people and says more than a generated name."""
+    parsed_name = parse_name(area.name)
+    has_running_index = not area.hole_number and any(map(str.isdigit, parsed_name.words))
+    is_numbered_kind = has_running_index and parsed_name.kind is not None
+    return "_" not in area.name and (parsed_name.is_descriptive or is_numbered_kind)
+
+
 def assign_names(areas: list[ParsedArea], language: Language) -> None:
-    """Keep each name that is unique and descriptive. Name the rest "Green 7" or "Tee 7A"."""
+    """Keep each name that is unique and informative. Name the rest "Green 7" or "Tee 7A"."""
     name_counts = Counter(area.name for area in areas)
     areas_by_base_name: dict[str, list[ParsedArea]] = defaultdict(list)
     for area in areas:
-        is_identifier = "_" in area.name
-        if name_counts[area.name] > 1 or is_identifier or not parse_name(area.name).is_descriptive:
+        if name_counts[area.name] > 1 or not has_informative_name(area):
             areas_by_base_name[format_area_name(area, "", language)].append(area)
     for siblings in areas_by_base_name.values():
         siblings.sort(key=lambda area: area.distance_to_green_m, reverse=True)
