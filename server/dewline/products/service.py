@@ -29,9 +29,14 @@ async def list_products(session: AsyncSession, *, course_id: UUID) -> Sequence[P
     return (await session.scalars(statement)).all()
 
 
-async def create_product(session: AsyncSession, *, course_id: UUID, body: ProductCreate) -> Product:
+def build_product(*, course_id: UUID, body: ProductCreate) -> Product:
     product = Product(course_id=course_id, **body.model_dump(by_alias=False))
     validate_label_rate_unit(product)
+    return product
+
+
+async def create_product(session: AsyncSession, *, course_id: UUID, body: ProductCreate) -> Product:
+    product = build_product(course_id=course_id, body=body)
     session.add(product)
     await session.flush()
     return product
