@@ -3,7 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dewline.courses.models import Course
 from dewline.machines.models import MachineCategory
 from dewline.machines.schemas import MachineCreate
-from dewline.machines.service import create_machine
+from dewline.machines.service import build_machine
 
 # Name, category and hour meter.
 MACHINES = [
@@ -26,11 +26,18 @@ MACHINES = [
     ("Cart 2", MachineCategory.UTILITY_VEHICLE, 2488.9),
     ("Cart 3", MachineCategory.UTILITY_VEHICLE, 902.6),
 ]
+SERVICE_INTERVAL_HOURS = 200
+OUT_OF_SERVICE_NAME = "Greens aerator"
 
 
 async def seed_machines(session: AsyncSession, *, course: Course) -> None:
     for name, category, hour_meter in MACHINES:
         body = MachineCreate(
-            name=name, category=category, hour_meter=hour_meter, service_interval_hours=200
+            name=name,
+            category=category,
+            hour_meter=hour_meter,
+            service_interval_hours=SERVICE_INTERVAL_HOURS,
+            out_of_service=name == OUT_OF_SERVICE_NAME,
         )
-        await create_machine(session, course_id=course.id, body=body)
+        session.add(build_machine(course_id=course.id, body=body))
+    await session.flush()

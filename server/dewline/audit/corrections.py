@@ -4,17 +4,15 @@ from datetime import datetime
 from typing import Protocol
 from uuid import UUID
 
-from sqlalchemy.orm import Mapped
-
 from dewline.clock import get_current_time
 from dewline.errors import ConflictError, InvalidInputError, NotFoundError
 from dewline.users.models import User
 
 
 class UserRecord(Protocol):
-    id: Mapped[UUID]
-    user_id: Mapped[UUID]
-    corrected_at: Mapped[datetime | None]
+    id: UUID
+    user_id: UUID
+    corrected_at: datetime | None
 
 
 class ReasonRequiredError(InvalidInputError):

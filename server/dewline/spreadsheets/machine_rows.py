@@ -25,18 +25,53 @@ CATEGORIES = Choices(
         MachineCategory.OTHER: ("Other", "Otra", "Otro"),
     }
 )
-BOOLEANS = Choices({True: ("Yes", "Sí", "Y", "X", "1", "Verdadero"), False: ("No", "No", "N", "0", "Falso")})
+BOOLEANS = Choices(
+    {True: ("Yes", "Sí", "Y", "X", "1", "Verdadero"), False: ("No", "No", "N", "0", "Falso")}
+)
 
 MACHINE_COLUMNS = (
-    TextColumn("name", ("Name", "Nombre", "Machine", "Machine name", "Máquina"), ("Triplex 1", "Tripleta 1"), required=True),
-    TextColumn("category", ("Category", "Categoría", "Type", "Tipo"), ("Greens mower", "Segadora de greens"), parse_cell=CATEGORIES.parse_cell, choices=CATEGORIES.labels),
-    NumberColumn("hourMeter", ("Hour meter", "Horómetro", "Hours", "Meter", "Engine hours", "Horas"), ("1204.6", "1204,6")),
-    NumberColumn("serviceIntervalHours", ("Service interval (h)", "Intervalo de revisión (h)"), ("200", "200")),
-    NumberColumn("lastServiceMeter", ("Meter at last service", "Horómetro en la última revisión"), ("1100", "1100")),
-    TextColumn("outOfService", ("Out of service", "Fuera de servicio"), ("No", "No"), parse_cell=BOOLEANS.parse_cell, choices=BOOLEANS.labels),
+    TextColumn(
+        "name",
+        ("Name", "Nombre", "Machine", "Machine name", "Máquina"),
+        ("Triplex 1", "Tripleta 1"),
+        required=True,
+    ),
+    TextColumn(
+        "category",
+        ("Category", "Categoría", "Type", "Tipo"),
+        ("Greens mower", "Segadora de greens"),
+        parse_cell=CATEGORIES.parse_cell,
+        choices=CATEGORIES.labels,
+    ),
+    NumberColumn(
+        "hourMeter",
+        ("Hour meter", "Horómetro", "Hours", "Meter", "Engine hours", "Horas"),
+        ("1204.6", "1204,6"),
+    ),
+    NumberColumn(
+        "serviceIntervalHours",
+        ("Service interval (h)", "Intervalo de revisión (h)"),
+        ("200", "200"),
+    ),
+    NumberColumn(
+        "lastServiceMeter",
+        ("Meter at last service", "Horómetro en la última revisión"),
+        ("1100", "1100"),
+    ),
+    TextColumn(
+        "outOfService",
+        ("Out of service", "Fuera de servicio"),
+        ("No", "No"),
+        parse_cell=BOOLEANS.parse_cell,
+        choices=BOOLEANS.labels,
+    ),
 )
 
 
-def read_machine_rows(data: bytes, language: Language) -> tuple[Table, list[ValidRow[MachineCreate]]]:
+def read_machine_rows(
+    data: bytes, language: Language
+) -> tuple[Table, list[ValidRow[MachineCreate]]]:
     table = read_table(data, MACHINE_COLUMNS, language)
-    return table, validate_rows(table, MACHINE_COLUMNS, build_body=MachineCreate.model_validate, key_field="name")
+    return table, validate_rows(
+        table, MACHINE_COLUMNS, build_body=MachineCreate.model_validate, key_field="name"
+    )

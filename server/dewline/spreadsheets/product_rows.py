@@ -17,7 +17,12 @@ CATEGORIES = Choices(
         ProductCategory.FUNGICIDE: ("Fungicide", "Fungicida"),
         ProductCategory.HERBICIDE: ("Herbicide", "Herbicida"),
         ProductCategory.INSECTICIDE: ("Insecticide", "Insecticida"),
-        ProductCategory.GROWTH_REGULATOR: ("Growth regulator", "Regulador de crecimiento", "Plant growth regulator", "PGR"),
+        ProductCategory.GROWTH_REGULATOR: (
+            "Growth regulator",
+            "Regulador de crecimiento",
+            "Plant growth regulator",
+            "PGR",
+        ),
         ProductCategory.FERTILISER: ("Fertiliser", "Fertilizante", "Fertilizer", "Abono"),
         ProductCategory.WETTING_AGENT: ("Wetting agent", "Humectante", "Surfactant"),
         ProductCategory.OTHER: ("Other", "Otro"),
@@ -54,17 +59,61 @@ def parse_resistance_groups(cell: Cell) -> list[str]:
 
 
 PRODUCT_COLUMNS = (
-    TextColumn("name", ("Name", "Nombre", "Product", "Product name", "Trade name", "Producto"), ("Greens fungicide", "Fungicida de greens"), required=True),
-    TextColumn("category", ("Category", "Categoría", "Type", "Tipo"), ("Fungicide", "Fungicida"), parse_cell=CATEGORIES.parse_cell, choices=CATEGORIES.labels),
+    TextColumn(
+        "name",
+        ("Name", "Nombre", "Product", "Product name", "Trade name", "Producto"),
+        ("Greens fungicide", "Fungicida de greens"),
+        required=True,
+    ),
+    TextColumn(
+        "category",
+        ("Category", "Categoría", "Type", "Tipo"),
+        ("Fungicide", "Fungicida"),
+        parse_cell=CATEGORIES.parse_cell,
+        choices=CATEGORIES.labels,
+    ),
     TextColumn("manufacturer", ("Manufacturer", "Fabricante"), ("Example Turf", "Césped Ejemplo")),
-    TextColumn("regNumber", ("Registration number", "Número de registro", "Reg no", "EPA reg no", "MAPP number"), ("12345-67", "ES-01234")),
-    TextColumn("activeIngredient", ("Active ingredient", "Materia activa", "Active ingredients", "Ingrediente activo"), ("Azoxystrobin", "Azoxistrobina")),
-    TextColumn("resistanceGroups", ("Resistance groups", "Grupos de resistencia", "Resistance group", "FRAC", "FRAC code"), ("11, M05", "11, M05"), parse_cell=parse_resistance_groups),
-    NumberColumn("maxRatePerHa", ("Maximum rate", "Dosis máxima", "Max rate", "Maximum rate per ha"), ("2.5", "2,5"), required=True),
-    TextColumn("labelRateUnit", ("Rate unit", "Unidad de dosis", "Unit", "Units", "Unidad"), ("L/ha", "L/ha"), required=True, parse_cell=parse_rate_unit, choices=RATE_UNITS.labels),
-    NumberColumn("reEntryHours", ("Re-entry (h)", "Reentrada (h)", "Re-entry interval", "REI", "REI hours"), ("12", "12")),
+    TextColumn(
+        "regNumber",
+        ("Registration number", "Número de registro", "Reg no", "EPA reg no", "MAPP number"),
+        ("12345-67", "ES-01234"),
+    ),
+    TextColumn(
+        "activeIngredient",
+        ("Active ingredient", "Materia activa", "Active ingredients", "Ingrediente activo"),
+        ("Azoxystrobin", "Azoxistrobina"),
+    ),
+    TextColumn(
+        "resistanceGroups",
+        ("Resistance groups", "Grupos de resistencia", "Resistance group", "FRAC", "FRAC code"),
+        ("11, M05", "11, M05"),
+        parse_cell=parse_resistance_groups,
+    ),
+    NumberColumn(
+        "maxRatePerHa",
+        ("Maximum rate", "Dosis máxima", "Max rate", "Maximum rate per ha"),
+        ("2.5", "2,5"),
+        required=True,
+    ),
+    TextColumn(
+        "labelRateUnit",
+        ("Rate unit", "Unidad de dosis", "Unit", "Units", "Unidad"),
+        ("L/ha", "L/ha"),
+        required=True,
+        parse_cell=parse_rate_unit,
+        choices=RATE_UNITS.labels,
+    ),
+    NumberColumn(
+        "reEntryHours",
+        ("Re-entry (h)", "Reentrada (h)", "Re-entry interval", "REI", "REI hours"),
+        ("12", "12"),
+    ),
     NumberColumn("regulatorBaseC", ("Regulator base (°C)", "Base del regulador (°C)"), ("0", "0")),
-    NumberColumn("regulatorTargetDegreeDays", ("Regulator target (°C-days)", "Objetivo del regulador (°C-día)"), ("200", "200")),
+    NumberColumn(
+        "regulatorTargetDegreeDays",
+        ("Regulator target (°C-days)", "Objetivo del regulador (°C-día)"),
+        ("200", "200"),
+    ),
 )
 
 
@@ -73,10 +122,17 @@ def build_product_body(values: FieldValues) -> ProductCreate:
     rate, rate_unit = values.get("maxRatePerHa"), values.get("labelRateUnit")
     if rate is None or rate_unit is None:
         return ProductCreate.model_validate(values)
-    converted_values = {"unit": get_product_unit(rate_unit), "maxRatePerHa": convert_to_rate_per_ha(rate, rate_unit)}
+    converted_values = {
+        "unit": get_product_unit(rate_unit),
+        "maxRatePerHa": convert_to_rate_per_ha(rate, rate_unit),
+    }
     return ProductCreate.model_validate(values | converted_values)
 
 
-def read_product_rows(data: bytes, language: Language) -> tuple[Table, list[ValidRow[ProductCreate]]]:
+def read_product_rows(
+    data: bytes, language: Language
+) -> tuple[Table, list[ValidRow[ProductCreate]]]:
     table = read_table(data, PRODUCT_COLUMNS, language)
-    return table, validate_rows(table, PRODUCT_COLUMNS, build_body=build_product_body, key_field="name")
+    return table, validate_rows(
+        table, PRODUCT_COLUMNS, build_body=build_product_body, key_field="name"
+    )

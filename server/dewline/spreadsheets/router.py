@@ -34,7 +34,9 @@ async def import_users(
     dry_run: DryRun = False,
 ) -> SpreadsheetImport:
     data = await read_import_file(file)
-    summary, invitations = await service.import_users(session, admin=admin, data=data, dry_run=dry_run)
+    summary, invitations = await service.import_users(
+        session, admin=admin, data=data, dry_run=dry_run
+    )
     background_tasks.add_task(
         send_invitations, mail_sender, invitations=invitations, public_url=settings.public_url
     )
@@ -42,13 +44,17 @@ async def import_users(
 
 
 @router.post("/machines/import")
-async def import_machines(session: DatabaseSession, admin: CurrentAdmin, file: UploadFile, dry_run: DryRun = False) -> SpreadsheetImport:
+async def import_machines(
+    session: DatabaseSession, admin: CurrentAdmin, file: UploadFile, dry_run: DryRun = False
+) -> SpreadsheetImport:
     data = await read_import_file(file)
     return await service.import_machines(session, admin=admin, data=data, dry_run=dry_run)
 
 
 @router.post("/products/import")
-async def import_products(session: DatabaseSession, admin: CurrentAdmin, file: UploadFile, dry_run: DryRun = False) -> SpreadsheetImport:
+async def import_products(
+    session: DatabaseSession, admin: CurrentAdmin, file: UploadFile, dry_run: DryRun = False
+) -> SpreadsheetImport:
     data = await read_import_file(file)
     return await service.import_products(session, admin=admin, data=data, dry_run=dry_run)
 

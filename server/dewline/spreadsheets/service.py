@@ -12,11 +12,19 @@ from dewline.products.service import build_product
 from dewline.spreadsheets.errors import CellErrorCode, InvalidRowsError
 from dewline.spreadsheets.machine_rows import read_machine_rows
 from dewline.spreadsheets.product_rows import read_product_rows
-from dewline.spreadsheets.schemas import MachinePreview, ProductPreview, RecordPreview, RowPreview, SpreadsheetImport, UserPreview
+from dewline.spreadsheets.schemas import (
+    MachinePreview,
+    ProductPreview,
+    RecordPreview,
+    RowPreview,
+    SpreadsheetImport,
+    UserPreview,
+)
 from dewline.spreadsheets.tables import Table
 from dewline.spreadsheets.text import format_cell
 from dewline.spreadsheets.user_rows import read_user_rows
 from dewline.spreadsheets.validation import BodyT, ValidRow
+from dewline.users.editing import lock_course
 from dewline.users.invitations import Invitation, invite_user
 from dewline.users.models import User
 from dewline.users.validation import find_taken_emails
@@ -25,7 +33,11 @@ MAX_LISTED_ITEMS = 100
 
 
 def summarize_import(
-    table: Table, rows: list[ValidRow[BodyT]], *, existing_keys: set[str], preview_schema: type[RecordPreview]
+    table: Table,
+    rows: list[ValidRow[BodyT]],
+    *,
+    existing_keys: set[str],
+    preview_schema: type[RecordPreview],
 ) -> SpreadsheetImport:
     existing_count = sum(item.key in existing_keys for item in rows)
     return SpreadsheetImport(
@@ -35,7 +47,11 @@ def summarize_import(
         error_count=len(table.errors),
         ignored_columns=table.ignored_columns,
         rows=[
-            RowPreview(row_number=item.row.number, exists=item.key in existing_keys, record=preview_schema.model_validate(item.body))
+            RowPreview(
+                row_number=item.row.number,
+                exists=item.key in existing_keys,
+                record=preview_schema.model_validate(item.body),
+            )
             for item in rows[:MAX_LISTED_ITEMS]
         ],
         errors=sorted(table.errors, key=lambda error: error.row_number)[:MAX_LISTED_ITEMS],
@@ -49,16 +65,22 @@ def require_no_errors(summary: SpreadsheetImport) -> None:
         f"row {error.row_number}, column {error.column!r}, value {error.value!r}: {error.code}"
         for error in summary.errors
     ]
-    field_errors = {f"{error.row_number}.{error.column}": error.code.value for error in summary.errors}
+    field_errors = {
+        f"{error.row_number}.{error.column}": error.code.value for error in summary.errors
+    }
     raise InvalidRowsError("; ".join(descriptions), field_errors=field_errors)
 
 
-async def list_name_keys(session: AsyncSession, model: type[Machine | Product], *, admin: User) -> set[str]:
+async def list_name_keys(
+    session: AsyncSession, model: type[Machine | Product], *, admin: User
+) -> set[str]:
     names = await session.scalars(select(model.name).where(model.course_id == admin.course_id))
     return {format_cell(name).lower() for name in names}
 
 
-async def import_machines(session: AsyncSession, *, admin: User, data: bytes, dry_run: bool) -> SpreadsheetImport:
+async def import_machines(
+    session: AsyncSession, *, admin: User, data: bytes, dry_run: bool
+) -> SpreadsheetImport:
     table, rows = await to_thread(read_machine_rows, data, admin.language)
     await lock_course(session, course_id=admin.course_id)
     names = await list_name_keys(session, Machine, admin=admin)
@@ -70,7 +92,9 @@ async def import_machines(session: AsyncSession, *, admin: User, data: bytes, dr
     return summary
 
 
-async def import_products(session: AsyncSession, *, admin: User, data: bytes, dry_run: bool) -> SpreadsheetImport:
+async def import_products(
+    session: AsyncSession, *, admin: User, data: bytes, dry_run: bool
+) -> SpreadsheetImport:
     table, rows = await to_thread(read_product_rows, data, admin.language)
     await lock_course(session, course_id=admin.course_id)
     names = await list_name_keys(session, Product, admin=admin)
@@ -82,7 +106,9 @@ async def import_products(session: AsyncSession, *, admin: User, data: bytes, dr
     return summary
 
 
-async def import_users(session: AsyncSession, *, admin: User, data: bytes, dry_run: bool) -> tuple[SpreadsheetImport, list[Invitation]]:
+async def import_users(
+    session: AsyncSession, *, admin: User, data: bytes, dry_run: bool
+) -> tuple[SpreadsheetImport, list[Invitation]]:
     """Return the summary, and the invitations for the caller to mail after the commit."""
     table, rows = await to_thread(read_user_rows, data, admin.language)
     await lock_course(session, course_id=admin.course_id)

@@ -97,7 +97,9 @@ def read_workbook_sheets(data: bytes) -> list[Sheet]:
     except WORKBOOK_ERRORS as error:
         raise UnreadableFileError(f"workbook is corrupt: {error}") from error
     names = [sheet.title for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
-    return [Sheet(name, partial(read_worksheet_rows, workbook, name)) for name in names[:MAX_SHEETS]]
+    return [
+        Sheet(name, partial(read_worksheet_rows, workbook, name)) for name in names[:MAX_SHEETS]
+    ]
 
 
 def read_sheets(data: bytes) -> list[Sheet]:

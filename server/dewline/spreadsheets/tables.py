@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
-from itertools import chain, islice
+from itertools import islice
 
 from dewline.spreadsheets.columns import Column
 from dewline.spreadsheets.errors import (

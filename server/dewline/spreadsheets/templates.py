@@ -30,7 +30,12 @@ SHEET_TITLES_BY_KIND = {
     SpreadsheetKind.PRODUCTS: ("Products", "Productos"),
 }
 GUIDE_TITLES = ("Guide", "Guía")
-GUIDE_HEADER = (("Column", "Columna"), ("Required", "Obligatoria"), ("Example", "Ejemplo"), ("Choices", "Opciones"))
+GUIDE_HEADER = (
+    ("Column", "Columna"),
+    ("Required", "Obligatoria"),
+    ("Example", "Ejemplo"),
+    ("Choices", "Opciones"),
+)
 REQUIRED_LABELS = ("Yes", "Sí")
 COLUMN_WIDTH = 30
 TEXT_FORMAT = "@"

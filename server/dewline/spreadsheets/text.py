@@ -32,6 +32,8 @@ def format_cell(cell: Cell) -> str:
         return ""
     if isinstance(cell, float) and cell.is_integer():
         return str(int(cell))
+    if isinstance(cell, date):
+        return f"{cell:%Y-%m-%d}"
     text = INVISIBLE_CHARACTERS.sub("", str(cell))
     return " ".join(unicodedata.normalize("NFC", text).split())
 

@@ -23,21 +23,75 @@ LANGUAGES = Choices(
 )
 
 USER_COLUMNS = (
-    TextColumn("name", ("Name", "Nombre", "Full name", "Nombre completo"), ("Dana Lee", "Ana Ruiz"), required=True),
-    TextColumn("email", ("Email", "Correo electrónico", "Email address", "Correo"), ("dana@example.com", "ana@example.com"), required=True),
-    TextColumn("role", ("Role", "Rol"), ("Crew", "Equipo"), parse_cell=ROLES.parse_cell, choices=ROLES.labels),
-    TextColumn("language", ("Language", "Idioma"), ("English", "Español"), parse_cell=LANGUAGES.parse_cell, choices=LANGUAGES.labels),
-    TextColumn("sprayCertNo", ("Certificate number", "Número de certificado", "Spray certificate number", "Spray certificate", "Certificate", "Cert no"), ("C3-123456", "C3-123456")),
-    DateColumn("sprayCertExpiry", ("Certificate expiry", "Caducidad del certificado", "Spray certificate expiry", "Expiry"), ("2030-05-31", "2030-05-31")),
-    TextColumn("workingDays", ("Working days", "Días de trabajo", "Work days"), ("Mon-Fri", "Lun-Vie"), parse_cell=parse_weekdays),
-    TextColumn("shiftStart", ("Shift start", "Inicio del turno", "Start time"), ("06:00", "06:00"), parse_cell=parse_time),
-    TextColumn("shiftEnd", ("Shift end", "Fin del turno", "End time"), ("14:00", "14:00"), parse_cell=parse_time),
+    TextColumn(
+        "name",
+        ("Name", "Nombre", "Full name", "Nombre completo"),
+        ("Dana Lee", "Ana Ruiz"),
+        required=True,
+    ),
+    TextColumn(
+        "email",
+        ("Email", "Correo electrónico", "Email address", "Correo"),
+        ("dana@example.com", "ana@example.com"),
+        required=True,
+    ),
+    TextColumn(
+        "role",
+        ("Role", "Rol"),
+        ("Crew", "Equipo"),
+        parse_cell=ROLES.parse_cell,
+        choices=ROLES.labels,
+    ),
+    TextColumn(
+        "language",
+        ("Language", "Idioma"),
+        ("English", "Español"),
+        parse_cell=LANGUAGES.parse_cell,
+        choices=LANGUAGES.labels,
+    ),
+    TextColumn(
+        "sprayCertNo",
+        (
+            "Certificate number",
+            "Número de certificado",
+            "Spray certificate number",
+            "Spray certificate",
+            "Certificate",
+            "Cert no",
+        ),
+        ("C3-123456", "C3-123456"),
+    ),
+    DateColumn(
+        "sprayCertExpiry",
+        ("Certificate expiry", "Caducidad del certificado", "Spray certificate expiry", "Expiry"),
+        ("2030-05-31", "2030-05-31"),
+    ),
+    TextColumn(
+        "workingDays",
+        ("Working days", "Días de trabajo", "Work days"),
+        ("Mon-Fri", "Lun-Vie"),
+        parse_cell=parse_weekdays,
+    ),
+    TextColumn(
+        "shiftStart",
+        ("Shift start", "Inicio del turno", "Start time"),
+        ("06:00", "06:00"),
+        parse_cell=parse_time,
+    ),
+    TextColumn(
+        "shiftEnd",
+        ("Shift end", "Fin del turno", "End time"),
+        ("14:00", "14:00"),
+        parse_cell=parse_time,
+    ),
 )
 
 
 def read_user_rows(data: bytes, language: Language) -> tuple[Table, list[ValidRow[UserCreate]]]:
     table = read_table(data, USER_COLUMNS, language)
-    rows = validate_rows(table, USER_COLUMNS, build_body=UserCreate.model_validate, key_field="email")
+    rows = validate_rows(
+        table, USER_COLUMNS, build_body=UserCreate.model_validate, key_field="email"
+    )
     valid_rows = []
     for item in rows:
         try:
