@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dewline.areas.models import Area
 from dewline.clock import get_current_time
 from dewline.errors import InvalidInputError
+from dewline.issues.linked_tasks import unlink_tasks
 from dewline.machines.models import Machine
 from dewline.notifications.payloads import PlanChangedPayload
 from dewline.notifications.service import notify
@@ -73,6 +74,18 @@ def create_revision(
         notify(session, course_id=plan.course_id, user_ids=[user_id], payload=payload)
 
 
+async def remove_tasks(session: AsyncSession, *, tasks: list[Task]) -> None:
+    for task in tasks:
+        task.removed_at = get_current_time()
+    await unlink_tasks(session, task_ids=[task.id for task in tasks])
+
+
+def validate_task_ids(changes: PlanUpdate) -> None:
+    task_ids = [*(upsert.id for upsert in changes.upsert_tasks), *set(changes.remove_task_ids)]
+    if len(set(task_ids)) < len(task_ids):
+        raise InvalidInputError("an id occurs twice in upsertTasks and removeTaskIds")
+
+
 async def update_plan(
     session: AsyncSession, *, course_id: UUID, plan_id: UUID, changes: PlanUpdate
 ) -> Plan:
@@ -82,10 +95,7 @@ async def update_plan(
     )
     if plan.scope != PlanScope.DAY:
         raise InvalidInputError(f"plan {plan_id} has scope {plan.scope}; edit its day plans")
-    if len({upsert.id for upsert in changes.upsert_tasks}) < len(changes.upsert_tasks):
-        raise InvalidInputError("upsertTasks contains a duplicate id")
-    if {upsert.id for upsert in changes.upsert_tasks} & set(changes.remove_task_ids):
-        raise InvalidInputError("upsertTasks and removeTaskIds contain the same id")
+    validate_task_ids(changes)
     await validate_references(session, course_id=course_id, upserts=changes.upsert_tasks)
 
     stored_tasks = await session.scalars(select(Task).where(Task.plan_id == plan.id))
@@ -98,17 +108,20 @@ async def update_plan(
             tasks_by_id[upsert.id] = build_task(plan, upsert)
             session.add(tasks_by_id[upsert.id])
             affected_ids.add(upsert.assignee_id)
-    for task_id in changes.remove_task_ids:
-        if (task := tasks_by_id.get(task_id)) and task.removed_at is None:
-            task.removed_at = get_current_time()
-            affected_ids.add(task.assignee_id)
 
-    tasks = [task for task in tasks_by_id.values() if task.removed_at is None]
+    current_tasks = [task for task in tasks_by_id.values() if task.removed_at is None]
+    remove_task_ids = set(changes.remove_task_ids)
+    removed_tasks = [task for task in current_tasks if task.id in remove_task_ids]
+    tasks = [task for task in current_tasks if task.id not in remove_task_ids]
     if len(tasks) > MAX_TASKS_PER_DAY:
         raise TooManyTasksError(f"task count {len(tasks)} exceeds {MAX_TASKS_PER_DAY}")
-    if changes.notice is not None and changes.notice != plan.notice:
+    await remove_tasks(session, tasks=removed_tasks)
+    affected_ids |= {task.assignee_id for task in removed_tasks}
+
+    previous_notice = plan.notice
+    if changes.notice is not None and changes.notice != previous_notice:
         plan.notice = changes.notice
         affected_ids |= {task.assignee_id for task in tasks}
-    if plan.status == PlanStatus.PUBLISHED and affected_ids:
+    if plan.status == PlanStatus.PUBLISHED and (affected_ids or plan.notice != previous_notice):
         create_revision(session, plan=plan, tasks=tasks, affected_ids=affected_ids)
     return plan
