@@ -28,20 +28,18 @@ async def broadcast_signal(
 
 async def listen_for_signals(database_url: str, streams: StreamRegistry) -> None:
     url = parse_database_url(database_url).set(drivername="postgresql")
-    has_missed_signals = False
     while True:
         try:
             async with await psycopg.AsyncConnection.connect(
                 url.render_as_string(hide_password=False), autocommit=True
             ) as connection:
                 await connection.execute(f"LISTEN {CHANNEL}")
-                if has_missed_signals:
-                    # Each device reconnects, which checks its session and fetches what it missed.
-                    streams.close_all_streams()
+                # Streams that are already open may have missed signals. Their devices reconnect,
+                # which checks their sessions and fetches their unread notifications.
+                streams.close_all_streams()
                 async for message in connection.notifies():
                     signal, push_token = message.payload.split()
                     streams.send_signal(push_token, StreamSignal(signal))
         except psycopg.OperationalError as error:
             logger.warning("LISTEN connection failed and will be reopened: %s", error)
-            has_missed_signals = True
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
