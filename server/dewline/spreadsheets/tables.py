@@ -1,6 +1,7 @@
 """Finds the header in a file, and the rows below it."""
 
 import re
+import unicodedata
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
 from itertools import islice
@@ -21,6 +22,7 @@ from dewline.users.models import Language
 MAX_ROWS = 5000
 MAX_ROWS_TO_HEADER = 30
 MAX_QUOTED_LENGTH = 80
+TOTAL_LABELS = {"total", "totals", "totales", "subtotal", "grandtotal"}
 # A note in a title that does not change the column's meaning, unlike "(per acre)" or "(°F)".
 TITLE_NOTE = re.compile(
     r"\((h|hrs?|hours|horas|°C|optional|opcional|required|obligatorio)\)", re.IGNORECASE
@@ -53,7 +55,7 @@ def quote_cell(cell: Cell) -> str:
 
 
 def normalize_title(cell: Cell) -> str:
-    return normalize_label(TITLE_NOTE.sub("", quote_cell(cell)))
+    return normalize_label(TITLE_NOTE.sub("", unicodedata.normalize("NFKC", quote_cell(cell))))
 
 
 def match_header(sheet: Sheet, header: Row, field_by_title: dict[str, str]) -> Table:
@@ -86,11 +88,17 @@ def list_header_candidates(sheet: Sheet, columns: Sequence[Column]) -> Iterator[
         return
 
 
+def is_data_row(row: Row, header: Row) -> bool:
+    """Exclude the title, a header that joined files repeat, and a row of totals."""
+    first_text = next(filter(None, map(format_cell, row.cells)), "")
+    is_total = normalize_label(first_text) in TOTAL_LABELS
+    return row.number > header.number and row.cells != header.cells and not is_total
+
+
 def read_data_rows(sheet: Sheet, table: Table) -> None:
     try:
         for row in sheet.read_rows():
-            # Files that were joined together repeat their header.
-            if row.number > table.header.number and row.cells != table.header.cells:
+            if is_data_row(row, table.header):
                 table.rows.append(row)
             if len(table.rows) > MAX_ROWS:
                 raise TooManyRowsError(f"row count exceeds {MAX_ROWS}")

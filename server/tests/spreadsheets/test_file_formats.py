@@ -45,6 +45,7 @@ EQUIVALENT_FILES = {
     "title that equals a column name": f"Machine\nFleet list, May\n\n{CLEAN_CSV}",
     "empty rows": CLEAN_CSV.replace("\n", "\n,\n\n"),
     "repeated header": CLEAN_CSV.replace("Triplex", "Name,Hour meter\nTriplex"),
+    "row of totals": f"{CLEAN_CSV}Total,1284.6",
     "workbook": build_workbook(Fleet=ROWS),
     "workbook with a cover sheet": build_workbook(Cover=[["Name"], ["Club"]], Fleet=ROWS),
     "workbook with an empty first column": build_workbook(Fleet=[[None, *row] for row in ROWS]),
