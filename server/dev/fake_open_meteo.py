@@ -35,7 +35,7 @@ RequestHandler = (
 def build_forecast_body(request: httpx2.Request, **values: float | None) -> JsonObject:
     """Return the variables and days that request asks for. values replaces their constants."""
     query = request.url.params
-    values = {name: value for name, (_unit, value) in VARIABLES.items()} | values
+    values = {name: values.get(name, constant) for name, (_unit, constant) in VARIABLES.items()}
     hourly_names, current_names = query["hourly"].split(","), query["current"].split(",")
     current_time = get_current_time()
     midnight = current_time.replace(hour=0, minute=0)
