@@ -1,0 +1,44 @@
+const DECIMAL_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
+const THOUSANDS_PATTERN = /^-?[1-9]\d{0,2},\d{3}$/;
+/** More digits than anyone types, and fewer than a unit conversion's rounding error reaches. */
+const INPUT_SIGNIFICANT_DIGITS = 12;
+
+/** "5,000" is five thousand to some users and five to others. */
+export function isAmbiguousDecimal(text: string): boolean {
+  return THOUSANDS_PATTERN.test(text.trim());
+}
+
+/** Reads typed text with a decimal point or comma. Empty, malformed or ambiguous text is null. */
+export function parseDecimal(text: string): number | null {
+  const trimmedText = text.trim();
+  if (!DECIMAL_PATTERN.test(trimmedText) || isAmbiguousDecimal(trimmedText)) return null;
+  return Number(trimmedText.replace(',', '.'));
+}
+
+/** For text that a form's schema has already validated. */
+export function requireDecimal(text: string): number {
+  const value = parseDecimal(text);
+  if (value === null) throw new Error(`text "${text}" is not a decimal number`);
+  return value;
+}
+
+/** Returns the text for an input field. Without fractionDigits, a value reads back as typed. */
+export function formatInputNumber(
+  value: number | null | undefined,
+  fractionDigits?: number,
+): string {
+  if (value === null || value === undefined) return '';
+  const roundedText =
+    fractionDigits === undefined
+      ? value.toPrecision(INPUT_SIGNIFICANT_DIGITS)
+      : value.toFixed(fractionDigits);
+  return String(Number(roundedText));
+}
+
+export function sumValues(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+export function clampValue(value: number, minimum: number, maximum: number): number {
+  return Math.min(Math.max(value, minimum), maximum);
+}
