@@ -1,0 +1,19 @@
+import type { PermissionStatus } from './permissions';
+
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}
+
+export interface DevicePosition extends Coordinates {
+  accuracyM: number | null;
+}
+
+export interface LocationService {
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** Resolves with a fresh fix, however long that takes. Rejects when location is turned off. */
+  getCurrentPosition(): Promise<DevicePosition>;
+  /** Resolves to the function that stops the updates. */
+  watchPosition(listener: (position: DevicePosition) => void): Promise<() => void>;
+}

@@ -1,0 +1,3 @@
+export function NativePdfView() {
+  return null;
+}

@@ -1,0 +1,103 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
+
+import { ApiError } from '../utils/apiError';
+import { logError } from '../utils/logError';
+import { isReferenceData } from './queryRefresh';
+
+export const QUERY_CACHE_KEY = 'query-cache';
+/** Change this when a cached response changes shape; the cache is then fetched anew. */
+const CACHE_FORMAT_VERSION = '1';
+const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
+const STALE_TIME_MS = 30_000;
+/** Android reads at most 2 MB per value and stores 6 MB in all; the rest is for the queue. */
+const MAX_CACHE_CHARACTERS = 1_700_000;
+/** No single query may crowd out the day's tasks. */
+const MAX_QUERY_CHARACTERS = 1_200_000;
+
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+function isPaged(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
+}
+
+/** Keeps the last good data of a query whose refetch failed, and only a list's first page. */
+function trimQuery(query: StoredQuery): StoredQuery {
+  const data = isPaged(query.state.data)
+    ? {
+        pages: query.state.data.pages.slice(0, 1),
+        pageParams: query.state.data.pageParams.slice(0, 1),
+      }
+    : query.state.data;
+  return {
+    ...query,
+    state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },
+  };
+}
+
+function comparePriority(first: StoredQuery, second: StoredQuery): number {
+  return (
+    Number(isReferenceData(second.queryKey)) - Number(isReferenceData(first.queryKey)) ||
+    second.state.dataUpdatedAt - first.state.dataUpdatedAt
+  );
+}
+
+/** Keeps reference data, then the most recently fetched queries that fit. */
+export function serializeCache(client: PersistedClient): string {
+  const queries: StoredQuery[] = [];
+  let remainingCharacters = MAX_CACHE_CHARACTERS;
+  for (const query of client.clientState.queries.map(trimQuery).sort(comparePriority)) {
+    const characterCount = JSON.stringify(query).length;
+    if (characterCount > Math.min(remainingCharacters, MAX_QUERY_CHARACTERS)) continue;
+    remainingCharacters -= characterCount;
+    queries.push(query);
+  }
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+export interface QueryCache {
+  queryClient: QueryClient;
+  closeCache: () => void;
+  deleteCache: () => Promise<void>;
+}
+
+export async function openQueryCache(userId: string): Promise<QueryCache> {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        gcTime: CACHE_LIFETIME_MS,
+        retry: (failureCount, error) => failureCount < 1 && !(error instanceof ApiError),
+      },
+      // A mutation needs its answer now, so it fails while offline instead of pausing.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  const persister = createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: QUERY_CACHE_KEY,
+    serialize: serializeCache,
+  });
+  const options = { queryClient, persister, buster: `${CACHE_FORMAT_VERSION}:${userId}` };
+  await persistQueryClientRestore({ ...options, maxAge: CACHE_LIFETIME_MS }).catch(logError);
+  // Anything may have changed while the app was closed.
+  await queryClient.invalidateQueries();
+  const stopPersisting = persistQueryClientSubscribe({
+    ...options,
+    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+  });
+  return {
+    queryClient,
+    closeCache() {
+      stopPersisting();
+      queryClient.clear();
+    },
+    deleteCache: async () => persister.removeClient(),
+  };
+}

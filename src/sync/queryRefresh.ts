@@ -1,0 +1,50 @@
+import type { Query, QueryClient } from '@tanstack/react-query';
+
+import { getResourceName, type Write } from './writes';
+
+/** A backlog of writes causes one refetch per interval, not one per write. */
+const REFRESH_DELAY_MS = 150;
+
+/**
+ * Data that daily work does not change, with the resources whose writes do change it.
+ * A query key starts with its resource name. Any write refreshes the queries not listed here.
+ */
+const REFERENCE_DATA_SOURCES: Record<string, string[]> = {
+  me: ['me', 'users'],
+  course: ['course', 'areas'],
+  areas: ['areas'],
+  users: ['users', 'me'],
+  machines: ['machines', 'machine-logs', 'machine-services'],
+  products: ['products'],
+  'task-templates': ['task-templates', 'areas'],
+  weather: ['course'],
+};
+
+export function isReferenceData(queryKey: readonly unknown[]): boolean {
+  return String(queryKey[0]) in REFERENCE_DATA_SOURCES;
+}
+
+function isAffected(query: Query, resourceName: string): boolean {
+  return REFERENCE_DATA_SOURCES[String(query.queryKey[0])]?.includes(resourceName) ?? true;
+}
+
+/** Returns the function to call after the API has stored a write. */
+export function createQueryRefresher(queryClient: QueryClient): (write: Write) => void {
+  const changedResourceNames = new Set<string>();
+
+  function refreshQueries(): void {
+    const resourceNames = [...changedResourceNames];
+    changedResourceNames.clear();
+    void queryClient.invalidateQueries({
+      predicate: (query) => resourceNames.some((name) => isAffected(query, name)),
+    });
+  }
+
+  return (write) => {
+    const resourceName = getResourceName(write.route);
+    // A response already on its way may predate the write, and would hide it.
+    void queryClient.cancelQueries({ predicate: (query) => isAffected(query, resourceName) });
+    if (changedResourceNames.size === 0) setTimeout(refreshQueries, REFRESH_DELAY_MS);
+    changedResourceNames.add(resourceName);
+  };
+}
