@@ -1,0 +1,42 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext';
+import { resolveColor, type ColorName } from '../../theme/colors';
+import { typography, type TextVariant } from '../../theme/typography';
+
+export const MAX_FONT_SCALE = 2;
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color,
+  isCentered,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const theme = useTheme();
+  const defaultColor = variant === 'secondary' || variant === 'caption' ? 'textSecondary' : 'text';
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        styles.text,
+        typography[variant],
+        { color: resolveColor(theme, color ?? defaultColor) },
+        isCentered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+});

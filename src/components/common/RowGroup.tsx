@@ -1,0 +1,29 @@
+import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext';
+import { spacing } from '../../theme/metrics';
+import { Card } from './Card';
+
+export function Divider() {
+  return <View style={[styles.divider, { backgroundColor: useTheme().colors.border }]} />;
+}
+
+/** A card of rows with a divider between each two. */
+export function RowGroup({ children }: PropsWithChildren) {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Card isFlush>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  divider: { height: 1, marginHorizontal: spacing.card },
+});

@@ -1,0 +1,26 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A Pressable with the button role and visible feedback. */
+export function Touchable({ style, ...pressableProps }: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+});

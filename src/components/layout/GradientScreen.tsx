@@ -1,0 +1,83 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '../../context/ThemeContext';
+import type { QueryState } from '../../hooks/sync/queryState';
+import { radii, spacing } from '../../theme/metrics';
+import { AppText } from '../common/AppText';
+import { CachedDataBanner } from '../common/CachedDataBanner';
+import { FlexColumn, Row } from '../common/Row';
+import { BackButton } from './BackButton';
+import { BrandBackground } from './BrandBackground';
+import { LightStatusBar } from './LightStatusBar';
+import { PullToRefresh } from './PullToRefresh';
+import { ScreenContent } from './ScreenContent';
+
+interface GradientScreenProps extends PropsWithChildren {
+  title: string;
+  /** The line above the title. */
+  overline: string;
+  headerAction?: ReactNode;
+  /** Shown on the gradient, under the title. */
+  headerContent?: ReactNode;
+  /** Adds pull to refresh and the offline banner. Put a QueryBoundary around what needs its data. */
+  query?: QueryState;
+}
+
+/** A home screen, whose gradient header scrolls with the content. */
+export function GradientScreen({
+  title,
+  overline,
+  headerAction,
+  headerContent,
+  query,
+  children,
+}: GradientScreenProps) {
+  const { headerGradient } = useTheme();
+  const statusBarStyle = { height: useSafeAreaInsets().top, backgroundColor: headerGradient[0] };
+  return (
+    <View style={styles.screen}>
+      <LightStatusBar />
+      <View style={statusBarStyle} />
+      <ScrollView
+        contentContainerStyle={styles.content}
+        refreshControl={query && <PullToRefresh query={query} />}
+      >
+        <View style={styles.header}>
+          <BrandBackground />
+          <Row>
+            <BackButton color="onHeader" />
+            <FlexColumn>
+              <AppText variant="secondary" color="onHeaderSecondary">
+                {overline}
+              </AppText>
+              <AppText role="heading" variant="title" color="onHeader">
+                {title}
+              </AppText>
+            </FlexColumn>
+            {headerAction}
+          </Row>
+          {headerContent}
+        </View>
+        <ScreenContent>
+          {query && <CachedDataBanner query={query} />}
+          {children}
+        </ScreenContent>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1 },
+  header: {
+    gap: spacing.card,
+    padding: spacing.margin,
+    paddingTop: spacing.card,
+    overflow: 'hidden',
+    borderBottomLeftRadius: radii.header,
+    borderBottomRightRadius: radii.header,
+  },
+});

@@ -1,0 +1,25 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+
+import { ActionBar } from './ActionBar';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+export interface ScreenProps extends ScreenHeaderProps {
+  /** The content of the ActionBar. */
+  actions?: ReactNode;
+}
+
+/** A header, content that fills the rest, and actions that stay above the keyboard. */
+export function Screen({ actions, children, ...headerProps }: PropsWithChildren<ScreenProps>) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <ScreenHeader {...headerProps} />
+      <View style={styles.fill}>{children}</View>
+      {actions ? <ActionBar>{actions}</ActionBar> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

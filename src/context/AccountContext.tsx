@@ -1,0 +1,57 @@
+import { createContext, useLayoutEffect, useMemo, type PropsWithChildren } from 'react';
+
+import { useSyncedQuery } from '../hooks/sync/useSyncedQuery';
+import { i18n } from '../i18n';
+import { fetchCourse, fetchCurrentUser } from '../services/account';
+import type { Account } from '../sync/storedSession';
+import type { QueuedWrite } from '../sync/writes';
+import type { CourseRead, UserRead } from '../types/api';
+import { useSession } from './SessionContext';
+import { useRequiredContext } from './useRequiredContext';
+
+const AccountContext = createContext<Account | null>(null);
+
+function applyProfileWrite(user: UserRead, write: QueuedWrite): UserRead {
+  return write.route === 'PATCH /me' ? { ...user, ...write.body } : user;
+}
+
+function applyCourseWrite(course: CourseRead, write: QueuedWrite): CourseRead {
+  return write.route === 'PATCH /course' ? { ...course, ...write.body } : course;
+}
+
+/** Provides the signed-in user and their course, which are available offline from sign-in on. */
+export function AccountProvider({ children }: PropsWithChildren) {
+  const { api, account: initialAccount } = useSession();
+  const { data: user } = useSyncedQuery({
+    queryKey: ['me'],
+    queryFn: () => fetchCurrentUser(api),
+    fallbackData: initialAccount.user,
+    applyWrite: applyProfileWrite,
+  });
+  const { data: course } = useSyncedQuery({
+    queryKey: ['course'],
+    queryFn: () => fetchCourse(api),
+    fallbackData: initialAccount.course,
+    applyWrite: applyCourseWrite,
+  });
+  const account = useMemo(() => ({ user, course }), [user, course]);
+
+  useLayoutEffect(() => {
+    if (i18n.language !== user.language) void i18n.changeLanguage(user.language);
+  }, [user.language]);
+
+  return <AccountContext value={account}>{children}</AccountContext>;
+}
+
+export function useCurrentUser(): UserRead {
+  return useRequiredContext(AccountContext, 'AccountContext').user;
+}
+
+export function useCourse(): CourseRead {
+  return useRequiredContext(AccountContext, 'AccountContext').course;
+}
+
+/** An administrator has every right of a manager. */
+export function useIsManager(): boolean {
+  return useCurrentUser().role !== 'crew';
+}

@@ -1,0 +1,47 @@
+import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { getQueryState } from './queryState';
+import { useDataWithWrites, type ApplyWrite, type SyncedQuery } from './useSyncedQuery';
+
+interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+interface SyncedPagesOptions<Item> {
+  queryKey: QueryKey;
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
+  applyWrite?: ApplyWrite<Item[]>;
+  enabled?: boolean;
+}
+
+export interface SyncedPages<Item> extends SyncedQuery<Item[]> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => void;
+}
+
+/** The paginated counterpart of useSyncedQuery: data holds the items of every loaded page. */
+export function useSyncedPages<Item>({
+  fetchPage,
+  applyWrite,
+  ...options
+}: SyncedPagesOptions<Item>): SyncedPages<Item> {
+  const query = useInfiniteQuery({
+    ...options,
+    queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+  });
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  return {
+    ...getQueryState(query),
+    data: useDataWithWrites(items, query.dataUpdatedAt, applyWrite),
+    hasNextPage: query.hasNextPage,
+    isFetchingNextPage: query.isFetchingNextPage,
+    fetchNextPage() {
+      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { listWritesMissingFrom, type QueuedWrite } from '../../sync/writes';
+import { getQueryState, type QueryState } from './queryState';
+import { useQueuedWrites } from './useQueuedWrites';
+
+/** The fallbackData of a list. */
+export const NO_ITEMS: never[] = [];
+
+/**
+ * Returns data with write applied, or data itself when write does not concern it.
+ * data may already contain the write. The function's identity must be stable between renders.
+ */
+export type ApplyWrite<Data> = (data: Data, write: QueuedWrite) => Data;
+
+export interface SyncedQuery<Data> extends QueryState {
+  data: Data;
+}
+
+interface SyncedQueryOptions<Data> extends Pick<
+  UseQueryOptions<Data>,
+  'enabled' | 'refetchInterval' | 'staleTime'
+> {
+  /** Starts with the resource name, which is the first segment of the route's path. */
+  queryKey: QueryKey;
+  queryFn: () => Promise<Data>;
+  /** Stands in for server data until status is 'ready'. Its identity must be stable. */
+  fallbackData: Data;
+  applyWrite?: ApplyWrite<Data>;
+}
+
+export function useDataWithWrites<Data>(
+  data: Data,
+  fetchedAtMs: number,
+  applyWrite: ApplyWrite<Data> | undefined,
+): Data {
+  const writes = useQueuedWrites();
+  return useMemo(() => {
+    if (!applyWrite) return data;
+    return listWritesMissingFrom(writes, fetchedAtMs).reduce(
+      (current, write) => applyWrite(current, write),
+      data,
+    );
+  }, [data, fetchedAtMs, writes, applyWrite]);
+}
+
+/** Cached server data with the user's queued writes on top, so that a refetch cannot hide them. */
+export function useSyncedQuery<Data>({
+  fallbackData,
+  applyWrite,
+  ...options
+}: SyncedQueryOptions<Data>): SyncedQuery<Data> {
+  const query = useQuery(options);
+  const data = useDataWithWrites(query.data ?? fallbackData, query.dataUpdatedAt, applyWrite);
+  return { ...getQueryState(query), data };
+}

@@ -1,0 +1,10 @@
+import type { ScreenGroups } from '../stack';
+
+export type AccountsRoutes = {
+  PendingWrites: undefined;
+  Notifications: undefined;
+  People: undefined;
+  PersonDetail: { userId: string };
+};
+
+export const accountsScreens: ScreenGroups = {};

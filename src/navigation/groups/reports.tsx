@@ -1,0 +1,7 @@
+import type { ScreenGroups } from '../stack';
+
+export type ReportsRoutes = {
+  Reports: undefined;
+};
+
+export const reportsScreens: ScreenGroups = {};

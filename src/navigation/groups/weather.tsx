@@ -1,0 +1,8 @@
+import type { ScreenGroups } from '../stack';
+
+export type WeatherRoutes = {
+  TurfOutlook: undefined;
+  HourlyForecast: { date: string };
+};
+
+export const weatherScreens: ScreenGroups = {};

@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+
+export function DashboardScreen() {
+  const { t } = useTranslation();
+  return <ScrollScreen title={t('tabs.dashboard')} />;
+}
