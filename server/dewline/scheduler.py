@@ -42,6 +42,8 @@ async def run_scheduler(
             seconds=job.interval.total_seconds(),
             next_run_time=get_current_time(),
             misfire_grace_time=None,
+            # A tick during a long run misses the advisory lock, instead of logging a warning.
+            max_instances=2,
         )
     scheduler.start()
     try:

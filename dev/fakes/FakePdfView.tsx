@@ -1,0 +1,3 @@
+export function FakePdfView() {
+  return null;
+}

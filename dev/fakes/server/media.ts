@@ -1,0 +1,5 @@
+import type { RouteHandlers } from './handlers';
+
+export class MediaStore {
+  readonly handlers: RouteHandlers = {};
+}

@@ -1,0 +1,5 @@
+import type { RouteHandlers } from './handlers';
+
+export class PlanStore {
+  readonly handlers: RouteHandlers = {};
+}

@@ -1,0 +1,3 @@
+export function PreviewPdfView() {
+  return null;
+}

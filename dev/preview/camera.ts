@@ -1,0 +1,3 @@
+import type { Camera } from '../../src/adapters/camera';
+
+export const previewCamera: Camera = {};

@@ -1,0 +1,3 @@
+import type { Photos } from '../../src/adapters/photos';
+
+export const previewPhotos: Photos = {};

@@ -1,0 +1,3 @@
+import type { Push } from '../../src/adapters/push';
+
+export const previewPush: Push = {};
