@@ -43,7 +43,7 @@ export default defineConfig({
       timeout: STARTUP_TIMEOUT_MS,
     },
     {
-      command: `npm run export:preview && serve dev/preview/dist --single --no-clipboard --no-compression --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
+      command: `npm run export:preview && serve dev/preview/dist --single --no-clipboard --no-request-logging --no-compression --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
       env: { NO_UPDATE_CHECK: '1' },
       url: PREVIEW_URL,
       timeout: STARTUP_TIMEOUT_MS,
