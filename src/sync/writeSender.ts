@@ -22,8 +22,8 @@ export function createWriteSender(api: ApiClient, files: FileStore): WriteSender
       await api.sendRequest('POST /media', { formData, idempotencyKey: mediaKey });
     },
     deleteFile: (mediaKey) => files.deleteStoredFile(getQueuedFilePath(mediaKey)),
-    async sendWrite({ id, route, recordId, pathParams, body }) {
-      await api.sendRequest(route, { id: recordId, pathParams, body, idempotencyKey: id });
+    async sendWrite({ id, route, recordId, pathParams, query, body }) {
+      await api.sendRequest(route, { id: recordId, pathParams, query, body, idempotencyKey: id });
     },
   };
 }

@@ -16,6 +16,8 @@ export type Write = WriteRequest & {
   recordId: string;
   /** For a route with several path parameters: the values of the others. */
   pathParams?: Record<string, string>;
+  /** Query parameters, such as the reason of a DELETE. */
+  query?: { reason?: string };
   /** Further records that it creates or changes, such as the tasks of a plan. */
   includedIds?: string[];
   /** Writes with the same orderKey are sent in order, even for different records. */
