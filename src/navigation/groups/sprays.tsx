@@ -1,7 +1,17 @@
 import type { ScreenGroups } from '../stack';
 
+export interface ApplicationFormParams {
+  taskId?: string;
+  areaId?: string;
+  machineId?: string;
+  /** An earlier tank mix to start from. */
+  repeatedTankMixId?: string;
+  /** A queued tank mix that the server rejected, to correct and send again. */
+  rejectedTankMixId?: string;
+}
+
 export type SpraysRoutes = {
-  ApplicationForm: { taskId?: string; areaId?: string; machineId?: string } | undefined;
+  ApplicationForm: ApplicationFormParams | undefined;
   ApplicationDetail: { recordId: string };
   ApplicationEdit: { recordId: string };
 };
