@@ -1,0 +1,38 @@
+import { useApi } from '../../context/SessionContext';
+import { fetchWeather, fetchWeatherHours } from '../../services/weather';
+import type { WeatherHourRead, WeatherRead } from '../../types/api';
+import { addLocalDays, DAYS_PER_WEEK, MS_PER_MINUTE } from '../../utils/dates';
+import { NO_WEATHER } from '../../utils/weather';
+import { useToday } from '../common/useNow';
+import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
+
+// The query keys hold no date, so that yesterday's forecast is still found offline.
+const REFETCH_INTERVAL_MS = 15 * MS_PER_MINUTE;
+
+/** Returns the current conditions, and the days from a week ago to a week ahead. */
+export function useWeather(): SyncedQuery<WeatherRead> {
+  const api = useApi();
+  const today = useToday();
+  return useSyncedQuery({
+    queryKey: ['weather', 'days'],
+    queryFn: () =>
+      fetchWeather(api, {
+        from: addLocalDays(today, -DAYS_PER_WEEK),
+        to: addLocalDays(today, DAYS_PER_WEEK),
+      }),
+    fallbackData: NO_WEATHER,
+    refetchInterval: REFETCH_INTERVAL_MS,
+  });
+}
+
+/** Returns the hours from the start of today to a week ahead. */
+export function useWeatherHours(): SyncedQuery<WeatherHourRead[]> {
+  const api = useApi();
+  const today = useToday();
+  return useSyncedQuery<WeatherHourRead[]>({
+    queryKey: ['weather', 'hours'],
+    queryFn: () => fetchWeatherHours(api, { from: today, to: addLocalDays(today, DAYS_PER_WEEK) }),
+    fallbackData: NO_ITEMS,
+    refetchInterval: REFETCH_INTERVAL_MS,
+  });
+}

@@ -1,0 +1,19 @@
+import type { WeatherHourRead, WeatherRead } from '../types/api';
+import type { ApiClient } from './apiClient';
+
+/** Course-local dates, both inclusive. */
+interface DateRange {
+  from: string;
+  to: string;
+}
+
+export function fetchWeather(api: ApiClient, range: DateRange): Promise<WeatherRead> {
+  return api.sendRequest('GET /weather', { query: range });
+}
+
+export async function fetchWeatherHours(
+  api: ApiClient,
+  range: DateRange,
+): Promise<WeatherHourRead[]> {
+  return (await api.sendRequest('GET /weather/hours', { query: range })).items;
+}
