@@ -1,0 +1,75 @@
+import { area as calculateSizeM2 } from '@turf/area';
+
+import { useApi } from '../../context/SessionContext';
+import { fetchAreas } from '../../services/areas';
+import type { QueuedWrite } from '../../sync/writes';
+import type { AreaCreate, AreaRead, AreaUpdate } from '../../types/api';
+import { isGroup } from '../../utils/areas';
+import { sumValues } from '../../utils/numbers';
+import { indexById, insertRecord } from '../../utils/records';
+import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
+
+/** The size is an estimate on a sphere until the server has measured the polygon. */
+function applyAreaChanges(area: AreaRead, changes: AreaCreate | AreaUpdate): AreaRead {
+  const changedArea = { ...area, ...changes };
+  const { polygon, surveyedSizeM2 } = changedArea;
+  if (!polygon || !('polygon' in changes || 'surveyedSizeM2' in changes)) return changedArea;
+  return { ...changedArea, sizeM2: surveyedSizeM2 ?? calculateSizeM2(polygon) };
+}
+
+function buildUnsyncedArea(id: string, fields: AreaCreate): AreaRead {
+  const defaults: AreaRead = {
+    id,
+    courseId: '',
+    name: fields.name,
+    kind: 'other',
+    polygon: null,
+    sizeM2: 0,
+    surveyedSizeM2: null,
+    holeNumber: null,
+    memberIds: [],
+    active: true,
+  };
+  return applyAreaChanges(defaults, fields);
+}
+
+function recalculateGroupSizes(areas: AreaRead[]): AreaRead[] {
+  const activeAreasById = indexById(areas.filter((area) => area.active));
+  return areas.map((area) => {
+    if (!isGroup(area)) return area;
+    const members = area.memberIds.flatMap((id) => activeAreasById.get(id) ?? []);
+    return {
+      ...area,
+      memberIds: members.map(({ id }) => id),
+      sizeM2: sumValues(members.map(({ sizeM2 }) => sizeM2)),
+    };
+  });
+}
+
+function applyAreaWrite(areas: AreaRead[], write: QueuedWrite): AreaRead[] {
+  switch (write.route) {
+    case 'POST /areas':
+      return recalculateGroupSizes(
+        insertRecord(areas, buildUnsyncedArea(write.recordId, write.body)),
+      );
+    case 'PATCH /areas/{id}':
+      return recalculateGroupSizes(
+        areas.map((area) =>
+          area.id === write.recordId ? applyAreaChanges(area, write.body) : area,
+        ),
+      );
+    default:
+      return areas;
+  }
+}
+
+/** Returns every area and group of the course, inactive ones included. */
+export function useAreas(): SyncedQuery<AreaRead[]> {
+  const api = useApi();
+  return useSyncedQuery({
+    queryKey: ['areas'],
+    queryFn: () => fetchAreas(api),
+    fallbackData: NO_ITEMS,
+    applyWrite: applyAreaWrite,
+  });
+}
