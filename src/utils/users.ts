@@ -1,0 +1,12 @@
+import type { UserRead } from '../types/api';
+
+/** The server's defaults for a new user. */
+export const DEFAULT_USER_FIELDS = {
+  role: 'crew',
+  language: 'en',
+  sprayCertNo: null,
+  sprayCertExpiry: null,
+  workingDays: [1, 2, 3, 4, 5],
+  shiftStart: '05:30',
+  shiftEnd: '13:30',
+} satisfies Partial<UserRead>;
