@@ -16,6 +16,8 @@ const fixedColors = {
   headerPanel: '#FFFFFF1A',
   headerStripe: '#FFFFFF0A',
   headerTrack: '#FFFFFF38',
+  turf: '#2C9A69',
+  turfStripe: '#177A50',
 };
 
 const lightColors = {

@@ -1,0 +1,16 @@
+import { useTaskTemplates } from '../../hooks/taskTemplates/useTaskTemplates';
+import { getTaskAppearance } from '../../utils/tasks';
+import { IconTile } from '../common/IconTile';
+import { CutDirectionDial } from './CutDirectionDial';
+
+interface TaskTileProps {
+  task: { type: string; cutDirection?: number | null };
+  size?: number;
+}
+
+/** The task's direction of cut if it has one, and otherwise the icon of its template. */
+export function TaskTile({ task, size }: TaskTileProps) {
+  const { data: templates } = useTaskTemplates();
+  if (task.cutDirection) return <CutDirectionDial direction={task.cutDirection} size={size} />;
+  return <IconTile {...getTaskAppearance(task.type, templates)} size={size} />;
+}

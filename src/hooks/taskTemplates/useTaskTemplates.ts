@@ -1,0 +1,33 @@
+import { useApi } from '../../context/SessionContext';
+import { fetchTaskTemplates } from '../../services/taskTemplates';
+import type { QueuedWrite } from '../../sync/writes';
+import type { TaskTemplateRead } from '../../types/api';
+import { insertRecord, updateRecord } from '../../utils/records';
+import { DEFAULT_TEMPLATE_FIELDS } from '../../utils/taskTemplates';
+import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
+
+function applyTemplateWrite(templates: TaskTemplateRead[], write: QueuedWrite): TaskTemplateRead[] {
+  switch (write.route) {
+    case 'POST /task-templates':
+      return insertRecord(templates, {
+        ...DEFAULT_TEMPLATE_FIELDS,
+        ...write.body,
+        id: write.recordId,
+      });
+    case 'PATCH /task-templates/{id}':
+      return updateRecord(templates, write.recordId, write.body);
+    default:
+      return templates;
+  }
+}
+
+/** Returns every task template of the course, inactive ones included. */
+export function useTaskTemplates(): SyncedQuery<TaskTemplateRead[]> {
+  const api = useApi();
+  return useSyncedQuery({
+    queryKey: ['task-templates'],
+    queryFn: () => fetchTaskTemplates(api),
+    fallbackData: NO_ITEMS,
+    applyWrite: applyTemplateWrite,
+  });
+}
