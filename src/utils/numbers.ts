@@ -2,6 +2,7 @@ const DECIMAL_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const THOUSANDS_PATTERN = /^-?[1-9]\d{0,2},\d{3}$/;
 /** More digits than anyone types, and fewer than a unit conversion's rounding error reaches. */
 const INPUT_SIGNIFICANT_DIGITS = 12;
+const EXACT_FRACTION_DIGITS = 8;
 
 /** "5,000" is five thousand to some users and five to others. */
 export function isAmbiguousDecimal(text: string): boolean {
@@ -33,6 +34,15 @@ export function formatInputNumber(
       ? value.toPrecision(INPUT_SIGNIFICANT_DIGITS)
       : value.toFixed(fractionDigits);
   return String(Number(roundedText));
+}
+
+export function roundNumber(value: number, fractionDigits: number): number {
+  return Number(value.toFixed(fractionDigits));
+}
+
+/** Makes the result of arithmetic on typed decimals safe to compare: 0.1 + 0.2 becomes 0.3. */
+export function removeFloatError(value: number): number {
+  return roundNumber(value, EXACT_FRACTION_DIGITS);
 }
 
 export function sumValues(values: number[]): number {

@@ -20,11 +20,16 @@ export interface DisplayUnit {
   fractionDigits: number;
 }
 
-function defineUnit(symbol: string, size: number, fractionDigits: number, offset = 0): DisplayUnit {
+export function defineUnit(
+  symbol: string,
+  size: number,
+  fractionDigits: number,
+  offset = 0,
+): DisplayUnit {
   return { symbol, size, fractionDigits, offset };
 }
 
-/** Stored units are m², L, kg, L/ha, km/h, °C, mm and m. */
+/** Stored units are m², L, kg, L/ha, km/h, °C, mm, m and h. */
 const DISPLAY_UNITS = {
   area: { metric: defineUnit('m²', 1, 0), us: defineUnit('ft²', M2_PER_SQUARE_FOOT, 0) },
   largeArea: {
@@ -48,6 +53,7 @@ const DISPLAY_UNITS = {
   height: { metric: defineUnit('mm', 1, 1), us: defineUnit('in', MM_PER_INCH, 3) },
   distance: { metric: defineUnit('m', 1, 0), us: defineUnit('ft', METRES_PER_FOOT, 0) },
   longDistance: { metric: defineUnit('km', 1000, 1), us: defineUnit('mi', KM_PER_MILE * 1000, 1) },
+  meterHours: { metric: defineUnit('h', 1, 2), us: defineUnit('h', 1, 2) },
 } satisfies Record<string, Record<UnitSystem, DisplayUnit>>;
 
 export type QuantityKind = keyof typeof DISPLAY_UNITS;

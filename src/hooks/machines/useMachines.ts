@@ -2,11 +2,12 @@ import { useApi } from '../../context/SessionContext';
 import { fetchMachines } from '../../services/machines';
 import type { QueuedWrite } from '../../sync/writes';
 import type { MachineCreate, MachineRead } from '../../types/api';
+import { deriveServiceState } from '../../utils/machines';
 import { insertRecord, updateRecord } from '../../utils/records';
 import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
 
 function buildUnsyncedMachine(id: string, fields: MachineCreate): MachineRead {
-  return {
+  return deriveServiceState({
     courseId: '',
     category: 'other',
     hourMeter: 0,
@@ -18,7 +19,21 @@ function buildUnsyncedMachine(id: string, fields: MachineCreate): MachineRead {
     ...fields,
     id,
     lastServiceMeter: fields.lastServiceMeter ?? fields.hourMeter ?? 0,
-  };
+  });
+}
+
+function updateMachine(
+  machines: MachineRead[],
+  machineId: string | undefined,
+  getChanges: (machine: MachineRead) => Partial<MachineRead>,
+): MachineRead[] {
+  const machine = machines.find(({ id }) => id === machineId);
+  if (!machine) return machines;
+  return updateRecord(
+    machines,
+    machine.id,
+    deriveServiceState({ ...machine, ...getChanges(machine) }),
+  );
 }
 
 function applyMachineWrite(machines: MachineRead[], write: QueuedWrite): MachineRead[] {
@@ -26,7 +41,15 @@ function applyMachineWrite(machines: MachineRead[], write: QueuedWrite): Machine
     case 'POST /machines':
       return insertRecord(machines, buildUnsyncedMachine(write.recordId, write.body));
     case 'PATCH /machines/{id}':
-      return updateRecord(machines, write.recordId, write.body);
+      return updateMachine(machines, write.recordId, () => write.body);
+    case 'POST /machine-logs':
+      return updateMachine(machines, write.body.machineId, ({ hourMeter }) => ({
+        hourMeter: Math.max(hourMeter, write.body.meterEnd ?? 0),
+      }));
+    case 'POST /machines/{id}/services':
+      return updateMachine(machines, write.pathParams?.id, ({ lastServiceMeter }) => ({
+        lastServiceMeter: Math.max(lastServiceMeter, write.body.hourMeter),
+      }));
     default:
       return machines;
   }
@@ -41,4 +64,11 @@ export function useMachines(): SyncedQuery<MachineRead[]> {
     fallbackData: NO_ITEMS,
     applyWrite: applyMachineWrite,
   });
+}
+
+export function useMachine(
+  machineId: string | null | undefined,
+): SyncedQuery<MachineRead | undefined> {
+  const machines = useMachines();
+  return { ...machines, data: machines.data.find(({ id }) => id === machineId) };
 }

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_LENGTHS } from '../../utils/validation';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Input } from '../common/Input';
+import { runAfterSheetCloses, Sheet } from '../common/Sheet';
+import { FieldFrame } from '../forms/FieldFrame';
+
+interface DeleteRecordSheetProps {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  isReasonRequired: boolean;
+  /** Runs once the sheet has left the screen. reason is undefined unless isReasonRequired. */
+  onDelete: (reason: string | undefined) => void;
+  onClose: () => void;
+}
+
+export function DeleteRecordSheet({
+  message,
+  isReasonRequired,
+  onDelete,
+  ...sheetProps
+}: DeleteRecordSheetProps) {
+  const { t } = useTranslation();
+  const [reason, setReason] = useState('');
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const isReasonMissing = isReasonRequired && reason.trim() === '';
+  const error = hasSubmitted && isReasonMissing ? t('validation.required') : undefined;
+
+  function confirmDeletion(): void {
+    setHasSubmitted(true);
+    if (isReasonMissing) return;
+    sheetProps.onClose();
+    runAfterSheetCloses(() => onDelete(reason.trim() || undefined));
+  }
+
+  return (
+    <Sheet
+      {...sheetProps}
+      footer={
+        <>
+          <Button
+            label={t('corrections.confirmDeletion')}
+            variant="danger"
+            onPress={confirmDeletion}
+          />
+          <Button label={t('common.cancel')} variant="outline" onPress={sheetProps.onClose} />
+        </>
+      }
+    >
+      <AppText color="textSecondary">{message}</AppText>
+      {isReasonRequired && (
+        <FieldFrame
+          label={t('corrections.deletionReason')}
+          hint={t('form.correctionReasonHint')}
+          error={error}
+        >
+          <Input
+            aria-label={t('corrections.deletionReason')}
+            value={reason}
+            onChangeText={setReason}
+            maxLength={MAX_LENGTHS.longText}
+            isInvalid={Boolean(error)}
+            multiline
+          />
+        </FieldFrame>
+      )}
+    </Sheet>
+  );
+}

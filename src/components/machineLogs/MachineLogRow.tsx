@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useFormat } from '../../hooks/common/useFormat';
+import type { MachineLogRead } from '../../types/api';
+import { joinDetails } from '../../utils/lists';
+import { RecordRow } from '../corrections/RecordRow';
+
+interface MachineLogRowProps {
+  log: MachineLogRead;
+  /** For a list of one machine's logs, where the operator is the title. */
+  isMachineHidden?: boolean;
+}
+
+export function MachineLogRow({ log, isMachineHidden }: MachineLogRowProps) {
+  const navigation = useNavigation();
+  const { formatDuration, formatRelativeDate } = useFormat();
+  return (
+    <RecordRow
+      record={log}
+      title={isMachineHidden ? log.userName : log.machineName}
+      subtitle={joinDetails(!isMachineHidden && log.userName, formatRelativeDate(log.date))}
+      valueText={formatDuration(log.minutes)}
+      onPress={() => navigation.navigate('MachineLogDetail', { logId: log.id })}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { useApi } from '../../context/SessionContext';
+import { fetchProducts } from '../../services/products';
+import type { QueuedWrite } from '../../sync/writes';
+import type { ProductCreate, ProductRead } from '../../types/api';
+import { insertRecord, updateRecord } from '../../utils/records';
+import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
+
+function buildUnsyncedProduct(id: string, fields: ProductCreate): ProductRead {
+  return {
+    courseId: '',
+    category: 'other',
+    manufacturer: '',
+    regNumber: '',
+    activeIngredient: '',
+    resistanceGroups: [],
+    labelRateUnit: null,
+    reEntryHours: 0,
+    regulatorBaseC: null,
+    regulatorTargetDegreeDays: null,
+    active: true,
+    ...fields,
+    id,
+  };
+}
+
+function applyProductWrite(products: ProductRead[], write: QueuedWrite): ProductRead[] {
+  switch (write.route) {
+    case 'POST /products':
+      return insertRecord(products, buildUnsyncedProduct(write.recordId, write.body));
+    case 'PATCH /products/{id}':
+      return updateRecord(products, write.recordId, write.body);
+    default:
+      return products;
+  }
+}
+
+/** Returns every product of the course, inactive ones included. */
+export function useProducts(): SyncedQuery<ProductRead[]> {
+  const api = useApi();
+  return useSyncedQuery({
+    queryKey: ['products'],
+    queryFn: () => fetchProducts(api),
+    fallbackData: NO_ITEMS,
+    applyWrite: applyProductWrite,
+  });
+}
