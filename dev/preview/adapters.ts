@@ -4,11 +4,11 @@ import type { Adapters } from '../../src/adapters';
 import type { Connectivity } from '../../src/adapters/connectivity';
 import type { Sharing } from '../../src/adapters/sharing';
 import { FakeDatePicker } from '../fakes/FakeDatePicker';
-import { FakeMapView } from '../fakes/FakeMapView';
 import { previewCamera } from './camera';
 import { previewFiles } from './files';
 import { previewLocation } from './location';
 import { previewPhotos } from './photos';
+import { PreviewMapView } from './PreviewMapView';
 import { PreviewPdfView } from './PreviewPdfView';
 import { previewPush } from './push';
 
@@ -45,6 +45,6 @@ export const previewAdapters: Adapters = {
   sharing: previewSharing,
   openSystemSettings: async () => window.alert('On a phone, this opens Settings.'),
   DatePicker: FakeDatePicker,
-  MapView: FakeMapView,
+  MapView: PreviewMapView,
   PdfView: PreviewPdfView,
 };

@@ -1,0 +1,68 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Coordinates } from '../../adapters/location';
+import type { MapMarker } from '../../adapters/mapView';
+import { useAreas } from '../../hooks/areas/useAreas';
+import { useCourseMap } from '../../hooks/map/useCourseMap';
+import { useMapFrame } from '../../hooks/map/useMapFrame';
+import { setPolygonVariant } from '../../utils/coursePolygons';
+import { expandBounds, getBoundsAround, getGeometryBounds } from '../../utils/geometry';
+import { createProjection } from '../../utils/mapProjection';
+import { getMarkerPlacement, MarkerSymbol } from './MarkerSymbol';
+import { OutlineShapes } from './OutlineShapes';
+
+const SURROUNDINGS_M = 55;
+
+interface CourseOutlineProps {
+  /** The area or group to highlight. */
+  areaId?: string | null;
+  pin?: (Coordinates & Pick<MapMarker, 'tone' | 'icon'>) | null;
+  height?: number;
+}
+
+/**
+ * A still drawing of the course, centred on the pin or else on the highlighted area.
+ * It works offline, and renders nothing for a course without shapes.
+ */
+export function CourseOutline({ areaId, pin, height = 200 }: CourseOutlineProps) {
+  const { t } = useTranslation();
+  const courseMap = useCourseMap();
+  const area = useAreas().data.find(({ id }) => id === areaId);
+  const { frame, onLayout } = useMapFrame();
+
+  const { polygons, shapeBounds } = useMemo(() => {
+    const areaIds = area ? [area.id, ...area.memberIds] : [];
+    const areaPolygons = courseMap.polygons.filter(({ id }) => areaIds.includes(id));
+    const areaBounds = getGeometryBounds(areaPolygons.map(({ geometry }) => geometry));
+    return {
+      polygons: setPolygonVariant(courseMap.polygons, areaIds, 'highlighted'),
+      shapeBounds: areaBounds ? expandBounds(areaBounds, SURROUNDINGS_M) : courseMap.bounds,
+    };
+  }, [area, courseMap]);
+  if (!shapeBounds || polygons.length === 0) return null;
+
+  const bounds = pin ? getBoundsAround(pin, SURROUNDINGS_M) : shapeBounds;
+  const projection = createProjection(bounds, { ...frame, height });
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={area ? t('map.outlineOfArea', { area: area.name }) : t('map.outline')}
+      onLayout={onLayout}
+      style={[styles.outline, { height }]}
+    >
+      <OutlineShapes polygons={polygons} projection={projection} />
+      {pin && (
+        <View style={getMarkerPlacement('pin', projection.convertToPixels(pin))}>
+          <MarkerSymbol shape="pin" tone={pin.tone} icon={pin.icon} isSelected />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { overflow: 'hidden' },
+});
