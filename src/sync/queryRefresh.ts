@@ -17,6 +17,7 @@ const REFERENCE_DATA_SOURCES: Record<string, string[]> = {
   machines: ['machines', 'machine-logs', 'machine-services'],
   products: ['products'],
   'task-templates': ['task-templates', 'areas'],
+  timezones: [],
   weather: ['course'],
 };
 

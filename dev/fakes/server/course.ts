@@ -1,5 +1,5 @@
 import type { CourseRead } from '../../../src/types/api';
-import type { RouteHandlers } from './handlers';
+import { buildPage, type RouteHandlers } from './handlers';
 
 export const COURSE_ID = '6f1d2c3a-8b4e-4c5d-9e6f-7a8b9c0d1e2f';
 
@@ -24,6 +24,7 @@ export class CourseStore {
   };
 
   readonly handlers: RouteHandlers = {
+    'GET /timezones': () => buildPage(['America/Chicago', 'America/New_York', 'Europe/Madrid']),
     'GET /course': () => this.record,
     'PATCH /course': ({ body }) => Object.assign(this.record, body),
   };

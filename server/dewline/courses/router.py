@@ -1,8 +1,9 @@
 from dewline.auth.dependencies import CurrentAdmin, CurrentUser
 from dewline.courses import service
-from dewline.courses.schemas import CourseRead, CourseUpdate
+from dewline.courses.schemas import CITY_TIMEZONES, CourseRead, CourseUpdate
 from dewline.database import DatabaseSession
 from dewline.media.service import get_course_media
+from dewline.pagination import Page
 from dewline.routing import create_router
 
 router = create_router("course")
@@ -23,3 +24,9 @@ async def update_course(
     service.update_course(course=admin.course, changes=body)
     await service.load_boundary(session, course=admin.course)
     return CourseRead.model_validate(admin.course)
+
+
+@router.get("/timezones")
+async def list_timezones(_admin: CurrentAdmin) -> Page[str]:
+    """Return the IANA names to choose from. A phone's JavaScript engine cannot list them."""
+    return Page(items=CITY_TIMEZONES)

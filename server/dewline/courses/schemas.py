@@ -20,6 +20,12 @@ from dewline.schemas import (
 
 # Some systems list these two files among the zones, but no phone knows them.
 TIMEZONES = available_timezones() - {"localtime", "Factory"}
+TIMEZONE_REGIONS = {
+    *("Africa", "America", "Antarctica", "Arctic", "Asia"),
+    *("Atlantic", "Australia", "Europe", "Indian", "Pacific"),
+}
+# Leaves out legacy names such as "US/Eastern" and fixed offsets such as "Etc/GMT+5".
+CITY_TIMEZONES = sorted(name for name in TIMEZONES if name.split("/")[0] in TIMEZONE_REGIONS)
 
 
 def validate_timezone(timezone: str) -> str:
