@@ -61,15 +61,29 @@ function identifyRecord(record: ApplicationRecordRead): Pick<Write, 'recordId' |
   return { recordId: record.id, summary: joinDetails(record.productName, record.areaName) };
 }
 
-export function buildApplicationUpdate(record: ApplicationRecordRead, changes: ApplicationRecordUpdate): Write {
+export function buildApplicationUpdate(
+  record: ApplicationRecordRead,
+  changes: ApplicationRecordUpdate,
+): Write {
   return { ...identifyRecord(record), route: 'PATCH /application-records/{id}', body: changes };
 }
 
-export function buildApplicationDeletion(record: ApplicationRecordRead, reason: string | undefined): Write {
-  return { ...identifyRecord(record), route: 'DELETE /application-records/{id}', query: { reason } };
+export function buildApplicationDeletion(
+  record: ApplicationRecordRead,
+  reason: string | undefined,
+): Write {
+  return {
+    ...identifyRecord(record),
+    route: 'DELETE /application-records/{id}',
+    query: { reason },
+  };
 }
 
-export function buildApplicationAmendment(record: ApplicationRecordRead, amendmentId: string, changes: AmendmentCreate): Write {
+export function buildApplicationAmendment(
+  record: ApplicationRecordRead,
+  amendmentId: string,
+  changes: AmendmentCreate,
+): Write {
   return {
     ...identifyRecord(record),
     route: 'POST /application-records/{id}/amendments',

@@ -12,11 +12,16 @@ export function calculateRestrictionEnd(endAt: string, reEntryHours: number): st
 }
 
 /** Returns the restrictions that end after instant, the last to end first. */
-export function listActiveRestrictions(restrictions: Restriction[], instant: Instant): Restriction[] {
+export function listActiveRestrictions(
+  restrictions: Restriction[],
+  instant: Instant,
+): Restriction[] {
   const instantMs = new Date(instant).getTime();
   return restrictions
     .filter(({ restrictedUntil }) => Date.parse(restrictedUntil) > instantMs)
-    .sort((first, second) => Date.parse(second.restrictedUntil) - Date.parse(first.restrictedUntil));
+    .sort(
+      (first, second) => Date.parse(second.restrictedUntil) - Date.parse(first.restrictedUntil),
+    );
 }
 
 /** Returns the restriction that keeps an area or group closed for longest after instant. */
@@ -36,7 +41,9 @@ export function buildTankRestrictions(
   tank: TankMixCreate,
   { areas, products }: { areas: AreaRead[]; products: ProductRead[] },
 ): RestrictionRead[] {
-  const tankProducts = products.filter(({ id }) => tank.products.some(({ productId }) => productId === id));
+  const tankProducts = products.filter(({ id }) =>
+    tank.products.some(({ productId }) => productId === id),
+  );
   const reEntryHours = Math.max(0, ...tankProducts.map((product) => product.reEntryHours));
   return areas
     .filter(({ id }) => tank.areaIds.includes(id))
@@ -47,7 +54,9 @@ export function buildTankRestrictions(
         areaId: area.id,
         areaName: area.name,
         memberAreaIds,
-        restrictedAreaIds: areas.filter((other) => hasSharedMember(other, memberAreaIds)).map(({ id }) => id),
+        restrictedAreaIds: areas
+          .filter((other) => hasSharedMember(other, memberAreaIds))
+          .map(({ id }) => id),
         productNames: tankProducts.map(({ name }) => name),
         startAt: tank.startAt,
         endAt: tank.endAt,

@@ -19,30 +19,35 @@ export function FungicideIntervalCard({ fungicides }: { fungicides: FungicideSta
         {t('treatments.fungicideTitle')}
       </AppText>
       {fungicides.length === 0 && <NoteBox text={t('treatments.noFungicide')} />}
-      {fungicides.map(({ tankMixId, areaNames, productNames, resistanceGroups, elapsedDays }, index) => (
-        <Fragment key={tankMixId}>
-          {index > 0 && (
-            <View style={styles.divider}>
-              <Divider />
-            </View>
-          )}
-          <Row accessible gap={spacing.gap}>
-            <FlexColumn>
-              <AppText variant="strong">{areaNames.join(', ')}</AppText>
-              <AppText variant="secondary">
-                {joinDetails(
-                  productNames.join(', '),
-                  resistanceGroups.length > 0 &&
-                    t('treatments.groups', { count: resistanceGroups.length, groups: resistanceGroups.join(', ') }),
-                )}
+      {fungicides.map(
+        ({ tankMixId, areaNames, productNames, resistanceGroups, elapsedDays }, index) => (
+          <Fragment key={tankMixId}>
+            {index > 0 && (
+              <View style={styles.divider}>
+                <Divider />
+              </View>
+            )}
+            <Row accessible gap={spacing.gap}>
+              <FlexColumn>
+                <AppText variant="strong">{areaNames.join(', ')}</AppText>
+                <AppText variant="secondary">
+                  {joinDetails(
+                    productNames.join(', '),
+                    resistanceGroups.length > 0 &&
+                      t('treatments.groups', {
+                        count: resistanceGroups.length,
+                        groups: resistanceGroups.join(', '),
+                      }),
+                  )}
+                </AppText>
+              </FlexColumn>
+              <AppText variant="strong">
+                {elapsedDays === 0 ? t('time.today') : t('time.daysAgo', { count: elapsedDays })}
               </AppText>
-            </FlexColumn>
-            <AppText variant="strong">
-              {elapsedDays === 0 ? t('time.today') : t('time.daysAgo', { count: elapsedDays })}
-            </AppText>
-          </Row>
-        </Fragment>
-      ))}
+            </Row>
+          </Fragment>
+        ),
+      )}
     </Card>
   );
 }

@@ -24,7 +24,10 @@ export function RegulatorProgressCard({ regulators }: { regulators: RegulatorSta
       <View style={styles.list}>
         {regulators.length === 0 && <NoteBox text={t('treatments.noRegulator')} />}
         {regulators.map((regulator) => (
-          <RegulatorProgress key={`${regulator.tankMixId} ${regulator.productNames}`} regulator={regulator} />
+          <RegulatorProgress
+            key={`${regulator.tankMixId} ${regulator.productNames}`}
+            regulator={regulator}
+          />
         ))}
       </View>
     </Card>
@@ -58,7 +61,11 @@ function RegulatorProgress({ regulator }: { regulator: RegulatorStatusRead }) {
         <AppText variant="strong">{regulator.areaNames.join(', ')}</AppText>
         <DueBadge dueDate={regulator.dueDate} />
       </Row>
-      <ProgressBar fraction={fraction} label={progressText} color={fraction < 1 ? 'primary' : 'danger'} />
+      <ProgressBar
+        fraction={fraction}
+        label={progressText}
+        color={fraction < 1 ? 'primary' : 'danger'}
+      />
       <View>
         <AppText variant="label">{progressText}</AppText>
         <AppText variant="secondary">
@@ -70,7 +77,10 @@ function RegulatorProgress({ regulator }: { regulator: RegulatorStatusRead }) {
         </AppText>
       </View>
       {regulator.missingDayCount > 0 && (
-        <NoteBox tone="warning" text={t('treatments.missingWeather', { count: regulator.missingDayCount })} />
+        <NoteBox
+          tone="warning"
+          text={t('treatments.missingWeather', { count: regulator.missingDayCount })}
+        />
       )}
     </View>
   );

@@ -17,7 +17,8 @@ interface RestrictionBannerProps {
 /** Shows one banner per tank mix whose areas are still closed. */
 export function RestrictionBanner({ areaId, at = 0 }: RestrictionBannerProps) {
   const restrictions = listActiveRestrictions(useRestrictions().data, at).filter(
-    ({ restrictedAreaIds }) => areaId === undefined || restrictedAreaIds.some((id) => id === areaId),
+    ({ restrictedAreaIds }) =>
+      areaId === undefined || restrictedAreaIds.some((id) => id === areaId),
   );
   const groups = groupItems(restrictions, (item) => `${item.tankMixId} ${item.restrictedUntil}`);
   return [...groups].map(([key, group]) => <TankBanner key={key} restrictions={group} />);
@@ -34,7 +35,9 @@ function TankBanner({ restrictions }: { restrictions: Restriction[] }) {
     time: formatShortDateTime(restriction.restrictedUntil),
   });
   if (restriction.isUnsent) {
-    return <Banner tone="danger" icon="bullhorn" title={title} message={t('restrictions.unsent')} />;
+    return (
+      <Banner tone="danger" icon="bullhorn" title={title} message={t('restrictions.unsent')} />
+    );
   }
   const message = t('restrictions.products', { products: restriction.productNames.join(', ') });
   return <Banner tone="warning" icon="hand-back-right" title={title} message={message} />;

@@ -12,6 +12,8 @@ interface DeleteRecordSheetProps {
   isOpen: boolean;
   title: string;
   message: string;
+  confirmLabel?: string;
+  reasonLabel?: string;
   isReasonRequired: boolean;
   /** Runs once the sheet has left the screen. reason is undefined unless isReasonRequired. */
   onDelete: (reason: string | undefined) => void;
@@ -20,6 +22,8 @@ interface DeleteRecordSheetProps {
 
 export function DeleteRecordSheet({
   message,
+  confirmLabel,
+  reasonLabel,
   isReasonRequired,
   onDelete,
   ...sheetProps
@@ -28,6 +32,7 @@ export function DeleteRecordSheet({
   const [reason, setReason] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isReasonMissing = isReasonRequired && reason.trim() === '';
+  const fieldLabel = reasonLabel ?? t('corrections.deletionReason');
   const error = hasSubmitted && isReasonMissing ? t('validation.required') : undefined;
 
   function confirmDeletion(): void {
@@ -43,7 +48,7 @@ export function DeleteRecordSheet({
       footer={
         <>
           <Button
-            label={t('corrections.confirmDeletion')}
+            label={confirmLabel ?? t('corrections.confirmDeletion')}
             variant="danger"
             onPress={confirmDeletion}
           />
@@ -53,13 +58,9 @@ export function DeleteRecordSheet({
     >
       <AppText color="textSecondary">{message}</AppText>
       {isReasonRequired && (
-        <FieldFrame
-          label={t('corrections.deletionReason')}
-          hint={t('form.correctionReasonHint')}
-          error={error}
-        >
+        <FieldFrame label={fieldLabel} hint={t('form.correctionReasonHint')} error={error}>
           <Input
-            aria-label={t('corrections.deletionReason')}
+            aria-label={fieldLabel}
             value={reason}
             onChangeText={setReason}
             maxLength={MAX_LENGTHS.longText}

@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
@@ -11,18 +11,20 @@ import { CorrectedBadge } from './CorrectedBadge';
 interface RecordRowProps extends Omit<ComponentProps<typeof ListRow>, 'badges' | 'trailing'> {
   record: UserRecord;
   valueText: string;
+  /** Shown instead of the "Corrected" badge. */
+  statusBadge?: ReactElement;
 }
 
 /** A logged record in a list, with its figure at the end and its sync and correction badges. */
-export function RecordRow({ record, valueText, ...rowProps }: RecordRowProps) {
+export function RecordRow({ record, valueText, statusBadge, ...rowProps }: RecordRowProps) {
   const isUnsent = useUnsentWrite(record.id) !== undefined;
   return (
     <ListRow
       {...rowProps}
       badges={
-        (isUnsent || record.correctedAt !== null) && (
+        (isUnsent || statusBadge || record.correctedAt !== null) && (
           <>
-            <CorrectedBadge correctedAt={record.correctedAt} />
+            {statusBadge ?? <CorrectedBadge correctedAt={record.correctedAt} />}
             <SyncBadge recordId={record.id} />
           </>
         )

@@ -1,6 +1,11 @@
 import type { QueuedWrite } from '../../sync/writes';
 import type { ApplicationRecordRead } from '../../types/api';
-import { applyRecordChanges, buildLockFields, buildTankRecords, type ApplicationReferences } from '../../utils/applications/recordChanges';
+import {
+  applyRecordChanges,
+  buildLockFields,
+  buildTankRecords,
+  type ApplicationReferences,
+} from '../../utils/applications/recordChanges';
 import { insertRecord, removeRecord, updateRecord } from '../../utils/records';
 
 type AmendmentWrite = Extract<QueuedWrite, { route: 'POST /application-records/{id}/amendments' }>;
@@ -20,7 +25,10 @@ function applyAmendment(
     amendmentReason: body.reason,
     amendmentAuthorName: references.operator.name,
   };
-  const linkedRecords = updateRecord(records, recordId, { amendedById: amendment.id, locked: true });
+  const linkedRecords = updateRecord(records, recordId, {
+    amendedById: amendment.id,
+    locked: true,
+  });
   return insertRecord(linkedRecords, amendment);
 }
 

@@ -3,7 +3,11 @@ import { useCallback, useMemo } from 'react';
 import { useApi } from '../../context/SessionContext';
 import { fetchRestrictions } from '../../services/applications';
 import { isUnsent, type QueuedWrite } from '../../sync/writes';
-import { buildTankRestrictions, listActiveRestrictions, type Restriction } from '../../utils/restrictions';
+import {
+  buildTankRestrictions,
+  listActiveRestrictions,
+  type Restriction,
+} from '../../utils/restrictions';
 import { useAreas } from '../areas/useAreas';
 import { useNow } from '../common/useNow';
 import { useProducts } from '../products/useProducts';
@@ -23,7 +27,10 @@ export function useRestrictions(): SyncedQuery<Restriction[]> {
     (restrictions: Restriction[], write: QueuedWrite): Restriction[] => {
       if (write.route !== 'POST /tank-mixes') return restrictions;
       if (restrictions.some(({ tankMixId }) => tankMixId === write.recordId)) return restrictions;
-      const tankRestrictions = buildTankRestrictions(write.recordId, write.body, { areas, products });
+      const tankRestrictions = buildTankRestrictions(write.recordId, write.body, {
+        areas,
+        products,
+      });
       return [
         ...tankRestrictions.map((restriction) => ({ ...restriction, isUnsent: isUnsent(write) })),
         ...restrictions,

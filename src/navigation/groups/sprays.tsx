@@ -4,6 +4,8 @@ export interface ApplicationFormParams {
   taskId?: string;
   areaId?: string;
   machineId?: string;
+  /** When the task was started. */
+  startedAt?: string | null;
   /** An earlier tank mix to start from. */
   repeatedTankMixId?: string;
   /** A queued tank mix that the server rejected, to correct and send again. */

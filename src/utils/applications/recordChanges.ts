@@ -29,10 +29,22 @@ export interface ApplicationReferences {
 
 type ProductSnapshot = Pick<
   ApplicationRecordRead,
-  'productId' | 'productName' | 'productCategory' | 'manufacturer' | 'regNumber' | 'activeIngredient' | 'resistanceGroups' | 'maxRatePerHa' | 'reEntryHours' | 'unit'
+  | 'productId'
+  | 'productName'
+  | 'productCategory'
+  | 'manufacturer'
+  | 'regNumber'
+  | 'activeIngredient'
+  | 'resistanceGroups'
+  | 'maxRatePerHa'
+  | 'reEntryHours'
+  | 'unit'
 >;
 
-type AreaSnapshot = Pick<ApplicationRecordRead, 'areaId' | 'areaName' | 'memberAreaIds' | 'memberAreaNames'>;
+type AreaSnapshot = Pick<
+  ApplicationRecordRead,
+  'areaId' | 'areaName' | 'memberAreaIds' | 'memberAreaNames'
+>;
 
 /** The values of the fields that a tank mix may omit, and of those that only the server sets. */
 const RECORD_DEFAULTS = {
@@ -91,7 +103,9 @@ function copyArea(area: AreaRead, areas: Map<string, AreaRead>): AreaSnapshot {
 }
 
 /** The lock counts from the server's receipt, which for an unsent write is now at the earliest. */
-export function buildLockFields(sentAtMs: number | null): Pick<ApplicationRecordRead, 'createdAt' | 'locksAt' | 'locked'> {
+export function buildLockFields(
+  sentAtMs: number | null,
+): Pick<ApplicationRecordRead, 'createdAt' | 'locksAt' | 'locked'> {
   const receivedAtMs = sentAtMs ?? Date.now();
   return {
     createdAt: new Date(receivedAtMs).toISOString(),
@@ -102,7 +116,11 @@ export function buildLockFields(sentAtMs: number | null): Pick<ApplicationRecord
 
 /** Returns one record per product and area, with the tank's amounts split by area size. */
 export function buildTankRecords(
-  { recordId: tankMixId, body, sentAtMs }: { recordId: string; body: TankMixCreate; sentAtMs: number | null },
+  {
+    recordId: tankMixId,
+    body,
+    sentAtMs,
+  }: { recordId: string; body: TankMixCreate; sentAtMs: number | null },
   { operator, ...references }: ApplicationReferences,
 ): ApplicationRecordRead[] {
   const { products: tankProducts, areaIds, ...tank } = body;

@@ -22,11 +22,19 @@ export function calculateTotalQuantity(rate: number, rateUnit: RateUnit, areaM2:
   return (convertToRatePerHa(rate, rateUnit) * areaM2) / M2_PER_HECTARE;
 }
 
-export function isRateAboveMaximum(rate: number, rateUnit: RateUnit, maxRatePerHa: number): boolean {
+export function isRateAboveMaximum(
+  rate: number,
+  rateUnit: RateUnit,
+  maxRatePerHa: number,
+): boolean {
   return exceedsLimit(convertToRatePerHa(rate, rateUnit), maxRatePerHa);
 }
 
-export function isTotalAboveMaximum(totalQty: number, areaM2: number, maxRatePerHa: number): boolean {
+export function isTotalAboveMaximum(
+  totalQty: number,
+  areaM2: number,
+  maxRatePerHa: number,
+): boolean {
   const maxQuantity = (maxRatePerHa * areaM2) / M2_PER_HECTARE;
   return exceedsLimit(totalQty, maxQuantity * (1 + TOTAL_TOLERANCE));
 }
@@ -50,7 +58,12 @@ interface OperatingConditions {
   windKph: number;
 }
 
-export function listOperatingWarnings({ certNo, certExpiry, applicationDate, windKph }: OperatingConditions): ApplicationWarning[] {
+export function listOperatingWarnings({
+  certNo,
+  certExpiry,
+  applicationDate,
+  windKph,
+}: OperatingConditions): ApplicationWarning[] {
   const warnings: ApplicationWarning[] = [];
   if (!certNo) warnings.push('missingCertificate');
   else if (certExpiry && certExpiry < applicationDate) warnings.push('expiredCertificate');

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useFormat } from '../../hooks/common/useFormat';
+import type { ApplicationRecordRead } from '../../types/api';
+import { formatAmount } from '../../utils/applications/amounts';
+import { joinDetails } from '../../utils/lists';
+import { RecordRow } from '../corrections/RecordRow';
+import { AmendmentBadge } from './AmendmentBadge';
+
+export function ApplicationRow({ record }: { record: ApplicationRecordRead }) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  return (
+    <RecordRow
+      record={record}
+      title={record.productName}
+      subtitle={joinDetails(
+        record.areaName,
+        record.userName,
+        format.formatDateTime(record.startAt),
+      )}
+      valueText={formatAmount(record.totalQty, record.rateUnit, format)}
+      statusBadge={record.amendsId ? <AmendmentBadge isVoided={record.voided} /> : undefined}
+      onPress={() => navigation.navigate('ApplicationDetail', { recordId: record.id })}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+/** An amount is a quantity of product, stored in litres or kilograms. */
+
+import type { RateUnit } from '../../types/api';
+import { formatInputNumber } from '../numbers';
+import type { QuantityFormatter } from '../quantityFormatter';
+import { convertFromRatePerHa, getRateUnitSymbol } from '../rateUnits';
+import { convertToDisplay, getDisplayUnit, type DisplayUnit } from '../units';
+
+const RATE_FRACTION_DIGITS = 4;
+
+/** An amount is shown in the unit in which its rate measures the product. */
+export const AMOUNT_UNITS: Record<RateUnit, DisplayUnit> = {
+  'L/ha': getDisplayUnit('volume', 'metric'),
+  'mL/ha': getDisplayUnit('smallVolume', 'metric'),
+  'floz/1000ft2': getDisplayUnit('smallVolume', 'us'),
+  'floz/acre': getDisplayUnit('smallVolume', 'us'),
+  'kg/ha': getDisplayUnit('mass', 'metric'),
+  'g/ha': getDisplayUnit('smallMass', 'metric'),
+  'g/m2': getDisplayUnit('mass', 'metric'),
+  'oz/1000ft2': getDisplayUnit('smallMass', 'us'),
+  'oz/acre': getDisplayUnit('smallMass', 'us'),
+  'lb/1000ft2': getDisplayUnit('mass', 'us'),
+  'lb/acre': getDisplayUnit('mass', 'us'),
+};
+
+/** Keeps at least three significant digits, so that a small dose never rounds to 0. */
+function countFractionDigits(value: number): number {
+  if (value >= 100) return 1;
+  return value >= 1 || value <= 0 ? 2 : 2 - Math.floor(Math.log10(value));
+}
+
+export function formatRate(rate: number, rateUnit: RateUnit, format: QuantityFormatter): string {
+  return `${format.formatNumber(rate, RATE_FRACTION_DIGITS)} ${getRateUnitSymbol(rateUnit)}`;
+}
+
+/** Rounds down, so that the figure shown is itself an allowed rate. */
+export function formatMaximumRate(
+  maxRatePerHa: number,
+  rateUnit: RateUnit,
+  format: QuantityFormatter,
+): string {
+  const rate = convertFromRatePerHa(maxRatePerHa, rateUnit);
+  const scale = 10 ** countFractionDigits(rate);
+  // formatInputNumber removes the conversion's error, which would turn 700 into 699.9.
+  return formatRate(Math.floor(Number(formatInputNumber(rate * scale))) / scale, rateUnit, format);
+}
+
+export function formatAmount(
+  amount: number,
+  rateUnit: RateUnit,
+  format: QuantityFormatter,
+): string {
+  const unit = AMOUNT_UNITS[rateUnit];
+  const value = convertToDisplay(amount, unit);
+  return `${format.formatNumber(value, countFractionDigits(value))} ${unit.symbol}`;
+}
+
+export function formatAmountInput(amount: number | null, rateUnit: RateUnit): string {
+  if (amount === null) return '';
+  const value = convertToDisplay(amount, AMOUNT_UNITS[rateUnit]);
+  return formatInputNumber(value, countFractionDigits(value));
+}
