@@ -1,5 +1,5 @@
 import cases from '../../dev/rule-cases/plan-ids.json';
-import { derivePlanId } from './planIds';
+import { derivePlanId, findPlanDate } from './planIds';
 
 test.each(cases)(
   'derives the id of the $scope plan of $date',
@@ -7,3 +7,7 @@ test.each(cases)(
     expect(derivePlanId(courseId, scope, date)).toBe(expectedId);
   },
 );
+
+test.each(cases)('finds $date from its $scope plan id', ({ courseId, date, expectedId }) => {
+  expect(findPlanDate(courseId, expectedId, '2027-06-01')).toBe(date);
+});
