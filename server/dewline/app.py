@@ -9,6 +9,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from dewline.api import ROUTERS
 from dewline.database import create_database_engine, create_session_factory
+from dewline.drafting.language_model import LanguageModel
 from dewline.errors import ErrorResponse, add_error_handlers
 from dewline.jobs import list_jobs
 from dewline.mail.sender import MailSender
@@ -31,6 +32,7 @@ def create_app(
     push_sender: PushSender,
     streams: StreamRegistry,
     weather_provider: WeatherProvider,
+    language_model: LanguageModel | None = None,
     run_jobs: bool = True,
 ) -> FastAPI:
     """Return the application. With run_jobs false, it starts no periodic job."""
@@ -68,6 +70,7 @@ def create_app(
     app.state.session_factory = session_factory
     app.state.mail_sender = mail_sender
     app.state.streams = streams
+    app.state.language_model = language_model
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BYTES)
     add_error_handlers(app)
     for router in ROUTERS:

@@ -3,6 +3,7 @@
 import httpx2
 
 from dewline.app import create_app
+from dewline.drafting.language_model import OpenAiCompatibleModel
 from dewline.mail.smtp import SmtpMailSender
 from dewline.notifications.push_sender import PostgresPushSender
 from dewline.notifications.streams import StreamRegistry
@@ -10,6 +11,16 @@ from dewline.settings import ProductionSettings
 from dewline.weather.open_meteo import OpenMeteoProvider
 
 settings = ProductionSettings()
+
+language_model = None
+if settings.llm_api_url and settings.llm_model:
+    language_model = OpenAiCompatibleModel(
+        httpx2.AsyncClient(),
+        url=settings.llm_api_url,
+        api_key=settings.llm_api_key,
+        model=settings.llm_model,
+    )
+
 
 app = create_app(
     settings,
@@ -19,4 +30,5 @@ app = create_app(
     weather_provider=OpenMeteoProvider(
         httpx2.AsyncClient(), url=settings.weather_api_url, api_key=settings.weather_api_key
     ),
+    language_model=language_model,
 )

@@ -1,10 +1,10 @@
 """Settings, read from environment variables. .env.example describes each one."""
 
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
 from fastapi import Depends, Request
-from pydantic import SecretStr
+from pydantic import SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -38,6 +38,12 @@ class ProductionSettings(Settings):
     llm_api_url: str | None = None
     llm_api_key: SecretStr | None = None
     llm_model: str | None = None
+
+    @model_validator(mode="after")
+    def require_llm_model(self) -> Self:
+        if self.llm_api_url and not self.llm_model:
+            raise ValueError("LLM_MODEL is required when LLM_API_URL is set")
+        return self
 
 
 async def get_settings(request: Request) -> Settings:

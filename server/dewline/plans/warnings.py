@@ -5,7 +5,7 @@ Every time is a number of minutes from the course-local midnight that starts the
 
 from collections.abc import Mapping, Sequence, Set
 from dataclasses import dataclass, field
-from datetime import date
+from datetime import date, time
 from enum import StrEnum
 from math import ceil
 from uuid import UUID
@@ -44,6 +44,13 @@ class ScheduledTask:
     def end_minute(self) -> int:
         return self.start_minute + self.duration_min
 
+    @property
+    def hours(self) -> range:
+        """The hours of the day that the task touches."""
+        return range(
+            self.start_minute // MINUTES_PER_HOUR, ceil(self.end_minute / MINUTES_PER_HOUR)
+        )
+
 
 @dataclass(frozen=True)
 class Worker:
@@ -64,6 +71,10 @@ class DayConditions:
     # Includes every group that has a restricted member.
     restriction_end_minute_by_area_id: Mapping[UUID, int] = field(default_factory=dict)
     wind_kph_by_hour: Mapping[int, float] = field(default_factory=dict)
+
+
+def get_minute_of_day(local_time: time) -> int:
+    return local_time.hour * MINUTES_PER_HOUR + local_time.minute
 
 
 def has_overlap(task: ScheduledTask, other_tasks: Sequence[ScheduledTask]) -> bool:
@@ -136,8 +147,7 @@ def exceeds_wind_limit(task: ScheduledTask, conditions: DayConditions) -> bool:
         limit_kph = DEFAULT_SPRAY_WIND_LIMIT_KPH
     if limit_kph is None:
         return False
-    hours = range(task.start_minute // MINUTES_PER_HOUR, ceil(task.end_minute / MINUTES_PER_HOUR))
-    return any(conditions.wind_kph_by_hour.get(hour, 0) > limit_kph for hour in hours)
+    return any(conditions.wind_kph_by_hour.get(hour, 0) > limit_kph for hour in task.hours)
 
 
 def list_task_warnings(
