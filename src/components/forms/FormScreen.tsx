@@ -2,19 +2,23 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { FormikProvider } from 'formik';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useToast } from '../../context/ToastContext';
 import type { Form } from '../../hooks/forms/useForm';
+import { spacing } from '../../theme/metrics';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
+import { Screen } from '../layout/Screen';
 import { ScrollScreen, type ScrollScreenProps } from '../layout/ScrollScreen';
 
 interface FormScreenProps<Values> extends Omit<ScrollScreenProps, 'actions' | 'query'> {
   form: Form<Values>;
   submitLabel?: string;
   isSubmitDisabled?: boolean;
+  /** The content fills the screen and does not scroll, as a map needs. */
+  isFullBleed?: boolean;
   /** A Button with a flex, shown before the submit button. */
   secondaryAction?: ReactNode;
   /** Runs once the form is saved and may be left. The default goes back. */
@@ -26,6 +30,7 @@ export function FormScreen<Values>({
   form,
   submitLabel,
   isSubmitDisabled,
+  isFullBleed,
   secondaryAction,
   onSaved,
   children,
@@ -54,9 +59,10 @@ export function FormScreen<Values>({
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 
+  const Layout = isFullBleed ? Screen : ScrollScreen;
   return (
     <FormikProvider value={form}>
-      <ScrollScreen
+      <Layout
         {...screenProps}
         actions={
           <>
@@ -72,15 +78,17 @@ export function FormScreen<Values>({
         }
       >
         {form.isDraftRestored && (
-          <Banner
-            tone="info"
-            icon="history"
-            title={t('form.draftRestored')}
-            action={{ label: t('form.startAgain'), onPress: form.discardDraft }}
-          />
+          <View style={isFullBleed && styles.insetBanner}>
+            <Banner
+              tone="info"
+              icon="history"
+              title={t('form.draftRestored')}
+              action={{ label: t('form.startAgain'), onPress: form.discardDraft }}
+            />
+          </View>
         )}
         {children}
-      </ScrollScreen>
+      </Layout>
       <ConfirmSheet
         isOpen={blockedAction !== null}
         title={t('form.discardTitle')}
@@ -94,3 +102,7 @@ export function FormScreen<Values>({
     </FormikProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  insetBanner: { margin: spacing.small },
+});
