@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import type { TimeEntryFlag, TimeEntryRead } from '../../types/api';
+import { Badge, type BadgeProps } from '../common/Badge';
+import type { IconName } from '../common/Icon';
+
+/** autoOpen also marks a shift that was closed after 23:59, which users know as overnight. */
+type FlagName = TimeEntryFlag | 'overnight';
+
+const FLAG_ICONS: Record<FlagName, IconName> = {
+  offSite: 'map-marker-alert-outline',
+  noLocation: 'map-marker-off-outline',
+  autoOpen: 'clock-alert-outline',
+  overnight: 'weather-night',
+  overlap: 'vector-intersection',
+  clockSkew: 'cellphone-cog',
+};
+
+interface FlagAppearance extends Omit<BadgeProps, 'label'> {
+  name: FlagName;
+}
+
+export function getFlagAppearance(entry: TimeEntryRead, flag: TimeEntryFlag): FlagAppearance {
+  const name = flag === 'autoOpen' && entry.clockOut !== null ? 'overnight' : flag;
+  const icon = FLAG_ICONS[name];
+  if (name === 'autoOpen') return { name, icon, tone: 'danger' };
+  return { name, icon, tone: entry.reviewedFlags.includes(flag) ? 'neutral' : 'warning' };
+}
+
+export function TimeEntryFlagBadges({ entry }: { entry: TimeEntryRead }) {
+  const { t } = useTranslation();
+  return entry.flags.map((flag) => {
+    const { name, ...appearance } = getFlagAppearance(entry, flag);
+    return <Badge key={flag} label={t(`timeEntries.flags.${name}`)} {...appearance} />;
+  });
+}
