@@ -1,4 +1,4 @@
-import type { PermissionStatus } from './permissions';
+import type { PermissionSource } from './permissions';
 
 export interface Coordinates {
   lat: number;
@@ -9,9 +9,7 @@ export interface DevicePosition extends Coordinates {
   accuracyM: number | null;
 }
 
-export interface LocationService {
-  getPermission(): Promise<PermissionStatus>;
-  requestPermission(): Promise<PermissionStatus>;
+export interface LocationService extends PermissionSource {
   /** Resolves with a fresh fix, however long that takes. Rejects when location is turned off. */
   getCurrentPosition(): Promise<DevicePosition>;
   /** Resolves to the function that stops the updates. */

@@ -16,6 +16,8 @@ const fixedColors = {
   headerPanel: '#FFFFFF1A',
   headerStripe: '#FFFFFF0A',
   headerTrack: '#FFFFFF38',
+  photoBackdrop: '#000000',
+  photoScrim: '#000000A6',
   turf: '#2C9A69',
   turfStripe: '#177A50',
 };

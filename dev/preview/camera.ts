@@ -1,3 +1,0 @@
-import type { Camera } from '../../src/adapters/camera';
-
-export const previewCamera: Camera = {};

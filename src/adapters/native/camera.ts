@@ -1,3 +1,0 @@
-import type { Camera } from '../camera';
-
-export const nativeCamera: Camera = {};
