@@ -1,5 +1,5 @@
 import type { ConditionsRead, WeatherDayRead, WeatherRead } from '../types/api';
-import { MS_PER_HOUR } from './dates';
+import { DAYS_PER_WEEK, MS_PER_HOUR } from './dates';
 
 const STALE_AGE_MS = 12 * MS_PER_HOUR;
 
@@ -23,4 +23,9 @@ export function getFreshConditions(weather: WeatherRead, nowMs: number): Conditi
 
 export function findWeatherDay(days: WeatherDayRead[], date: string): WeatherDayRead | undefined {
   return days.find((day) => day.date === date);
+}
+
+/** Returns up to 7 of days, from startDate on. */
+export function listWeekAhead(days: WeatherDayRead[], startDate: string): WeatherDayRead[] {
+  return days.filter((day) => day.date >= startDate).slice(0, DAYS_PER_WEEK);
 }

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useFormat } from '../../hooks/common/useFormat';
 import { useNow, useToday } from '../../hooks/common/useNow';
 import { useWeather } from '../../hooks/weather/useWeather';
+import { useWeatherText } from '../../hooks/weather/useWeatherText';
 import { spacing, touchTargets } from '../../theme/metrics';
 import { joinDetails } from '../../utils/lists';
 import { isWeatherStale } from '../../utils/weather';
@@ -17,19 +17,14 @@ import { WeatherIcon } from './WeatherIcon';
 export function CurrentConditions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDegrees, formatQuantity } = useFormat();
+  const { formatTemperature, formatWind } = useWeatherText();
   const today = useToday();
   const nowMs = useNow();
   const { data: weather } = useWeather();
   if (!weather.currentConditions) return null;
 
-  const { sky, tempC, windKph, windDir } = weather.currentConditions;
-  const windText =
-    windKph !== null &&
-    t('weather.windSummary', {
-      speed: formatQuantity('speed', windKph),
-      direction: windDir ? t(`weather.compass.${windDir}`) : '',
-    }).trim();
+  const { sky, tempC } = weather.currentConditions;
+  const wind = formatWind(weather.currentConditions);
   return (
     <Touchable
       accessibilityHint={t('weather.hourly.title')}
@@ -39,8 +34,8 @@ export function CurrentConditions() {
       <WeatherIcon sky={sky} size={20} color="onHeader" />
       <AppText variant="label" color="onHeader">
         {joinDetails(
-          tempC !== null && formatDegrees(tempC),
-          windText,
+          formatTemperature(tempC),
+          wind && t('weather.windSummary', { wind }),
           isWeatherStale(weather, nowMs) && t('weather.stale'),
         )}
       </AppText>

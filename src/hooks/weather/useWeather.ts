@@ -1,8 +1,12 @@
+import { useMemo } from 'react';
+
+import { useCourse } from '../../context/AccountContext';
 import { useApi } from '../../context/SessionContext';
 import { fetchWeather, fetchWeatherHours } from '../../services/weather';
 import type { WeatherHourRead, WeatherRead } from '../../types/api';
 import { addLocalDays, DAYS_PER_WEEK, MS_PER_MINUTE } from '../../utils/dates';
 import { NO_WEATHER } from '../../utils/weather';
+import { localizeHour, type LocalWeatherHour } from '../../utils/weatherHours';
 import { useToday } from '../common/useNow';
 import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
 
@@ -26,13 +30,16 @@ export function useWeather(): SyncedQuery<WeatherRead> {
 }
 
 /** Returns the hours from the start of today to a week ahead. */
-export function useWeatherHours(): SyncedQuery<WeatherHourRead[]> {
+export function useWeatherHours(): SyncedQuery<LocalWeatherHour[]> {
   const api = useApi();
   const today = useToday();
-  return useSyncedQuery<WeatherHourRead[]>({
+  const { timezone } = useCourse();
+  const query = useSyncedQuery<WeatherHourRead[]>({
     queryKey: ['weather', 'hours'],
     queryFn: () => fetchWeatherHours(api, { from: today, to: addLocalDays(today, DAYS_PER_WEEK) }),
     fallbackData: NO_ITEMS,
     refetchInterval: REFETCH_INTERVAL_MS,
   });
+  const data = useMemo(() => query.data.map((hour) => localizeHour(hour, timezone)), [query.data, timezone]);
+  return { ...query, data };
 }

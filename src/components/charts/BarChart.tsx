@@ -1,0 +1,42 @@
+import { BarChart as GiftedBarChart } from 'react-native-gifted-charts';
+
+import { useTheme } from '../../context/ThemeContext';
+import { ChartFrame, type ChartProps } from './ChartFrame';
+
+const BAR_WIDTH_FRACTION = 0.64;
+const MAX_BAR_WIDTH = 32;
+const BAR_RADIUS = 3;
+/** The alpha channel of a hex colour. */
+const FORECAST_ALPHA = '80';
+
+/** For values of zero or more. */
+export function BarChart(props: ChartProps) {
+  const { tone, currentIndex = Infinity, axisValues = [] } = props;
+  const color = useTheme().tones[tone].foreground;
+  const forecastColor = color + FORECAST_ALPHA;
+  return (
+    <ChartFrame
+      {...props}
+      axisValues={[0, ...axisValues]}
+      forecastSwatch={{ color: forecastColor, shape: 'block' }}
+      renderPlot={({ columnWidth, heights, axisProps }) => {
+        const barWidth = Math.min(columnWidth * BAR_WIDTH_FRACTION, MAX_BAR_WIDTH);
+        return (
+          <GiftedBarChart
+            {...axisProps}
+            barWidth={barWidth}
+            spacing={columnWidth - barWidth}
+            initialSpacing={(columnWidth - barWidth) / 2}
+            barBorderTopLeftRadius={BAR_RADIUS}
+            barBorderTopRightRadius={BAR_RADIUS}
+            disablePress
+            data={heights.map((height, index) => ({
+              value: height ?? 0,
+              frontColor: index > currentIndex ? forecastColor : color,
+            }))}
+          />
+        );
+      }}
+    />
+  );
+}
