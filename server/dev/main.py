@@ -47,9 +47,13 @@ def run_dev_server(
     migrate_database(settings.database_url)
     asyncio.run(seed_demo_course(settings, course_file=course_file))
 
-    app = create_dev_app(settings, FakeAdapters())
+    fakes = FakeAdapters()
+    app = create_dev_app(settings, fakes)
     if e2e:
         app.include_router(controls_router)
+        # The same API and database, as a server with DOLLAR_SPOT_COEFFICIENTS=transposed.
+        transposed_settings = settings.model_copy(update={"dollar_spot_coefficients": "transposed"})
+        app.mount("/transposed", create_dev_app(transposed_settings, fakes, run_jobs=False))
     # Event streams never end by themselves, so shutdown must not wait for them.
     uvicorn.run(app, host=host, port=port, access_log=False, timeout_graceful_shutdown=1)
 

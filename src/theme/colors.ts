@@ -32,6 +32,9 @@ const lightColors = {
   primary: '#0F6B4A',
   onPrimary: '#FFFFFF',
   backdrop: '#06140E80',
+  chartGood: '#279665',
+  chartMarginal: '#F0AC33',
+  chartUnsuitable: '#A9B7AF',
 };
 
 export type Colors = typeof lightColors;
@@ -46,6 +49,9 @@ const darkColors: Colors = {
   primary: '#5FD39B',
   onPrimary: '#06231A',
   backdrop: '#000000A6',
+  chartGood: '#5FD39B',
+  chartMarginal: '#FFC766',
+  chartUnsuitable: '#5A6D64',
 };
 
 export interface Theme {

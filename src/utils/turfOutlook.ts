@@ -55,8 +55,13 @@ export function findDollarSpotPeak(
 ): { date: string; percent: number } | null {
   const [peak] = days
     .filter((day) => day.date >= today && day.dollarSpotAlert)
-    .map((day) => ({ date: day.date, percent: roundRiskPercent(convertToPercent(day.dollarSpotRisk) ?? 0) }))
-    .sort((first, second) => second.percent - first.percent || first.date.localeCompare(second.date));
+    .map((day) => ({
+      date: day.date,
+      percent: roundRiskPercent(convertToPercent(day.dollarSpotRisk) ?? 0),
+    }))
+    .sort(
+      (first, second) => second.percent - first.percent || first.date.localeCompare(second.date),
+    );
   return peak && peak.date !== today ? peak : null;
 }
 
@@ -68,7 +73,9 @@ interface WaterBalance {
 
 /** Covers the 7 days that end today. Returns null when one of them is missing. */
 export function summarizeWaterBalance(days: WeatherDayRead[], today: string): WaterBalance | null {
-  const week = days.filter(({ date }) => date > addLocalDays(today, -DAYS_PER_WEEK) && date <= today);
+  const week = days.filter(
+    ({ date }) => date > addLocalDays(today, -DAYS_PER_WEEK) && date <= today,
+  );
   const balanceMm = week.at(-1)?.waterBalanceMm ?? null;
   if (week.length < DAYS_PER_WEEK || balanceMm === null) return null;
   const rainMm = sumValues(week.map((day) => day.precipMm ?? 0));

@@ -36,7 +36,10 @@ export function isDaytime({ hourOfDay }: LocalWeatherHour): boolean {
 type SprayWindow = Pick<LocalWeatherHour, 'date' | 'startMs' | 'endMs'>;
 
 /** Returns the first run of at least two good daytime hours, from the current hour on. */
-export function findNextSprayWindow(hours: LocalWeatherHour[], nowMs: number): SprayWindow | undefined {
+export function findNextSprayWindow(
+  hours: LocalWeatherHour[],
+  nowMs: number,
+): SprayWindow | undefined {
   const windows: SprayWindow[] = [];
   for (const hour of hours) {
     if (hour.sprayRating !== 'good' || !isDaytime(hour) || hour.endMs <= nowMs) continue;

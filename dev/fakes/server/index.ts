@@ -47,6 +47,7 @@ export type InMemoryServer = ReturnType<typeof createInMemoryServer>;
 
 /** Stores and returns records on the API's routes. It has none of the server's rules. */
 export function createInMemoryServer() {
+  const weather = new WeatherStore();
   const stores = {
     absences: new AbsenceStore(),
     accounts: new AccountStore(),
@@ -54,7 +55,7 @@ export function createInMemoryServer() {
     areas: new AreaStore(),
     auditEntries: new AuditEntryStore(),
     course: new CourseStore(),
-    dashboard: new DashboardStore(),
+    dashboard: new DashboardStore(weather),
     drafts: new DraftStore(),
     issues: new IssueStore(),
     machineLogs: new MachineLogStore(),
@@ -69,7 +70,7 @@ export function createInMemoryServer() {
     summaries: new SummaryStore(),
     taskTemplates: new TaskTemplateStore(),
     timeEntries: new TimeEntryStore(),
-    weather: new WeatherStore(),
+    weather,
   };
   const handlers: RouteHandlers = Object.assign({}, ...Object.values(stores).map((store) => store.handlers));
   const failures: Partial<Record<ApiRoute, Failure>> = {};

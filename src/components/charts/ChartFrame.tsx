@@ -73,9 +73,11 @@ export function ChartFrame({
     ...(threshold ? [threshold.value] : []),
     ...(targetBand ? [targetBand.minimum, targetBand.maximum] : []),
   ]);
-  const getHeight = (value: number): number => ((value - minimum) / (maximum - minimum)) * PLOT_HEIGHT;
+  const getHeight = (value: number): number =>
+    ((value - minimum) / (maximum - minimum)) * PLOT_HEIGHT;
   const tickLabels = ticks.map((tick) => formatValue(tick));
-  const axisWidth = Math.max(...tickLabels.map(({ length }) => length)) * TICK_CHARACTER_WIDTH + spacing.small;
+  const axisWidth =
+    Math.max(...tickLabels.map(({ length }) => length)) * TICK_CHARACTER_WIDTH + spacing.small;
   const plotWidth = width - axisWidth;
   const columnWidth = plotWidth / points.length;
   const heights = points.map(({ value }) => (value === null ? null : getHeight(value)));
@@ -103,7 +105,14 @@ export function ChartFrame({
     rulesColor: colors.border,
     showReferenceLine1: threshold !== undefined,
     referenceLine1Position: threshold && getHeight(threshold.value),
-    referenceLine1Config: { type: 'dashed', color: colors.textSecondary, thickness: 1.5, width: plotWidth, dashWidth, dashGap },
+    referenceLine1Config: {
+      type: 'dashed',
+      color: colors.textSecondary,
+      thickness: 1.5,
+      width: plotWidth,
+      dashWidth,
+      dashGap,
+    },
   };
   const bandStyle = targetBand && {
     left: axisWidth,
@@ -113,9 +122,12 @@ export function ChartFrame({
   };
 
   const legendItems: LegendItem[] = [];
-  if (currentIndex !== undefined) legendItems.push({ ...forecastSwatch, label: t('charts.forecast') });
-  if (threshold) legendItems.push({ label: threshold.label, color: colors.textSecondary, shape: 'dotted' });
-  if (targetBand) legendItems.push({ label: targetBand.label, color: tones.success.background, shape: 'block' });
+  if (currentIndex !== undefined)
+    legendItems.push({ ...forecastSwatch, label: t('charts.forecast') });
+  if (threshold)
+    legendItems.push({ label: threshold.label, color: colors.textSecondary, shape: 'dotted' });
+  if (targetBand)
+    legendItems.push({ label: targetBand.label, color: tones.success.background, shape: 'block' });
 
   const isMeasured = width > 0 && points.length > 0;
   return (
@@ -128,7 +140,9 @@ export function ChartFrame({
       >
         <View style={styles.plot}>
           {bandStyle && <View style={[StyleSheet.absoluteFill, bandStyle]} />}
-          <View style={styles.series}>{isMeasured && renderPlot({ columnWidth, heights, axisProps })}</View>
+          <View style={styles.series}>
+            {isMeasured && renderPlot({ columnWidth, heights, axisProps })}
+          </View>
           <View style={[StyleSheet.absoluteFill, { left: axisWidth }]}>
             <ChartSelection descriptions={descriptions} columnWidth={columnWidth} />
           </View>

@@ -25,7 +25,14 @@ function Swatch({ color, shape, heightFraction = 1 }: LegendItem) {
   }
   return (
     <Svg width={SWATCH_WIDTH} height={2}>
-      <Line x2={SWATCH_WIDTH} y1={1} y2={1} stroke={color} strokeWidth={2} strokeDasharray={DASH_PATTERNS[shape]} />
+      <Line
+        x2={SWATCH_WIDTH}
+        y1={1}
+        y2={1}
+        stroke={color}
+        strokeWidth={2}
+        strokeDasharray={DASH_PATTERNS[shape]}
+      />
     </Svg>
   );
 }

@@ -18,19 +18,21 @@ export function LineChart(props: ChartProps) {
           {...axisProps}
           spacing={columnWidth}
           initialSpacing={columnWidth / 2}
-          dataSet={listLineSegments(heights, currentIndex).map(({ startIndex, endIndex, isForecast }) => ({
-            data: heights.map((height, index) => ({
-              value: height ?? 0,
-              hideDataPoint: index !== currentIndex && startIndex !== endIndex,
-            })),
-            startIndex,
-            endIndex,
-            color,
-            thickness: 2.5,
-            strokeDashArray: isForecast ? DASH_PATTERNS.dashed : undefined,
-            dataPointsColor: color,
-            dataPointsRadius: 5,
-          }))}
+          dataSet={listLineSegments(heights, currentIndex).map(
+            ({ startIndex, endIndex, isForecast }) => ({
+              data: heights.map((height, index) => ({
+                value: height ?? 0,
+                hideDataPoint: index !== currentIndex && startIndex !== endIndex,
+              })),
+              startIndex,
+              endIndex,
+              color,
+              thickness: 2.5,
+              strokeDashArray: isForecast ? DASH_PATTERNS.dashed : undefined,
+              dataPointsColor: color,
+              dataPointsRadius: 5,
+            }),
+          )}
         />
       )}
     />

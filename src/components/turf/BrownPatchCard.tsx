@@ -10,10 +10,15 @@ import { DailyAlertCard } from './DailyAlertCard';
 export function BrownPatchCard({ days }: { days: WeatherDayRead[] }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const alerts = listWeekAhead(days, useToday()).map(({ date, brownPatchIndex, brownPatchAlert }) =>
-    typeof brownPatchIndex === 'number'
-      ? { date, isAlert: brownPatchAlert, value: formatNumber(roundBrownPatchIndex(brownPatchIndex)) }
-      : { date, isAlert: null },
+  const alerts = listWeekAhead(days, useToday()).map(
+    ({ date, brownPatchIndex, brownPatchAlert }) =>
+      typeof brownPatchIndex === 'number'
+        ? {
+            date,
+            isAlert: brownPatchAlert,
+            value: formatNumber(roundBrownPatchIndex(brownPatchIndex)),
+          }
+        : { date, isAlert: null },
   );
   const limit = BROWN_PATCH_WARNING_INDEX;
   return (

@@ -6,7 +6,12 @@ import { useDailySeries } from '../../hooks/weather/useDailySeries';
 import { useTurfFigures } from '../../hooks/weather/useTurfFigures';
 import { useWeatherText } from '../../hooks/weather/useWeatherText';
 import type { WeatherDayRead } from '../../types/api';
-import { convertToPercent, DOLLAR_SPOT_ALERT_PERCENT, findDollarSpotPeak, roundRiskPercent } from '../../utils/turfOutlook';
+import {
+  convertToPercent,
+  DOLLAR_SPOT_ALERT_PERCENT,
+  findDollarSpotPeak,
+  roundRiskPercent,
+} from '../../utils/turfOutlook';
 import { findWeatherDay, listWeekAhead } from '../../utils/weather';
 import { LineChart } from '../charts/LineChart';
 import { OutlookCard } from './OutlookCard';
@@ -25,7 +30,11 @@ export function DollarSpotCard({ days }: { days: WeatherDayRead[] }) {
   const series = useDailySeries(days, ({ dollarSpotRisk }) => convertToPercent(dollarSpotRisk));
   const peak = findDollarSpotPeak(listWeekAhead(days, today), today);
   const peakLabel =
-    peak && t('turf.dollarSpot.peak', { percent: formatPercent(peak.percent, 1), day: formatDate(peak.date, 'weekday') });
+    peak &&
+    t('turf.dollarSpot.peak', {
+      percent: formatPercent(peak.percent, 1),
+      day: formatDate(peak.date, 'weekday'),
+    });
   const title = t('turf.dollarSpot.title');
   const limits = {
     limit: formatPercent(DOLLAR_SPOT_ALERT_PERCENT),
@@ -55,7 +64,10 @@ export function DollarSpotCard({ days }: { days: WeatherDayRead[] }) {
           tone="danger"
           formatValue={(percent) => formatPercent(roundRiskPercent(percent), 1)}
           axisValues={AXIS_PERCENTS}
-          threshold={{ value: DOLLAR_SPOT_ALERT_PERCENT, label: t('turf.dollarSpot.threshold', limits) }}
+          threshold={{
+            value: DOLLAR_SPOT_ALERT_PERCENT,
+            label: t('turf.dollarSpot.threshold', limits),
+          }}
         />
       )}
     </OutlookCard>

@@ -20,7 +20,9 @@ export function FrostCard({ days }: { days: WeatherDayRead[] }) {
       title={t('turf.frost.title')}
       summary={joinDetails(morning.label, day && describeFrost(day))}
       advice={t(day?.frostAlert ? 'turf.frost.alertAdvice' : 'turf.frost.advice')}
-      explanation={t('turf.frost.explanation', { limit: formatQuantity('temperature', FROST_TEMPERATURE_C) })}
+      explanation={t('turf.frost.explanation', {
+        limit: formatQuantity('temperature', FROST_TEMPERATURE_C),
+      })}
       alerts={listWeekAhead(days, morning.date).map(({ date, morningMinC, frostAlert }) => ({
         date,
         isAlert: morningMinC === null ? null : frostAlert,

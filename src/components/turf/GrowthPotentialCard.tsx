@@ -36,7 +36,13 @@ export function GrowthPotentialCard({ days }: { days: WeatherDayRead[] }) {
       })}
     >
       {series && (
-        <LineChart {...series} title={title} tone="success" formatValue={formatPercent} axisValues={AXIS_PERCENTS} />
+        <LineChart
+          {...series}
+          title={title}
+          tone="success"
+          formatValue={formatPercent}
+          axisValues={AXIS_PERCENTS}
+        />
       )}
     </OutlookCard>
   );

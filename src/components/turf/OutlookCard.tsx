@@ -26,7 +26,16 @@ interface OutlookCardProps extends PropsWithChildren {
   explanation: string;
 }
 
-export function OutlookCard({ title, source, value, summary, badge, advice, explanation, children }: OutlookCardProps) {
+export function OutlookCard({
+  title,
+  source,
+  value,
+  summary,
+  badge,
+  advice,
+  explanation,
+  children,
+}: OutlookCardProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const kindLabel = t(source ? 'turf.publishedModel' : 'turf.guidance');
@@ -54,7 +63,12 @@ export function OutlookCard({ title, source, value, summary, badge, advice, expl
       </Row>
       {children}
       {advice ? <NoteBox text={advice} /> : null}
-      <Sheet isOpen={isSheetOpen} title={title} subtitle={kindLabel} onClose={() => setIsSheetOpen(false)}>
+      <Sheet
+        isOpen={isSheetOpen}
+        title={title}
+        subtitle={kindLabel}
+        onClose={() => setIsSheetOpen(false)}
+      >
         <AppText>{explanation}</AppText>
         <NoteBox text={t(source ? 'turf.modelLimits' : 'turf.guidanceLimits')} />
         {source ? <AppText variant="secondary">{t('turf.source', { source })}</AppText> : null}

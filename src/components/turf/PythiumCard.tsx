@@ -13,7 +13,10 @@ export function PythiumCard({ days }: { days: WeatherDayRead[] }) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormat();
   const morning = useNextMorning();
-  const alerts = listWeekAhead(days, morning.date).map(({ date, pythiumAlert }) => ({ date, isAlert: pythiumAlert }));
+  const alerts = listWeekAhead(days, morning.date).map(({ date, pythiumAlert }) => ({
+    date,
+    isAlert: pythiumAlert,
+  }));
   return (
     <DailyAlertCard
       title={t('turf.pythium.title')}

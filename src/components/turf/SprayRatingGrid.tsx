@@ -9,7 +9,12 @@ import type { Colors } from '../../theme/colors';
 import { spacing, touchTargets } from '../../theme/metrics';
 import type { SprayRating } from '../../types/api';
 import { listLocalDates } from '../../utils/dates';
-import { DAYTIME_END_HOUR, DAYTIME_START_HOUR, isDaytime, type LocalWeatherHour } from '../../utils/weatherHours';
+import {
+  DAYTIME_END_HOUR,
+  DAYTIME_START_HOUR,
+  isDaytime,
+  type LocalWeatherHour,
+} from '../../utils/weatherHours';
 import { ChartAxisLabels } from '../charts/ChartAxisLabels';
 import { ChartLegend } from '../charts/ChartLegend';
 import { AppText } from '../common/AppText';
@@ -44,11 +49,20 @@ export function SprayRatingGrid({ hours, nowMs }: { hours: LocalWeatherHour[]; n
     return (
       <Touchable
         key={date}
-        aria-label={t('turf.spray.goodHours', { day: formatRelativeDate(date, 'weekday'), count: goodHours.length })}
+        aria-label={t('turf.spray.goodHours', {
+          day: formatRelativeDate(date, 'weekday'),
+          count: goodHours.length,
+        })}
         onPress={() => navigation.navigate('HourlyForecast', { date })}
         style={styles.day}
       >
-        <AppText variant="badge" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit style={styles.dayLabel}>
+        <AppText
+          variant="badge"
+          color="textSecondary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.dayLabel}
+        >
           {date === today ? t('time.today') : formatDate(date, 'shortWeekday')}
         </AppText>
         <View style={styles.cells}>
@@ -56,8 +70,16 @@ export function SprayRatingGrid({ hours, nowMs }: { hours: LocalWeatherHour[]; n
             const hour = dayHours.find((candidate) => candidate.hourOfDay === hourOfDay);
             if (!hour?.sprayRating) return <View key={hourOfDay} style={styles.cell} />;
             const { color, heightFraction } = RATING_STYLES[hour.sprayRating];
-            const ratingStyle = { backgroundColor: colors[color], height: CELL_HEIGHT * heightFraction };
-            return <View key={hourOfDay} style={[styles.cell, ratingStyle, hour.endMs <= nowMs && styles.past]} />;
+            const ratingStyle = {
+              backgroundColor: colors[color],
+              height: CELL_HEIGHT * heightFraction,
+            };
+            return (
+              <View
+                key={hourOfDay}
+                style={[styles.cell, ratingStyle, hour.endMs <= nowMs && styles.past]}
+              />
+            );
           })}
         </View>
       </Touchable>
@@ -69,7 +91,9 @@ export function SprayRatingGrid({ hours, nowMs }: { hours: LocalWeatherHour[]; n
       <View style={styles.grid}>
         {listLocalDates(today, DAY_COUNT).map(renderDay)}
         <View style={styles.axis}>
-          <ChartAxisLabels labels={HOURS_OF_DAY.map((hourOfDay) => formatLocalTime(`${hourOfDay}:00`))} />
+          <ChartAxisLabels
+            labels={HOURS_OF_DAY.map((hourOfDay) => formatLocalTime(`${hourOfDay}:00`))}
+          />
         </View>
       </View>
       <ChartLegend

@@ -2,7 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
 import { useNow } from '../../hooks/common/useNow';
-import { findNextSprayWindow, GOOD_SPRAY_WIND_KPH, MAX_SPRAY_WIND_KPH, type LocalWeatherHour } from '../../utils/weatherHours';
+import {
+  findNextSprayWindow,
+  GOOD_SPRAY_WIND_KPH,
+  MAX_SPRAY_WIND_KPH,
+  type LocalWeatherHour,
+} from '../../utils/weatherHours';
 import { OutlookCard } from './OutlookCard';
 import { SprayRatingGrid } from './SprayRatingGrid';
 
@@ -20,7 +25,10 @@ export function SprayWindowCard({ hours }: { hours: LocalWeatherHour[] }) {
     minimum: formatQuantity('temperature', GOOD_MINIMUM_C),
     maximum: formatQuantity('temperature', GOOD_MAXIMUM_C),
   };
-  const cardProps = { title: t('turf.spray.title'), explanation: t('turf.spray.explanation', limits) };
+  const cardProps = {
+    title: t('turf.spray.title'),
+    explanation: t('turf.spray.explanation', limits),
+  };
   if (!hours.some((hour) => hour.endMs > nowMs)) {
     return <OutlookCard {...cardProps} summary={t('weather.unavailable')} />;
   }

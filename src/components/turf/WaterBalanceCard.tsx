@@ -18,7 +18,9 @@ export function WaterBalanceCard({ days }: { days: WeatherDayRead[] }) {
   const { formatChartValue } = useWeatherText();
   const unit = getUnit('rainfall');
   const balance = summarizeWaterBalance(days, useToday());
-  const series = useDailySeries(days, ({ precipMm }) => (precipMm === null ? null : convertToDisplay(precipMm, unit)));
+  const series = useDailySeries(days, ({ precipMm }) =>
+    precipMm === null ? null : convertToDisplay(precipMm, unit),
+  );
   const cardProps = { title: t('turf.water.title'), explanation: t('turf.water.explanation') };
   if (!balance || !series) return <OutlookCard {...cardProps} summary={t('weather.unavailable')} />;
 

@@ -20,7 +20,10 @@ export function DaySummaryCard({ day }: { day: WeatherDayRead }) {
       label: t('weather.hourly.rain'),
       value: precipMm !== null && (formatRain(precipMm) ?? t('weather.hourly.dry')),
     },
-    { label: t('weather.hourly.maxWind'), value: windKph !== null && formatQuantity('speed', windKph) },
+    {
+      label: t('weather.hourly.maxWind'),
+      value: windKph !== null && formatQuantity('speed', windKph),
+    },
     { label: t('weather.hourly.humidity'), value: humidity !== null && formatPercent(humidity) },
   ];
   return (
@@ -30,7 +33,10 @@ export function DaySummaryCard({ day }: { day: WeatherDayRead }) {
         <FlexColumn>
           <AppText variant="title">
             {formatTemperature(tMax)}
-            <AppText variant="title" color="textSecondary">{` / ${formatTemperature(tMin)}`}</AppText>
+            <AppText
+              variant="title"
+              color="textSecondary"
+            >{` / ${formatTemperature(tMin)}`}</AppText>
           </AppText>
           {sky && <AppText variant="secondary">{t(`weather.sky.${sky}`)}</AppText>}
         </FlexColumn>

@@ -34,13 +34,19 @@ export function HourRow({ hour }: { hour: LocalWeatherHour }) {
       </View>
       <FlexColumn style={styles.details}>
         <Row isSpread isWrapping gap={spacing.tight}>
-          <AppText variant="strong">{joinDetails(formatTemperature(tempC), formatWind(hour))}</AppText>
-          {sprayRating && <Badge {...SPRAY_BADGES[sprayRating]} label={t(`turf.spray.ratings.${sprayRating}`)} />}
+          <AppText variant="strong">
+            {joinDetails(formatTemperature(tempC), formatWind(hour))}
+          </AppText>
+          {sprayRating && (
+            <Badge {...SPRAY_BADGES[sprayRating]} label={t(`turf.spray.ratings.${sprayRating}`)} />
+          )}
         </Row>
         <AppText variant="caption">
           {joinDetails(
-            gustKph !== null && t('weather.hourly.gusts', { speed: formatQuantity('speed', gustKph) }),
-            humidity !== null && t('weather.hourly.humidityValue', { percent: formatPercent(humidity) }),
+            gustKph !== null &&
+              t('weather.hourly.gusts', { speed: formatQuantity('speed', gustKph) }),
+            humidity !== null &&
+              t('weather.hourly.humidityValue', { percent: formatPercent(humidity) }),
           )}
         </AppText>
         {(rain !== null || frostAlert) && (

@@ -5,7 +5,11 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useWeatherText } from '../../hooks/weather/useWeatherText';
 import { FROST_TEMPERATURE_C } from '../../utils/turfOutlook';
 import { convertToDisplay } from '../../utils/units';
-import { GOOD_SPRAY_WIND_KPH, MAX_SPRAY_WIND_KPH, type LocalWeatherHour } from '../../utils/weatherHours';
+import {
+  GOOD_SPRAY_WIND_KPH,
+  MAX_SPRAY_WIND_KPH,
+  type LocalWeatherHour,
+} from '../../utils/weatherHours';
 import { BarChart } from '../charts/BarChart';
 import { LineChart } from '../charts/LineChart';
 import { Card } from '../common/Card';
@@ -60,7 +64,9 @@ export function HourlyChartCard({ hours }: { hours: LocalWeatherHour[] }) {
           tone="info"
           threshold={{
             value: convertToDisplay(MAX_SPRAY_WIND_KPH, unit),
-            label: t('weather.hourly.windLimit', { speed: formatQuantity('speed', MAX_SPRAY_WIND_KPH) }),
+            label: t('weather.hourly.windLimit', {
+              speed: formatQuantity('speed', MAX_SPRAY_WIND_KPH),
+            }),
           }}
           targetBand={{
             minimum: 0,
@@ -70,7 +76,11 @@ export function HourlyChartCard({ hours }: { hours: LocalWeatherHour[] }) {
         />
       )}
       {seriesName === 'rain' && (
-        <BarChart {...chartProps} tone="info" axisValues={[convertToDisplay(MIN_RAIN_AXIS_MM, unit)]} />
+        <BarChart
+          {...chartProps}
+          tone="info"
+          axisValues={[convertToDisplay(MIN_RAIN_AXIS_MM, unit)]}
+        />
       )}
     </Card>
   );

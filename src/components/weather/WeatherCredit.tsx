@@ -12,7 +12,11 @@ const PROVIDER_URL = 'https://open-meteo.com/';
 export function WeatherCredit() {
   const { t } = useTranslation();
   return (
-    <Touchable role="link" onPress={() => Linking.openURL(PROVIDER_URL).catch(logError)} style={styles.link}>
+    <Touchable
+      role="link"
+      onPress={() => Linking.openURL(PROVIDER_URL).catch(logError)}
+      style={styles.link}
+    >
       <AppText variant="caption" isCentered style={styles.text}>
         {t('weather.credit')}
       </AppText>

@@ -56,14 +56,21 @@ export function WeatherStrip({ days }: { days: WeatherDayRead[] }) {
             onPress={() => navigation.navigate('HourlyForecast', { date: day.date })}
             style={[styles.day, { width: columnWidth }]}
           >
-            <AppText variant={day.date === today ? 'badge' : 'caption'} color="onHeader" style={styles.weekday}>
+            <AppText
+              variant={day.date === today ? 'badge' : 'caption'}
+              color="onHeader"
+              style={styles.weekday}
+            >
               {day.date === today ? t('time.today') : formatDate(day.date, 'shortWeekday')}
             </AppText>
             <WeatherIcon sky={day.sky} color="onHeader" />
             <AppText variant="strong" color="onHeader">
               {formatTemperature(day.tMax)}
             </AppText>
-            <View onLayout={(event) => setSparklineTop(event.nativeEvent.layout.y)} style={styles.sparklineSpacer} />
+            <View
+              onLayout={(event) => setSparklineTop(event.nativeEvent.layout.y)}
+              style={styles.sparklineSpacer}
+            />
             <AppText variant="caption" color="onHeaderSecondary">
               {formatTemperature(day.tMin)}
             </AppText>

@@ -28,5 +28,7 @@ export function useDailySeries(
       value: day ? getValue(day) : null,
     };
   });
-  return points.some(({ value }) => value !== null) ? { points, currentIndex: DAYS_PER_WEEK } : null;
+  return points.some(({ value }) => value !== null)
+    ? { points, currentIndex: DAYS_PER_WEEK }
+    : null;
 }

@@ -40,6 +40,9 @@ export function useWeatherHours(): SyncedQuery<LocalWeatherHour[]> {
     fallbackData: NO_ITEMS,
     refetchInterval: REFETCH_INTERVAL_MS,
   });
-  const data = useMemo(() => query.data.map((hour) => localizeHour(hour, timezone)), [query.data, timezone]);
+  const data = useMemo(
+    () => query.data.map((hour) => localizeHour(hour, timezone)),
+    [query.data, timezone],
+  );
   return { ...query, data };
 }

@@ -22,14 +22,23 @@ interface WeatherText {
 
 export function useWeatherText(): WeatherText {
   const { t } = useTranslation();
-  const { formatDegrees, formatLocalTime, formatNumber, formatQuantity, formatShortDateTime, getUnit } = useFormat();
+  const {
+    formatDegrees,
+    formatLocalTime,
+    formatNumber,
+    formatQuantity,
+    formatShortDateTime,
+    getUnit,
+  } = useFormat();
   const formatTemperature = (temperatureC: number | null): string =>
     temperatureC === null ? t('weather.missingValue') : formatDegrees(temperatureC);
 
   return {
     formatTemperature,
-    formatChartValue: (displayValue, unit) => `${formatNumber(displayValue, Math.max(unit.fractionDigits, 1))} ${unit.symbol}`,
-    formatPercent: (percent, maxFractionDigits = 0) => t('weather.percent', { value: formatNumber(percent, maxFractionDigits) }),
+    formatChartValue: (displayValue, unit) =>
+      `${formatNumber(displayValue, Math.max(unit.fractionDigits, 1))} ${unit.symbol}`,
+    formatPercent: (percent, maxFractionDigits = 0) =>
+      t('weather.percent', { value: formatNumber(percent, maxFractionDigits) }),
     formatRain(precipMm) {
       if (precipMm === null || precipMm < MIN_RAIN_MM) return null;
       const fractionDigits = Math.max(getUnit('rainfall').fractionDigits, precipMm < 1 ? 1 : 0);
@@ -43,8 +52,12 @@ export function useWeatherText(): WeatherText {
     describeFrost: ({ morningMinC, frostAlert, frostEnd }) =>
       joinDetails(
         t('turf.frost.low', { temperature: formatTemperature(morningMinC) }),
-        frostAlert && (frostEnd ? t('turf.frost.until', { time: formatLocalTime(frostEnd) }) : t('turf.frost.allDay')),
+        frostAlert &&
+          (frostEnd
+            ? t('turf.frost.until', { time: formatLocalTime(frostEnd) })
+            : t('turf.frost.allDay')),
       ),
-    describeUpdate: (fetchedAt) => fetchedAt && t('weather.updated', { time: formatShortDateTime(fetchedAt) }),
+    describeUpdate: (fetchedAt) =>
+      fetchedAt && t('weather.updated', { time: formatShortDateTime(fetchedAt) }),
   };
 }

@@ -1,8 +1,55 @@
 import { useTranslation } from 'react-i18next';
 
-import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { QueryBoundary } from '../../components/common/QueryBoundary';
+import { SetupChecklistCard } from '../../components/course/SetupChecklistCard';
+import { ActionItemList } from '../../components/dashboard/ActionItemList';
+import { CrewProgressCard } from '../../components/dashboard/CrewProgressCard';
+import { HeaderForecast } from '../../components/dashboard/HeaderForecast';
+import { QuickActions } from '../../components/dashboard/QuickActions';
+import { RiskBanners } from '../../components/dashboard/RiskBanners';
+import { TurfFigureCards } from '../../components/dashboard/TurfFigureCards';
+import { GradientScreen } from '../../components/layout/GradientScreen';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { StaleWeatherBanner } from '../../components/weather/StaleWeatherBanner';
+import { useFormat } from '../../hooks/common/useFormat';
+import { useToday } from '../../hooks/common/useNow';
+import { useDashboard } from '../../hooks/dashboard/useDashboard';
+import { useWeatherText } from '../../hooks/weather/useWeatherText';
+import { joinDetails } from '../../utils/lists';
+import { findWeatherDay } from '../../utils/weather';
 
 export function DashboardScreen() {
   const { t } = useTranslation();
-  return <ScrollScreen title={t('tabs.dashboard')} />;
+  const { formatDate } = useFormat();
+  const { describeUpdate } = useWeatherText();
+  const today = useToday();
+  const query = useDashboard();
+  const dashboard = query.data;
+
+  return (
+    <GradientScreen
+      title={t('tabs.dashboard')}
+      overline={joinDetails(
+        formatDate(today, 'long'),
+        dashboard && describeUpdate(dashboard.weather.fetchedAt),
+      )}
+      headerAction={<NotificationBell />}
+      headerContent={dashboard && <HeaderForecast days={dashboard.weather.days} />}
+      query={query}
+    >
+      <SetupChecklistCard />
+      <QueryBoundary query={query}>
+        {dashboard && (
+          <>
+            <StaleWeatherBanner weather={dashboard.weather} />
+            <RiskBanners days={dashboard.weather.days} />
+            <TurfFigureCards day={findWeatherDay(dashboard.weather.days, today)} />
+            <CrewProgressCard dashboard={dashboard} />
+            <ActionItemList dashboard={dashboard} />
+          </>
+        )}
+      </QueryBoundary>
+      <QuickActions />
+    </GradientScreen>
+  );
 }

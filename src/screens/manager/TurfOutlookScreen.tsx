@@ -41,7 +41,11 @@ export function TurfOutlookScreen() {
         <>
           <StaleWeatherBanner weather={weather.data} />
           <DollarSpotCard days={days} />
-          {hours.status === 'loading' ? <Skeleton cardCount={1} /> : <SprayWindowCard hours={hours.data} />}
+          {hours.status === 'loading' ? (
+            <Skeleton cardCount={1} />
+          ) : (
+            <SprayWindowCard hours={hours.data} />
+          )}
           <GrowthPotentialCard days={days} />
           <TreatmentStatusCards />
           <WaterBalanceCard days={days} />

@@ -67,7 +67,10 @@ export function HourlyForecastScreen({ navigation, route }: StackScreenProps<'Ho
           <StaleWeatherBanner weather={weather.data} />
           {day && <DaySummaryCard day={day} />}
           <HourlyChartCard hours={hours} />
-          <SectionHeader title={t('weather.hourly.title')} detail={t('weather.hourly.sprayGuidance')} />
+          <SectionHeader
+            title={t('weather.hourly.title')}
+            detail={t('weather.hourly.sprayGuidance')}
+          />
           <RowGroup>
             {listedHours.map((hour) => (
               <HourRow key={hour.time} hour={hour} />
