@@ -7,6 +7,7 @@ import { AuditEntryStore } from './auditEntries';
 import { CourseStore } from './course';
 import { DashboardStore } from './dashboard';
 import { DraftStore } from './drafts';
+import type { RouteHandlers } from './handlers';
 import { IssueStore } from './issues';
 import { MachineLogStore } from './machineLogs';
 import { MachineStore } from './machines';
@@ -21,7 +22,6 @@ import { SummaryStore } from './summaries';
 import { TaskTemplateStore } from './taskTemplates';
 import { TimeEntryStore } from './timeEntries';
 import { WeatherStore } from './weather';
-import type { RouteHandlers } from './handlers';
 
 /**
  * 'network' and 'timeout' fail before the handler runs, and 'lostResponse' after it.

@@ -5,7 +5,7 @@ from dataclasses import replace
 from datetime import date, timedelta
 
 from dewline.drafting.context import DraftContext
-from dewline.drafting.jobs import Priority, Proposal, build_job, build_template_job
+from dewline.drafting.jobs import Priority, Proposal, build_job, build_template_job, learn_job
 from dewline.drafting.wording import format_day_count, format_text, format_weekday
 from dewline.issues.models import IssueCategory, IssuePriority
 from dewline.plans.models import TaskStatus
@@ -72,7 +72,7 @@ def propose_services(context: DraftContext) -> Iterator[Proposal]:
     for machine in context.machines_by_id.values():
         if not machine.service_due or machine.out_of_service or machine.id in planned_machine_ids:
             continue
-        job = build_template_job(context, template.name, None)
+        job = learn_job(context, template.name, None)
         job = replace(job, crew_size=1, machine_ids=[machine.id], notes=machine.name)
         hours = round(machine.hour_meter - machine.last_service_meter)
         yield Proposal(job, format_text(context, "serviceDue", machine=machine.name, hours=hours))

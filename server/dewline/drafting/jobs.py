@@ -9,6 +9,7 @@ from uuid import UUID
 
 from dewline.drafting.context import DatedTask, DraftContext
 from dewline.machines.models import MachineCategory
+from dewline.plans.schemas import MINUTES_PER_DAY
 
 SLOT_MINUTES = 15
 DEFAULT_DURATION_MIN = 60
@@ -97,6 +98,8 @@ def build_template_job(context: DraftContext, task_type: str, area_id: UUID | No
         duration_min=template.duration_min,
         crew_size=template.crew_size,
         priority=Priority.BEFORE_PLAY if template.before_play else priority,
+        # A spray closes its area, so it goes as late as the weather allows.
+        preferred_start_minute=MINUTES_PER_DAY if template.requires_certificate else 0,
         machine_ids=list_category_machine_ids(context, template.machine_category),
     )
 

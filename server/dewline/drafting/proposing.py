@@ -38,10 +38,10 @@ def remove_duplicates(
 
 def propose_day(context: DraftContext, routines: Sequence[Routine], day: date) -> list[Proposal]:
     candidates = [
+        *backlog_proposals.propose_services(context),
         *(propose_routine(context, routine, day, index) for index, routine in enumerate(routines)),
         *backlog_proposals.propose_carry_overs(context, day),
         *backlog_proposals.propose_issue_repairs(context, day),
-        *backlog_proposals.propose_services(context),
         *turf_proposals.propose_disease_work(context, day),
         *turf_proposals.propose_regulator_sprays(context, day),
         *turf_proposals.propose_watering(context, day),

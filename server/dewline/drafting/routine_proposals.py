@@ -42,6 +42,8 @@ def is_due(context: DraftContext, routine: Routine, day: date, elapsed_days: int
         return elapsed_days >= routine.interval_days
     if day.isoweekday() in routine.weekdays:
         return elapsed_days > routine.interval_days / 2
+    if (day + timedelta(days=1)).isoweekday() in routine.weekdays:
+        return False
     skipped_dates = (day - timedelta(days=offset) for offset in range(1, elapsed_days))
     has_missed_day = any(skipped.isoweekday() in routine.weekdays for skipped in skipped_dates)
     return has_missed_day and elapsed_days > routine.interval_days > 1
@@ -86,8 +88,8 @@ def propose_routine(
 
     next_day = day + timedelta(days=1)
     rain_mm = find_excess_rain_mm(context, job.type, next_day)
-    is_due_in_rain = rain_mm and is_due(context, routine, next_day, elapsed_days + 1)
-    if rain_mm and is_due_in_rain and is_mowing(context, routine) and elapsed_days > 1:
+    is_due_next_day = is_due(context, routine, next_day, elapsed_days + 1)
+    if rain_mm and is_due_next_day and is_mowing(context, routine) and elapsed_days > 1:
         depth, weekday = format_depth(context, rain_mm), format_weekday(context, next_day)
         reason = format_text(context, "beforeRain", last=last_text, depth=depth, weekday=weekday)
         return Proposal(job, reason)

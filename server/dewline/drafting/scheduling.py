@@ -14,6 +14,7 @@ from dewline.drafting.schemas import DraftRead, UnscheduledCause, UnscheduledRea
 from dewline.drafting.slots import (
     UnschedulableError,
     assign_machines,
+    exclude_work_after_sprays,
     is_spraying,
     list_open_slots,
     list_spray_ratings,
@@ -49,6 +50,7 @@ class DaySchedule:
         self.day = day
         self.workers_by_id = day.conditions.workers_by_id
         self.available_crew = list_available_crew(context, day)
+        self.tasks: list[ScheduledTask] = []
         self.tasks_by_assignee_id: dict[UUID | None, list[ScheduledTask]] = defaultdict(list)
         self.tasks_by_machine_id: dict[UUID | None, list[ScheduledTask]] = defaultdict(list)
         self.minutes_by_assignee_id: Counter[UUID | None] = Counter()
@@ -61,10 +63,13 @@ class DaySchedule:
                         duration_min=task.duration_min,
                         assignee_id=task.assignee_id,
                         machine_id=task.machine_id,
+                        area_id=task.area_id,
+                        is_spraying=is_spraying(context, task.type, [task.machine_id]),
                     )
                 )
 
     def add_task(self, task: ScheduledTask) -> None:
+        self.tasks.append(task)
         self.tasks_by_assignee_id[task.assignee_id].append(task)
         self.tasks_by_machine_id[task.machine_id].append(task)
         self.minutes_by_assignee_id[task.assignee_id] += task.duration_min
@@ -72,7 +77,7 @@ class DaySchedule:
     def list_qualified_crew(self, job: Job) -> list[CrewMember]:
         """A manager gets a job only if they usually do it, or if no crew member can."""
         members = self.available_crew
-        if is_spraying(self.context, job):
+        if is_spraying(self.context, job.type, job.machine_ids):
             members = [
                 member
                 for member in members
@@ -120,6 +125,7 @@ class DaySchedule:
             minute for member in members for minute in self.list_start_minutes(member, job)
         }
         slots = list_open_slots(self.context, self.day, job, sorted(start_minutes))
+        slots = exclude_work_after_sprays(self.context, job, slots, self.tasks)
         slots = assign_machines(self.day, job, slots, self.tasks_by_machine_id)
         slots.sort(key=lambda slot: self.calculate_slot_cost(job, slot))
         options = [

@@ -5,7 +5,7 @@ from dataclasses import replace
 from uuid import UUID, uuid4
 
 from dewline.drafting.context import DraftContext, DraftDay
-from dewline.drafting.jobs import Job
+from dewline.drafting.jobs import Job, list_category_machine_ids
 from dewline.drafting.schemas import UnscheduledCause
 from dewline.drafting.weather_limits import find_excess_rain_mm, get_frost_end_minute
 from dewline.machines.models import MachineCategory
@@ -24,11 +24,11 @@ class UnschedulableError(Exception):
         self.cause = cause
 
 
-def is_spraying(context: DraftContext, job: Job) -> bool:
-    if template := context.templates_by_name.get(job.type):
+def is_spraying(context: DraftContext, task_type: str, machine_ids: Sequence[UUID | None]) -> bool:
+    if template := context.templates_by_name.get(task_type):
         return template.requires_certificate
-    categories = {context.machines_by_id[machine_id].category for machine_id in job.machine_ids}
-    return MachineCategory.SPRAYER in categories
+    sprayer_ids = list_category_machine_ids(context, MachineCategory.SPRAYER)
+    return any(machine_id in sprayer_ids for machine_id in machine_ids)
 
 
 def list_spray_ratings(day: DraftDay, slot: ScheduledTask) -> list[SprayRating | None]:
@@ -53,7 +53,7 @@ def list_open_slots(
         start_minute=0,
         duration_min=job.duration_min,
         area_id=job.area_id,
-        is_spraying=is_spraying(context, job),
+        is_spraying=is_spraying(context, job.type, job.machine_ids),
         max_wind_kph=template.max_wind_kph if template else None,
     )
     frost_end_minute = get_frost_end_minute(context, job.type, day.date)
@@ -68,6 +68,30 @@ def list_open_slots(
     require_slots(slots, UnscheduledCause.WIND)
     slots = [slot for slot in slots if SprayRating.UNSUITABLE not in list_spray_ratings(day, slot)]
     return require_slots(slots, UnscheduledCause.NO_SPRAY_WINDOW)
+
+
+def follows_spray(task: ScheduledTask, other: ScheduledTask) -> bool:
+    return other.is_spraying and not task.is_spraying and task.end_minute > other.start_minute
+
+
+def exclude_work_after_sprays(
+    context: DraftContext, job: Job, slots: list[ScheduledTask], tasks: Sequence[ScheduledTask]
+) -> list[ScheduledTask]:
+    """Keep the slots in which all other work on the job's area ends before it is sprayed."""
+    area_tasks = [
+        task
+        for task in tasks
+        if task.is_spraying != slots[0].is_spraying
+        and task.area_id
+        and job.area_id
+        and context.share_member(task.area_id, job.area_id)
+    ]
+    safe_slots = [
+        slot
+        for slot in slots
+        if not any(follows_spray(slot, task) or follows_spray(task, slot) for task in area_tasks)
+    ]
+    return require_slots(safe_slots, UnscheduledCause.AREA_RESTRICTED)
 
 
 def assign_machines(

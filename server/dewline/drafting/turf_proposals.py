@@ -37,7 +37,7 @@ def is_needless_watering(context: DraftContext, job: Job, day: date) -> bool:
     weather = context.weather_by_date.get(day)
     if template is None or template.starter_key != "handWater" or weather is None:
         return False
-    return (weather.water_balance_mm or 0) > 0
+    return weather.frost_alert or (weather.water_balance_mm or 0) > 0
 
 
 def describe_disease_alert(context: DraftContext, weather: WeatherDayRead) -> str | None:
