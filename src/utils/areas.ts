@@ -1,4 +1,5 @@
 import type { AreaKind, AreaRead } from '../types/api';
+import { sumValues } from './numbers';
 import { sortByName } from './search';
 
 /** In the order in which every list shows them. */
@@ -28,5 +29,19 @@ export function sortAreas(areas: AreaRead[]): AreaRead[] {
       Number(isGroup(second)) - Number(isGroup(first)) ||
       AREA_KINDS.indexOf(first.kind) - AREA_KINDS.indexOf(second.kind) ||
       second.memberIds.length - first.memberIds.length,
+  );
+}
+
+export function sumSizesM2(areas: { sizeM2: number }[]): number {
+  return sumValues(areas.map(({ sizeM2 }) => sizeM2));
+}
+
+/** Returns a group's members, or the groups that contain a single area. */
+export function listRelatedAreas(area: AreaRead, areas: AreaRead[]): AreaRead[] {
+  const memberIds = new Set(area.memberIds);
+  return sortAreas(
+    areas.filter(
+      (other) => other.active && (memberIds.has(other.id) || other.memberIds.includes(area.id)),
+    ),
   );
 }

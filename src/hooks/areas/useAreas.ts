@@ -4,8 +4,7 @@ import { useApi } from '../../context/SessionContext';
 import { fetchAreas } from '../../services/areas';
 import type { QueuedWrite } from '../../sync/writes';
 import type { AreaCreate, AreaRead, AreaUpdate } from '../../types/api';
-import { isGroup } from '../../utils/areas';
-import { sumValues } from '../../utils/numbers';
+import { isGroup, sumSizesM2 } from '../../utils/areas';
 import { indexById, insertRecord } from '../../utils/records';
 import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
 
@@ -41,7 +40,7 @@ function recalculateGroupSizes(areas: AreaRead[]): AreaRead[] {
     return {
       ...area,
       memberIds: members.map(({ id }) => id),
-      sizeM2: sumValues(members.map(({ sizeM2 }) => sizeM2)),
+      sizeM2: sumSizesM2(members),
     };
   });
 }

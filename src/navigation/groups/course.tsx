@@ -1,4 +1,12 @@
-import type { ScreenGroups } from '../stack';
+import { AdminSettingsScreen } from '../../screens/admin/AdminSettingsScreen';
+import { AreaDetailScreen } from '../../screens/admin/AreaDetailScreen';
+import { AreaFormScreen } from '../../screens/admin/AreaFormScreen';
+import { AreasScreen } from '../../screens/admin/AreasScreen';
+import { CourseBoundaryScreen } from '../../screens/admin/CourseBoundaryScreen';
+import { CourseFormScreen } from '../../screens/admin/CourseFormScreen';
+import { CourseImportScreen } from '../../screens/admin/CourseImportScreen';
+import { CourseLocationScreen } from '../../screens/admin/CourseLocationScreen';
+import { Stack, type ScreenGroups } from '../stack';
 
 export type CourseRoutes = {
   AdminSettings: undefined;
@@ -11,4 +19,17 @@ export type CourseRoutes = {
   AreaForm: { areaId?: string; isGroup?: boolean };
 };
 
-export const courseScreens: ScreenGroups = {};
+export const courseScreens: ScreenGroups = {
+  admin: (
+    <>
+      <Stack.Screen name="AdminSettings" component={AdminSettingsScreen} />
+      <Stack.Screen name="AreaDetail" component={AreaDetailScreen} />
+      <Stack.Screen name="AreaForm" component={AreaFormScreen} />
+      <Stack.Screen name="Areas" component={AreasScreen} />
+      <Stack.Screen name="CourseBoundary" component={CourseBoundaryScreen} />
+      <Stack.Screen name="CourseForm" component={CourseFormScreen} />
+      <Stack.Screen name="CourseImport" component={CourseImportScreen} />
+      <Stack.Screen name="CourseLocation" component={CourseLocationScreen} />
+    </>
+  ),
+};

@@ -1,0 +1,50 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { Coordinates } from '../../adapters/location';
+import { useAdapters } from '../../context/AdaptersContext';
+import { useLocationPermission } from '../common/useLocationPermission';
+
+const POSITION_TIMEOUT_MS = 20_000;
+
+interface PositionRequest {
+  isPending: boolean;
+  isDenied: boolean;
+  requestPosition: () => Promise<void>;
+  /** Ignores the fix that is on its way, so that it cannot move a pin placed by hand. */
+  cancelRequest: () => void;
+}
+
+/** Asks for one GPS fix. onResult receives null when there is none within POSITION_TIMEOUT_MS. */
+export function usePositionRequest(
+  onResult: (position: Coordinates | null) => void,
+): PositionRequest {
+  const { location } = useAdapters();
+  const permission = useLocationPermission();
+  const [isPending, setIsPending] = useState(false);
+  const [hasAsked, setHasAsked] = useState(false);
+
+  const finishRequest = useEffectEvent((position: Coordinates | null) => {
+    if (!isPending) return;
+    setIsPending(false);
+    onResult(position);
+  });
+  useEffect(() => {
+    if (!isPending) return;
+    const timer = setTimeout(() => finishRequest(null), POSITION_TIMEOUT_MS);
+    location.getCurrentPosition().then(
+      (position) => finishRequest(position),
+      () => finishRequest(null),
+    );
+    return () => clearTimeout(timer);
+  }, [isPending, location]);
+
+  return {
+    isPending,
+    isDenied: hasAsked && permission.status === 'denied',
+    async requestPosition() {
+      setIsPending((await permission.requestPermission()) === 'granted');
+      setHasAsked(true);
+    },
+    cancelRequest: () => setIsPending(false),
+  };
+}
