@@ -7,7 +7,7 @@ import { FakePdfView } from './FakePdfView';
 import { FakeFileStore } from './files';
 import { FakeLocation } from './location';
 import { createFakePhotos } from './photos';
-import { createFakePush } from './push';
+import { FakePush } from './push';
 import { createFakeSecureStorage } from './secureStorage';
 import type { InMemoryServer } from './server';
 import { createHttpAdapter } from './server/httpAdapter';
@@ -29,7 +29,7 @@ export function createFakeAdapters(server: InMemoryServer) {
     files,
     location: new FakeLocation(),
     photos: createFakePhotos(files),
-    push: createFakePush(server),
+    push: new FakePush(server),
     secureStorage: createFakeSecureStorage(),
     sharing: new FakeSharing(),
     openSystemSettings: async () => {},

@@ -1,5 +1,6 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 
+import type { NotificationRead } from '../types/api';
 import { getResourceName, type Write } from './writes';
 
 /** A backlog of writes causes one refetch per interval, not one per write. */
@@ -48,4 +49,16 @@ export function createQueryRefresher(queryClient: QueryClient): (write: Write) =
     if (changedResourceNames.size === 0) setTimeout(refreshQueries, REFRESH_DELAY_MS);
     changedResourceNames.add(resourceName);
   };
+}
+
+/** Refetches the data that notifications report as changed by someone else. */
+export async function refreshNotifiedQueries(
+  queryClient: QueryClient,
+  notifications: NotificationRead[],
+): Promise<void> {
+  const hasRiskAlert = notifications.some(({ payload }) => payload.kind === 'riskAlert');
+  const predicate = ({ queryKey }: Query): boolean =>
+    !isReferenceData(queryKey) || (hasRiskAlert && queryKey[0] === 'weather');
+  await queryClient.cancelQueries({ predicate, type: 'active' });
+  await queryClient.invalidateQueries({ predicate });
 }

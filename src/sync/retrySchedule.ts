@@ -2,8 +2,11 @@ const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 120_000;
 
 /** Doubles with each attempt. Jitter keeps a crew's phones from retrying at the same moment. */
-export function calculateRetryDelayMs(attemptCount: number): number {
-  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (attemptCount - 1), MAX_RETRY_DELAY_MS);
+export function calculateRetryDelayMs(
+  attemptCount: number,
+  maxDelayMs = MAX_RETRY_DELAY_MS,
+): number {
+  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (attemptCount - 1), maxDelayMs);
   return delayMs * (0.5 + Math.random() / 2);
 }
 

@@ -20,7 +20,7 @@ export interface Session {
   queue: WriteQueue;
   queryClient: QueryClient;
   closeSession: () => void;
-  /** Deletes the token and cached data. Unsent writes stay for the user's next sign-in. */
+  /** Deletes the token, cache and notifications. Unsent writes stay for the user's next sign-in. */
   deleteSessionData: () => Promise<void>;
 }
 
@@ -59,8 +59,12 @@ export async function openSession(
     },
     async deleteSessionData() {
       await deleteSession(adapters.secureStorage);
-      await deleteCache();
-      await queue.deleteSentWrites();
+      await Promise.all([
+        deleteCache(),
+        queue.deleteSentWrites(),
+        adapters.push.dismissAllNotifications(),
+        adapters.push.stopBackgroundPolling(),
+      ]);
     },
   };
   await queue.startQueue();

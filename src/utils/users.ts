@@ -7,6 +7,6 @@ export const DEFAULT_USER_FIELDS = {
   sprayCertNo: null,
   sprayCertExpiry: null,
   workingDays: [1, 2, 3, 4, 5],
-  shiftStart: '05:30',
-  shiftEnd: '13:30',
+  shiftStart: '06:00',
+  shiftEnd: '14:00',
 } satisfies Partial<UserRead>;

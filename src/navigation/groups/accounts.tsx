@@ -1,4 +1,5 @@
-import type { ScreenGroups } from '../stack';
+import { NotificationsScreen } from '../../screens/shared/NotificationsScreen';
+import { Stack, type ScreenGroups } from '../stack';
 
 export type AccountsRoutes = {
   PendingWrites: undefined;
@@ -7,4 +8,6 @@ export type AccountsRoutes = {
   PersonDetail: { userId: string };
 };
 
-export const accountsScreens: ScreenGroups = {};
+export const accountsScreens: ScreenGroups = {
+  shared: <Stack.Screen name="Notifications" component={NotificationsScreen} />,
+};
