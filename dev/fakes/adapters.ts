@@ -5,6 +5,7 @@ import { FakeDatePicker } from './FakeDatePicker';
 import { FakeMapView } from './FakeMapView';
 import { FakePdfView } from './FakePdfView';
 import { FakeFileStore } from './files';
+import { FakeLinks } from './links';
 import { FakeLocation } from './location';
 import { createFakePhotos } from './photos';
 import { FakePush } from './push';
@@ -27,6 +28,7 @@ export function createFakeAdapters(server: InMemoryServer) {
     camera: createFakeCamera(files),
     connectivity,
     files,
+    links: new FakeLinks(),
     location: new FakeLocation(),
     photos: createFakePhotos(files),
     push: new FakePush(server),

@@ -5,6 +5,7 @@ import type { Connectivity } from '../../src/adapters/connectivity';
 import type { Sharing } from '../../src/adapters/sharing';
 import { FakeDatePicker } from '../fakes/FakeDatePicker';
 import { previewCamera } from './camera';
+import { FakeLinks } from '../fakes/links';
 import { previewFiles } from './files';
 import { previewLocation } from './location';
 import { previewPhotos } from './photos';
@@ -38,6 +39,8 @@ export const previewAdapters: Adapters = {
   camera: previewCamera,
   connectivity: previewConnectivity,
   files: previewFiles,
+  // The preview's /password?token=… stands in for dewline://password?token=….
+  links: new FakeLinks(window.location.href),
   location: previewLocation,
   photos: previewPhotos,
   push: previewPush,

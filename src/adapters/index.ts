@@ -5,6 +5,7 @@ import type { Camera } from './camera';
 import type { Connectivity } from './connectivity';
 import type { DatePickerProps } from './datePicker';
 import type { FileStore } from './files';
+import type { Links } from './links';
 import type { LocationService } from './location';
 import type { MapViewProps } from './mapView';
 import type { PdfViewProps } from './pdfView';
@@ -19,6 +20,7 @@ export interface Adapters {
   camera: Camera;
   connectivity: Connectivity;
   files: FileStore;
+  links: Links;
   location: LocationService;
   photos: Photos;
   push: Push;

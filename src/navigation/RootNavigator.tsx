@@ -8,6 +8,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 
+import { PasswordLinkHost } from '../components/auth/PasswordLinkHost';
 import { NotificationHost } from '../components/notifications/NotificationHost';
 import { AccountProvider, useCurrentUser } from '../context/AccountContext';
 import { useAuthentication } from '../context/SessionContext';
@@ -16,7 +17,6 @@ import type { Theme } from '../theme/colors';
 import { AdminNavigator } from './AdminNavigator';
 import { AuthNavigator } from './AuthNavigator';
 import { CrewNavigator } from './CrewNavigator';
-import { linking } from './linking';
 import { ManagerNavigator } from './ManagerNavigator';
 import { navigationRef } from './navigationRef';
 
@@ -41,12 +41,7 @@ export function RootNavigator() {
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   const { session } = useAuthentication();
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={navigationTheme}
-      linking={linking}
-      onReady={hideSplashScreen}
-    >
+    <NavigationContainer ref={navigationRef} theme={navigationTheme} onReady={hideSplashScreen}>
       <StatusBar style="auto" />
       {session ? (
         <QueryClientProvider key={session.account.user.id} client={session.queryClient}>
@@ -58,6 +53,7 @@ export function RootNavigator() {
       ) : (
         <AuthNavigator />
       )}
+      <PasswordLinkHost />
     </NavigationContainer>
   );
 }

@@ -1,3 +1,6 @@
-import type { LinkingOptions } from '@react-navigation/native';
+const PASSWORD_LINK_PATTERN = /\/password\/?\?token=([\w-]+)/;
 
-export const linking: LinkingOptions<ReactNavigation.RootParamList> | undefined = undefined;
+/** Returns the token of dewline://password?token=…, which the server's link page opens. */
+export function parsePasswordLink(url: string): string | null {
+  return PASSWORD_LINK_PATTERN.exec(url)?.[1] ?? null;
+}

@@ -1,4 +1,5 @@
-import type { CourseRead, UserRead } from '../types/api';
+import type { Write } from '../sync/writes';
+import type { CourseRead, ProfileUpdate, UserRead } from '../types/api';
 import type { ApiClient } from './apiClient';
 
 export function fetchCurrentUser(api: ApiClient): Promise<UserRead> {
@@ -11,4 +12,8 @@ export function fetchCourse(api: ApiClient): Promise<CourseRead> {
 
 export function revokeSession(api: ApiClient): Promise<void> {
   return api.sendRequest('POST /auth/logout');
+}
+
+export function buildProfileUpdate(user: UserRead, changes: ProfileUpdate): Write {
+  return { route: 'PATCH /me', recordId: user.id, body: changes, summary: user.name };
 }

@@ -5,6 +5,7 @@ import { getApiConnection } from './apiConnection';
 import { nativeCamera } from './camera';
 import { createNativeConnectivity } from './connectivity';
 import { nativeFiles } from './files';
+import { nativeLinks } from './links';
 import { nativeLocation } from './location';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativeMapView } from './NativeMapView';
@@ -21,6 +22,7 @@ export function createNativeAdapters(): Adapters {
     camera: nativeCamera,
     connectivity: createNativeConnectivity(apiConnection.baseUrl),
     files: nativeFiles,
+    links: nativeLinks,
     location: nativeLocation,
     photos: nativePhotos,
     push: nativePush,

@@ -2,6 +2,8 @@ import { useFormik, type FormikProps, type FormikValues } from 'formik';
 import { useEffect, useState } from 'react';
 import type { Lazy, Schema } from 'yup';
 
+import { describeError } from '../../i18n/errorMessages';
+import { ApiError } from '../../utils/apiError';
 import { useErrorToast } from '../common/useErrorToast';
 import { useFormDraft, type FormDraft } from './useFormDraft';
 
@@ -11,6 +13,8 @@ interface FormOptions<Values> {
   schema?: Schema | Lazy<unknown>;
   /** With a draftName, the input survives the app being killed. */
   draftName?: string;
+  /** The field beside which an API error with that code is also shown. */
+  fieldNamesByErrorCode?: Record<string, keyof Values & string>;
   /** An error thrown here is shown to the user, and the input stays. */
   onSubmit: (values: Values) => Promise<void>;
 }
@@ -23,6 +27,7 @@ export function useForm<Values extends FormikValues>({
   initialValues,
   schema,
   draftName,
+  fieldNamesByErrorCode,
   onSubmit,
 }: FormOptions<Values>): Form<Values> {
   const showError = useErrorToast();
@@ -31,7 +36,16 @@ export function useForm<Values extends FormikValues>({
     initialValues,
     validationSchema: schema,
     validateOnChange: false,
-    onSubmit: (validValues) => onSubmit(validValues).then(() => setIsSaved(true), showError),
+    async onSubmit(validValues, { setFieldError }) {
+      try {
+        await onSubmit(validValues);
+        setIsSaved(true);
+      } catch (error) {
+        showError(error);
+        const fieldName = error instanceof ApiError && fieldNamesByErrorCode?.[error.code];
+        if (fieldName) setFieldError(fieldName, describeError(error));
+      }
+    },
   });
 
   // Formik's own validateOnChange sees stale values when one event sets several fields.

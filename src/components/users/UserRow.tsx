@@ -1,0 +1,30 @@
+import { useToday } from '../../hooks/common/useNow';
+import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
+import type { UserRead } from '../../types/api';
+import { getCertificateStatus, getUserStatus, isRenewalDue } from '../../utils/users';
+import { Avatar } from '../common/Avatar';
+import { ListRow } from '../common/ListRow';
+import { SyncBadge } from '../common/SyncBadge';
+import { CertificateBadge, UserStatusBadge } from './UserBadges';
+
+export function UserRow({ user, onPress }: { user: UserRead; onPress: () => void }) {
+  const status = getUserStatus(user);
+  const certificateStatus = getCertificateStatus(user, useToday());
+  const unsentWrite = useUnsentWrite(user.id);
+  const badges = [
+    status !== 'active' && <UserStatusBadge key="status" status={status} />,
+    user.active && isRenewalDue(certificateStatus) && (
+      <CertificateBadge key="certificate" status={certificateStatus} />
+    ),
+    unsentWrite && <SyncBadge key="sync" recordId={user.id} />,
+  ].filter(Boolean);
+  return (
+    <ListRow
+      title={user.name}
+      subtitle={user.email}
+      leading={<Avatar name={user.name} size={44} />}
+      badges={badges.length > 0 && badges}
+      onPress={onPress}
+    />
+  );
+}

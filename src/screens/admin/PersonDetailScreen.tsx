@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/common/Button';
+import { RejectionBanner } from '../../components/common/RejectionBanner';
+import { SectionHeader } from '../../components/common/SectionHeader';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { CertificateCard } from '../../components/users/CertificateCard';
+import { ActivationButton, PendingInvitationCard } from '../../components/users/UserAccessControls';
+import { UserSummaryCard } from '../../components/users/UserSummaryCard';
+import { UserUnavailableScreen } from '../../components/users/UserUnavailableScreen';
+import { WorkingWeekCard } from '../../components/users/WorkingWeekCard';
+import { useCurrentUser } from '../../context/AccountContext';
+import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
+import { useUsers } from '../../hooks/users/useUsers';
+import type { StackScreenProps } from '../../navigation/routes';
+import { getUserStatus } from '../../utils/users';
+
+export function PersonDetailScreen({ navigation, route }: StackScreenProps<'PersonDetail'>) {
+  const { userId } = route.params;
+  const { t } = useTranslation();
+  const currentUser = useCurrentUser();
+  const query = useUsers();
+  const unsentWrite = useUnsentWrite(userId);
+  const user = query.data.find(({ id }) => id === userId);
+  if (!user) return <UserUnavailableScreen query={query} />;
+
+  const isAdmin = currentUser.role === 'admin';
+  // An unsent write may create the user, or change the address that the mail would go to.
+  const canResend = isAdmin && getUserStatus(user) === 'invited' && !unsentWrite;
+  return (
+    <ScrollScreen
+      title={user.name}
+      query={query}
+      actions={
+        isAdmin && (
+          <>
+            {userId !== currentUser.id && <ActivationButton user={user} />}
+            <Button
+              label={t('common.edit')}
+              icon="pencil-outline"
+              flex={1}
+              onPress={() => navigation.navigate('PersonForm', { userId })}
+            />
+          </>
+        )
+      }
+    >
+      <RejectionBanner recordId={userId} />
+      <UserSummaryCard user={user} />
+      {canResend && <PendingInvitationCard user={user} />}
+      <SectionHeader title={t('people.schedule')} />
+      <WorkingWeekCard user={user} />
+      <SectionHeader title={t('people.certificate.title')} />
+      <CertificateCard user={user} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import type { IconName } from '../components/common/Icon';
+import { i18n } from '../i18n';
+import type { en } from '../i18n/en';
+import { getResourceName, type Write, type WriteRoute } from '../sync/writes';
+
+interface WriteSubject {
+  name: keyof typeof en.pendingWrites.subjects;
+  icon: IconName;
+}
+
+const SUBJECTS_BY_RESOURCE: Record<string, WriteSubject> = {
+  absences: { name: 'absence', icon: 'calendar-remove-outline' },
+  'application-records': { name: 'application', icon: 'spray' },
+  areas: { name: 'area', icon: 'vector-polygon' },
+  course: { name: 'course', icon: 'golf' },
+  issues: { name: 'issue', icon: 'camera-outline' },
+  'machine-logs': { name: 'machineLog', icon: 'engine-outline' },
+  machines: { name: 'machine', icon: 'tractor' },
+  me: { name: 'profile', icon: 'account-outline' },
+  'measurement-batches': { name: 'measurementBatch', icon: 'ruler' },
+  'measurement-targets': { name: 'measurementTarget', icon: 'target' },
+  measurements: { name: 'measurement', icon: 'ruler' },
+  notifications: { name: 'readReceipt', icon: 'bell-check-outline' },
+  plans: { name: 'plan', icon: 'calendar-edit' },
+  products: { name: 'product', icon: 'flask-outline' },
+  'tank-mixes': { name: 'application', icon: 'spray' },
+  'task-templates': { name: 'taskTemplate', icon: 'clipboard-list-outline' },
+  tasks: { name: 'task', icon: 'clipboard-check-outline' },
+  'time-entries': { name: 'timeEntry', icon: 'clock-edit-outline' },
+  users: { name: 'person', icon: 'account-hard-hat-outline' },
+};
+
+/** The routes that their resource's subject would not describe. */
+const SUBJECTS_BY_ROUTE: Partial<Record<WriteRoute, WriteSubject>> = {
+  'POST /time-entries': { name: 'clockIn', icon: 'clock-in' },
+  'POST /time-entries/{id}/clock-out': { name: 'clockOut', icon: 'clock-out' },
+  'POST /plans/{id}/publish': { name: 'planPublication', icon: 'send-outline' },
+  'POST /machines/{id}/services': { name: 'machineService', icon: 'wrench-outline' },
+  'DELETE /machines/{id}/services/{service_id}': { name: 'machineService', icon: 'wrench-outline' },
+  'POST /issues/{id}/task': { name: 'task', icon: 'clipboard-plus-outline' },
+  'POST /users': { name: 'invitation', icon: 'account-plus-outline' },
+};
+
+const FALLBACK_SUBJECT: WriteSubject = { name: 'other', icon: 'cloud-upload-outline' };
+
+/** Returns what kind of entry write is, in the user's words. */
+export function describeWrite({ route }: Write): { title: string; icon: IconName } {
+  const { name, icon } =
+    SUBJECTS_BY_ROUTE[route] ?? SUBJECTS_BY_RESOURCE[getResourceName(route)] ?? FALLBACK_SUBJECT;
+  const subject = i18n.t(`pendingWrites.subjects.${name}`);
+  if (route.startsWith('PATCH'))
+    return { icon, title: i18n.t('pendingWrites.change', { subject }) };
+  if (route.startsWith('DELETE'))
+    return { icon, title: i18n.t('pendingWrites.deletion', { subject }) };
+  return { icon, title: subject };
+}
