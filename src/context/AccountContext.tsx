@@ -6,6 +6,7 @@ import { fetchCourse, fetchCurrentUser } from '../services/account';
 import type { Account } from '../sync/storedSession';
 import type { QueuedWrite } from '../sync/writes';
 import type { CourseRead, UserRead } from '../types/api';
+import { getMediaPath } from '../utils/media';
 import { useSession } from './SessionContext';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -16,7 +17,10 @@ function applyProfileWrite(user: UserRead, write: QueuedWrite): UserRead {
 }
 
 function applyCourseWrite(course: CourseRead, write: QueuedWrite): CourseRead {
-  return write.route === 'PATCH /course' ? { ...course, ...write.body } : course;
+  if (write.route !== 'PATCH /course') return course;
+  const { logoKey, ...changes } = write.body;
+  const logoUrl = logoKey === undefined ? course.logoUrl : logoKey && getMediaPath(logoKey);
+  return { ...course, ...changes, logoUrl };
 }
 
 /** Provides the signed-in user and their course, which are available offline from sign-in on. */

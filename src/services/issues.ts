@@ -8,7 +8,7 @@ import type {
   IssueUpdate,
 } from '../types/api';
 import type { QueryParams, ResponseBody } from '../types/apiRoutes';
-import { ApiError } from '../utils/apiError';
+import { isNotFound } from '../utils/apiError';
 import { getIssueTitle } from '../utils/issues';
 import type { ApiClient } from './apiClient';
 
@@ -32,7 +32,7 @@ export async function fetchIssueTask(api: ApiClient, id: string): Promise<IssueT
   try {
     return await api.sendRequest('GET /issues/{id}/task', { id });
   } catch (error) {
-    if (error instanceof ApiError && error.code === 'not_found') return null;
+    if (isNotFound(error)) return null;
     throw error;
   }
 }

@@ -42,7 +42,7 @@ export const polygonStyles: Record<PolygonVariant, PolygonStyle> = {
   tee: buildAreaStyle('#7FB55F', 4),
   green: buildAreaStyle('#A4DC78', 5),
   bunker: buildAreaStyle('#EADFB2', 6),
-  restricted: buildOverlayStyle('#FF9F1AB3', '#FFC766', 7),
+  restricted: buildOverlayStyle('#FF8A00CC', '#FFC766', 7),
   highlighted: { ...buildAreaStyle(palette.dew, 8), stroke: '#FFFFFF', strokeWidth: 2 },
   draft: buildOverlayStyle(palette.dew + OVERLAY_ALPHA, palette.dew, 9),
   invalid: buildOverlayStyle('#FF5A4D59', '#FF9C92', 9),

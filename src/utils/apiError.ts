@@ -36,3 +36,7 @@ export class NetworkError extends Error {
 export function isRejection(error: unknown): error is ApiError {
   return error instanceof ApiError && !error.isTransient && !error.endsSession;
 }
+
+export function isNotFound(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'not_found';
+}

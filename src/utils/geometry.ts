@@ -15,6 +15,9 @@ export interface Bounds {
   east: number;
 }
 
+/** What a map shows for a course that has no location yet. */
+export const WORLD_BOUNDS: Bounds = { south: -50, west: -130, north: 60, east: 40 };
+
 /** On the mean sphere. */
 export const METERS_PER_LATITUDE_DEGREE = 111_195;
 
@@ -61,6 +64,15 @@ export function expandBounds(bounds: Bounds, marginM: number): Bounds {
 
 export function getBoundsAround({ lat, lon }: Coordinates, radiusM: number): Bounds {
   return expandBounds({ south: lat, west: lon, north: lat, east: lon }, radiusM);
+}
+
+export function mergeBounds(first: Bounds, second: Bounds): Bounds {
+  return {
+    south: Math.min(first.south, second.south),
+    west: Math.min(first.west, second.west),
+    north: Math.max(first.north, second.north),
+    east: Math.max(first.east, second.east),
+  };
 }
 
 export function isWithinBounds({ lat, lon }: Coordinates, bounds: Bounds): boolean {

@@ -1,3 +1,4 @@
+import type { MapMarker } from '../adapters/mapView';
 import type { IconName } from '../components/common/Icon';
 import { i18n } from '../i18n';
 import type { Tone } from '../theme/colors';
@@ -75,4 +76,25 @@ export function isUrgent(issue: {
   priority: IssuePriority;
 }): boolean {
   return issue.category === 'hazard' || issue.priority === 'high';
+}
+
+function getUrgencyRank({ status, priority }: IssueRead): number {
+  return status === 'resolved' ? -1 : ISSUE_PRIORITIES.indexOf(priority);
+}
+
+/** Returns a copy with the highest priority first and resolved issues last. Ties keep their order. */
+export function sortByUrgency(issues: IssueRead[]): IssueRead[] {
+  return [...issues].sort((first, second) => getUrgencyRank(second) - getUrgencyRank(first));
+}
+
+/** A map draws its last marker on top, so the markers are in the reverse order of issues. */
+export function buildIssueMarkers(issues: IssueRead[], selectedIssue?: IssueRead): MapMarker[] {
+  return [...issues].reverse().map((issue) => ({
+    ...STATUS_APPEARANCES[issue.status],
+    id: issue.id,
+    position: { lat: issue.lat, lon: issue.lon },
+    label: `${i18n.t(`issues.statuses.${issue.status}`)}: ${getIssueTitle(issue)}`,
+    shape: 'pin',
+    isSelected: issue.id === selectedIssue?.id,
+  }));
 }

@@ -7,18 +7,29 @@ import type { MapMarker } from '../../adapters/mapView';
 import { useAreas } from '../../hooks/areas/useAreas';
 import { useCourseMap } from '../../hooks/map/useCourseMap';
 import { useMapFrame } from '../../hooks/map/useMapFrame';
+import { spacing, touchTargets } from '../../theme/metrics';
+import { listMemberIds } from '../../utils/areas';
 import { setPolygonVariant } from '../../utils/coursePolygons';
-import { expandBounds, getBoundsAround, getGeometryBounds } from '../../utils/geometry';
+import {
+  expandBounds,
+  getBoundsAround,
+  getGeometryBounds,
+  mergeBounds,
+} from '../../utils/geometry';
 import { createProjection } from '../../utils/mapProjection';
 import { getMarkerPlacement, MarkerSymbol } from './MarkerSymbol';
 import { OutlineShapes } from './OutlineShapes';
 
 const SURROUNDINGS_M = 55;
+/** Room for a pin at the edge of the bounds. */
+const PIN_MARGIN = touchTargets.minimum;
 
 interface CourseOutlineProps {
   /** The area or group to highlight. */
   areaId?: string | null;
   pin?: (Coordinates & Pick<MapMarker, 'tone' | 'icon'>) | null;
+  /** Shows the whole course together with pin, however far away that is. */
+  isWholeCourse?: boolean;
   height?: number;
 }
 
@@ -26,14 +37,14 @@ interface CourseOutlineProps {
  * A still drawing of the course, centred on the pin or else on the highlighted area.
  * It works offline, and renders nothing for a course without shapes.
  */
-export function CourseOutline({ areaId, pin, height = 200 }: CourseOutlineProps) {
+export function CourseOutline({ areaId, pin, isWholeCourse, height = 200 }: CourseOutlineProps) {
   const { t } = useTranslation();
   const courseMap = useCourseMap();
   const area = useAreas().data.find(({ id }) => id === areaId);
   const { frame, onLayout } = useMapFrame();
 
   const { polygons, shapeBounds } = useMemo(() => {
-    const areaIds = area ? [area.id, ...area.memberIds] : [];
+    const areaIds = area ? listMemberIds(area) : [];
     const areaPolygons = courseMap.polygons.filter(({ id }) => areaIds.includes(id));
     const areaBounds = getGeometryBounds(areaPolygons.map(({ geometry }) => geometry));
     return {
@@ -44,7 +55,14 @@ export function CourseOutline({ areaId, pin, height = 200 }: CourseOutlineProps)
   if (!shapeBounds || polygons.length === 0) return null;
 
   const bounds = pin ? getBoundsAround(pin, SURROUNDINGS_M) : shapeBounds;
-  const projection = createProjection(bounds, { ...frame, height });
+  const projection = isWholeCourse
+    ? createProjection(mergeBounds(bounds, courseMap.bounds ?? bounds), {
+        x: PIN_MARGIN,
+        y: PIN_MARGIN,
+        width: frame.width - 2 * PIN_MARGIN,
+        height: height - PIN_MARGIN - spacing.gap,
+      })
+    : createProjection(bounds, { ...frame, height });
   return (
     <View
       accessible

@@ -7,7 +7,8 @@ import type { IssueRead, IssueTaskRead, UserRead } from '../../types/api';
 import { useSyncedQuery } from '../sync/useSyncedQuery';
 import { useUsers } from '../users/useUsers';
 
-type IssueTask = Omit<IssueTaskRead, 'planId' | 'isPublished'>;
+/** isPublished is unknown until the task has synced. */
+type IssueTask = Omit<IssueTaskRead, 'planId' | 'isPublished'> & { isPublished?: boolean };
 
 function buildUnsyncedTask(write: QueuedWrite, users: UserRead[]): IssueTask | null {
   if (write.route !== 'POST /issues/{id}/task' || write.rejection) return null;

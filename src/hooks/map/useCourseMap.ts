@@ -12,7 +12,7 @@ import {
 import { useAreas } from '../areas/useAreas';
 
 const COURSE_MARGIN_M = 50;
-const TYPICAL_COURSE_RADIUS_M = 600;
+export const TYPICAL_COURSE_RADIUS_M = 600;
 
 interface CourseMap {
   polygons: MapPolygon[];

@@ -1,8 +1,62 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { EmptyState } from '../../components/common/EmptyState';
+import { IssueMap } from '../../components/issues/IssueMap';
+import { UnavailableMapScreen } from '../../components/issues/UnavailableMapScreen';
+import { useCurrentUser } from '../../context/AccountContext';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useCurrentIssues } from '../../hooks/issues/useIssues';
+import { TYPICAL_COURSE_RADIUS_M, useCourseMap } from '../../hooks/map/useCourseMap';
+import type { TabRoutes } from '../../navigation/routes';
+import { getBoundsAround } from '../../utils/geometry';
 
-export function MapScreen() {
+export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>) {
   const { t } = useTranslation();
-  return <ScrollScreen title={t('tabs.map')} />;
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const isAdmin = useCurrentUser().role === 'admin';
+  const courseMap = useCourseMap();
+  const issues = useCurrentIssues();
+  const [newestIssue] = issues.data;
+  const bounds =
+    courseMap.bounds ?? (newestIssue && getBoundsAround(newestIssue, TYPICAL_COURSE_RADIUS_M));
+
+  if (!isOnline) {
+    return (
+      <UnavailableMapScreen issues={issues.data}>
+        <EmptyState
+          icon="cloud-off-outline"
+          tone="neutral"
+          title={t('errors.offline')}
+          message={t('map.offlineMessage')}
+        />
+      </UnavailableMapScreen>
+    );
+  }
+  if (!bounds) {
+    const setupAction = {
+      label: t('map.setLocation'),
+      onPress: () => navigation.navigate('CourseForm'),
+    };
+    return (
+      <UnavailableMapScreen issues={issues.data}>
+        <EmptyState
+          icon="map-search-outline"
+          title={t('map.noLocationTitle')}
+          message={t('map.noLocationMessage')}
+          action={isAdmin ? setupAction : undefined}
+        />
+      </UnavailableMapScreen>
+    );
+  }
+  return (
+    <IssueMap
+      issues={issues}
+      polygons={courseMap.polygons}
+      bounds={bounds}
+      focusRequest={route.params}
+    />
+  );
 }

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RestrictionBanner } from '../../components/applications/RestrictionBanner';
+import { DateField, TimeField } from '../../components/forms/DateTimeField';
+import { FieldRow } from '../../components/forms/FieldFrame';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { FormSection } from '../../components/forms/FormSection';
+import { NumberField, TextField } from '../../components/forms/TextField';
+import { MissingIssueScreen } from '../../components/issues/MissingIssueScreen';
+import { PhotoStrip } from '../../components/media/PhotoStrip';
+import { UserField } from '../../components/users/UserField';
+import { useCourse } from '../../context/AccountContext';
+import { useToast } from '../../context/ToastContext';
+import { useAreas } from '../../hooks/areas/useAreas';
+import { useToday } from '../../hooks/common/useNow';
+import { useForm } from '../../hooks/forms/useForm';
+import { useIssueActions } from '../../hooks/issues/useIssueActions';
+import { useIssue } from '../../hooks/issues/useIssues';
+import { useDayPlan } from '../../hooks/plans/useDayPlan';
+import type { StackScreenProps } from '../../navigation/routes';
+import type { IssueRead } from '../../types/api';
+import { combineLocalTime } from '../../utils/dates';
+import { getIssueTitle } from '../../utils/issues';
+import {
+  buildIssueTaskSchema,
+  buildIssueTaskValues,
+  readIssueTaskFields,
+} from '../../utils/issueTaskForm';
+
+export function IssueTaskFormScreen({ route }: StackScreenProps<'IssueTaskForm'>) {
+  const query = useIssue(route.params.issueId);
+  return query.data ? <IssueTaskForm issue={query.data} /> : <MissingIssueScreen query={query} />;
+}
+
+function IssueTaskForm({ issue }: { issue: IssueRead }) {
+  const { t } = useTranslation();
+  const { timezone } = useCourse();
+  const today = useToday();
+  const showToast = useToast();
+  const { convertIssue } = useIssueActions();
+  const area = useAreas().data.find(({ id }) => id === issue.areaId);
+  const [initialValues] = useState(() => buildIssueTaskValues(issue, timezone));
+  // The schema depends on the chosen day's plan, so that date is needed before the form exists.
+  const [planDate, setPlanDate] = useState(initialValues.date);
+  const isPlanPublished = useDayPlan(planDate).data?.status === 'published';
+
+  const form = useForm({
+    initialValues,
+    schema: buildIssueTaskSchema(today, isPlanPublished),
+    draftName: `issue-task:${issue.id}`,
+    async onSubmit(values) {
+      await convertIssue(issue, readIssueTaskFields(values, issue));
+      showToast({ message: t('issues.task.added') });
+    },
+  });
+  const { date, start } = form.values;
+  if (date !== planDate) setPlanDate(date);
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('issues.task.title')}
+      subtitle={getIssueTitle(issue)}
+      submitLabel={t('issues.task.submit')}
+    >
+      <RestrictionBanner areaId={issue.areaId} at={combineLocalTime(date, start, timezone)} />
+      <FormSection title={t('issues.task.when')}>
+        <UserField
+          name="assigneeId"
+          label={t('issues.task.assignee')}
+          placeholder={t('issues.detail.unassigned')}
+          hint={t(isPlanPublished ? 'issues.task.publishedHint' : 'issues.task.draftHint')}
+          isOptional={!isPlanPublished}
+        />
+        <DateField name="date" label={t('issues.task.date')} />
+        <FieldRow>
+          <TimeField name="start" label={t('issues.task.start')} />
+          <NumberField
+            name="durationMin"
+            label={t('issues.task.duration')}
+            unit="min"
+            keyboardType="number-pad"
+          />
+        </FieldRow>
+      </FormSection>
+      <FormSection title={t('issues.task.what')} detail={area?.name}>
+        <TextField name="type" label={t('issues.task.type')} />
+        <TextField name="notes" label={t('common.notes')} isOptional multiline />
+        <PhotoStrip photoKeys={issue.photoKeys} />
+      </FormSection>
+    </FormScreen>
+  );
+}
