@@ -1,7 +1,6 @@
 import type { MapMarker } from '../adapters/mapView';
 import type { IconName } from '../components/common/Icon';
 import { i18n } from '../i18n';
-import type { Tone } from '../theme/colors';
 import type { PinTone } from '../theme/mapColors';
 import type {
   IssueCategory,
