@@ -10,6 +10,7 @@ import {
   countMinutesBetween,
   getLocalDate,
   getMinuteOfDay,
+  HOURS_PER_DAY,
   MINUTES_PER_HOUR,
   MS_PER_MINUTE,
   parseLocalDate,
@@ -34,7 +35,6 @@ const MONTH_FIRST_PATTERNS = {
   withYear: 'MMM d, yyyy',
 };
 const SPANISH_PATTERNS = { ...DAY_FIRST_PATTERNS, long: "EEEE d 'de' MMMM" };
-const HOURS_PER_DAY = 24;
 
 export type DateStyle = keyof typeof DAY_FIRST_PATTERNS;
 

@@ -3,27 +3,54 @@
  * Nothing here depends on the phone's timezone.
  */
 
-import { TZDate } from '@date-fns/tz';
+import { UTCDate } from '@date-fns/utc';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getISODay } from 'date-fns/getISODay';
 import { lightFormat } from 'date-fns/lightFormat';
 
 export const DAYS_PER_WEEK = 7;
+export const HOURS_PER_DAY = 24;
 export const MINUTES_PER_HOUR = 60;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = MINUTES_PER_HOUR * MS_PER_MINUTE;
+export const MS_PER_DAY = HOURS_PER_DAY * MS_PER_HOUR;
 
 /** An ISO timestamp, epoch milliseconds or a Date. */
 export type Instant = string | number | Date;
 
+const formatsByTimezone = new Map<string, Intl.DateTimeFormat>();
+
+function getZoneFormat(timezone: string): Intl.DateTimeFormat {
+  const format =
+    formatsByTimezone.get(timezone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone: timezone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  formatsByTimezone.set(timezone, format);
+  return format;
+}
+
+/**
+ * Returns a Date whose fields are what clocks in timezone show at instant, to the minute.
+ * It reads Intl directly, because @date-fns/tz needs its own timezone database on Hermes.
+ */
 export function convertToZone(instant: Instant, timezone: string): Date {
-  return new TZDate(new Date(instant).getTime(), timezone);
+  const digits = getZoneFormat(timezone).format(new Date(instant)).match(/\d+/g) ?? [];
+  const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = digits.map(Number);
+  // Some engines write midnight as 24:00.
+  return new UTCDate(year, month - 1, day, hour % HOURS_PER_DAY, minute);
 }
 
 /** Returns a Date whose calendar fields are those of localDate. */
 export function parseLocalDate(localDate: string): Date {
-  return convertToZone(`${localDate}T12:00:00Z`, 'UTC');
+  return new UTCDate(`${localDate}T12:00:00Z`);
 }
 
 export function getLocalDate(instant: Instant, timezone: string): string {
@@ -34,23 +61,24 @@ export function getLocalTime(instant: Instant, timezone: string): string {
   return lightFormat(convertToZone(instant, timezone), 'HH:mm');
 }
 
-/** Returns the ISO timestamp, in UTC, of localTime on localDate. */
+/**
+ * Returns the ISO timestamp, in UTC, of localTime on localDate.
+ * A time that a clock change repeats means its first occurrence; one that it skips moves forward.
+ */
 export function combineLocalTime(localDate: string, localTime: string, timezone: string): string {
-  const date = parseLocalDate(localDate);
-  const minuteOfDay = getMinuteOfDay(localTime);
-  const instant = new TZDate(
-    date.getFullYear(),
-    date.getMonth(),
-    date.getDate(),
-    Math.floor(minuteOfDay / MINUTES_PER_HOUR),
-    minuteOfDay % MINUTES_PER_HOUR,
-    timezone,
-  );
-  return new Date(instant.getTime()).toISOString();
+  const clockMs = Date.parse(localDate) + getMinuteOfDay(localTime) * MS_PER_MINUTE;
+  const getClockMs = (instantMs: number): number => convertToZone(instantMs, timezone).getTime();
+  const applyOffsetAt = (instantMs: number): number =>
+    clockMs - (getClockMs(instantMs) - instantMs);
+
+  const earlierOffsetMs = applyOffsetAt(clockMs - MS_PER_DAY);
+  const candidates = [earlierOffsetMs, applyOffsetAt(clockMs + MS_PER_DAY)];
+  const exactMs = candidates.find((instantMs) => getClockMs(instantMs) === clockMs);
+  return new Date(exactMs ?? earlierOffsetMs).toISOString();
 }
 
 export function addLocalDays(localDate: string, dayCount: number): string {
-  return getLocalDate(addDays(parseLocalDate(localDate), dayCount), 'UTC');
+  return lightFormat(addDays(parseLocalDate(localDate), dayCount), 'yyyy-MM-dd');
 }
 
 /** Negative when endDate precedes startDate. */
@@ -79,7 +107,7 @@ export function getMinuteOfDay(localTime: string): number {
 
 /** The inverse of getMinuteOfDay. It wraps at midnight. */
 export function buildLocalTime(minuteOfDay: number): string {
-  return getLocalTime(minuteOfDay * MS_PER_MINUTE, 'UTC');
+  return lightFormat(new UTCDate(minuteOfDay * MS_PER_MINUTE), 'HH:mm');
 }
 
 /** Rounded to the nearest minute. */
