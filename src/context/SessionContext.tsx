@@ -89,7 +89,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
     [state, adapters, activateSession, endSession],
   );
 
-  return authentication && <SessionContext value={authentication}>{children}</SessionContext>;
+  return state && <SessionContext value={authentication}>{children}</SessionContext>;
 }
 
 export function useAuthentication(): Authentication {
