@@ -27,7 +27,7 @@ function findNetworkAddress(): string | undefined {
 
 function startProcesses(isLoopbackOnly: boolean): Promise<unknown> {
   const apiHost = (!isLoopbackOnly && findNetworkAddress()) || '127.0.0.1';
-  const { COURSE_FILE } = process.env;
+  const courseFile = process.env.COURSE_FILE;
   console.info(`Preview: http://localhost:${PREVIEW_PORT} (logins are in dev/accounts.json)`);
   return concurrently(
     [
@@ -35,7 +35,7 @@ function startProcesses(isLoopbackOnly: boolean): Promise<unknown> {
         name: 'api',
         cwd: 'server',
         command: `.venv/bin/python -m dev.main --host ${isLoopbackOnly ? '127.0.0.1' : '0.0.0.0'}`,
-        env: { API_PORT, PYTHONUNBUFFERED: '1', COURSE_FILE: COURSE_FILE && resolve(COURSE_FILE) },
+        env: { API_PORT, PYTHONUNBUFFERED: '1', COURSE_FILE: courseFile && resolve(courseFile) },
       },
       {
         name: 'phone',
