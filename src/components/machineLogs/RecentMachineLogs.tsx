@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import type { SyncedQuery } from '../../hooks/sync/useSyncedQuery';
+import type { MachineLogRead } from '../../types/api';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { RowGroup } from '../common/RowGroup';
+import { SectionHeader } from '../common/SectionHeader';
+import { MachineLogRow } from './MachineLogRow';
+
+export function RecentMachineLogs({ query }: { query: SyncedQuery<MachineLogRead[]> }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('machineLogs.recent')} />
+      {query.data.length > 0 ? (
+        <RowGroup>
+          {query.data.map((log) => (
+            <MachineLogRow key={log.id} log={log} isMachineHidden />
+          ))}
+        </RowGroup>
+      ) : (
+        <QueryBoundary query={query}>
+          <Card>
+            <AppText color="textSecondary">{t('machineLogs.empty')}</AppText>
+          </Card>
+        </QueryBoundary>
+      )}
+    </>
+  );
+}

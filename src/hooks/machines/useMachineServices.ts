@@ -1,0 +1,55 @@
+import { randomUUID } from 'expo-crypto';
+import { useCallback } from 'react';
+
+import { useCurrentUser } from '../../context/AccountContext';
+import { useApi } from '../../context/SessionContext';
+import { buildServiceCreation, buildServiceDeletion, fetchMachineServices } from '../../services/machines';
+import type { QueuedWrite } from '../../sync/writes';
+import type { MachineRead, MachineServiceCreate, MachineServiceRead } from '../../types/api';
+import { insertRecord, removeRecord } from '../../utils/records';
+import { useWriteQueue } from '../sync/useQueuedWrites';
+import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
+
+/** Returns a machine's service history, newest first. */
+export function useMachineServices(machineId: string): SyncedQuery<MachineServiceRead[]> {
+  const api = useApi();
+  const { id: userId, name: userName } = useCurrentUser();
+  const applyWrite = useCallback(
+    (services: MachineServiceRead[], write: QueuedWrite) => {
+      if (write.pathParams?.id !== machineId) return services;
+      switch (write.route) {
+        case 'POST /machines/{id}/services': {
+          const service = { note: '', ...write.body, id: write.recordId, machineId, userId, userName };
+          return [...insertRecord(services, service)].sort((first, second) => Date.parse(second.date) - Date.parse(first.date));
+        }
+        case 'DELETE /machines/{id}/services/{service_id}':
+          return write.rejection ? services : removeRecord(services, write.recordId);
+        default:
+          return services;
+      }
+    },
+    [machineId, userId, userName],
+  );
+  return useSyncedQuery({
+    queryKey: ['machines', machineId, 'services'],
+    queryFn: () => fetchMachineServices(api, machineId),
+    fallbackData: NO_ITEMS,
+    applyWrite,
+  });
+}
+
+interface MachineServiceActions {
+  createService: (fields: MachineServiceCreate, rejectedWrite?: QueuedWrite) => Promise<void>;
+  deleteService: (serviceId: string) => Promise<void>;
+}
+
+export function useMachineServiceActions(machine: MachineRead): MachineServiceActions {
+  const queue = useWriteQueue();
+  return {
+    createService(fields, rejectedWrite) {
+      const write = buildServiceCreation(machine, rejectedWrite?.recordId ?? randomUUID(), fields);
+      return rejectedWrite ? queue.replaceRejectedWrite(rejectedWrite.id, write) : queue.enqueueWrite(write);
+    },
+    deleteService: (serviceId) => queue.enqueueWrite(buildServiceDeletion(machine, serviceId)),
+  };
+}

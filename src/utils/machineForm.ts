@@ -1,0 +1,56 @@
+import { object, string } from 'yup';
+
+import type { MachineCategory, MachineCreate, MachineRead } from '../types/api';
+import { formatMeterInput, MAX_METER_HOURS } from './machines';
+import { formatInputNumber, parseDecimal } from './numbers';
+import { buildDecimalSchema, MAX_LENGTHS } from './validation';
+import { i18n } from '../i18n';
+
+export interface MachineFormValues {
+  name: string;
+  category: MachineCategory | null;
+  hourMeter: string;
+  serviceIntervalHours: string;
+  lastServiceMeter: string;
+}
+
+export const METER_SCHEMA = buildDecimalSchema({ maximum: MAX_METER_HOURS });
+
+/** Passes while either reading is missing or malformed, which METER_SCHEMA reports. */
+export function areReadingsInOrder(earlierText = '', laterText = ''): boolean {
+  const earlierReading = parseDecimal(earlierText);
+  const laterReading = parseDecimal(laterText);
+  return earlierReading === null || laterReading === null || earlierReading <= laterReading;
+}
+
+export const MACHINE_SCHEMA = object({
+  name: string().trim().required().max(MAX_LENGTHS.name),
+  category: string().required(),
+  hourMeter: METER_SCHEMA,
+  serviceIntervalHours: buildDecimalSchema({ maximum: MAX_METER_HOURS, isPositive: true }),
+  lastServiceMeter: METER_SCHEMA.test(
+    'order',
+    () => i18n.t('machines.form.serviceAboveMeter'),
+    (text, { parent }) => areReadingsInOrder(text, parent.hourMeter ?? '0'),
+  ),
+});
+
+export function buildMachineFormValues(machine: MachineRead | undefined): MachineFormValues {
+  return {
+    name: machine?.name ?? '',
+    category: machine?.category ?? null,
+    hourMeter: formatMeterInput(machine),
+    serviceIntervalHours: formatInputNumber(machine?.serviceIntervalHours),
+    lastServiceMeter: '',
+  };
+}
+
+export function buildMachineFields(values: MachineFormValues): MachineCreate {
+  return {
+    name: values.name.trim(),
+    category: values.category ?? 'other',
+    hourMeter: parseDecimal(values.hourMeter) ?? 0,
+    serviceIntervalHours: parseDecimal(values.serviceIntervalHours),
+    lastServiceMeter: parseDecimal(values.lastServiceMeter),
+  };
+}
