@@ -1,4 +1,4 @@
-import { object, string } from 'yup';
+import { object, string, type Schema, type StringSchema } from 'yup';
 
 import type { MachineCategory, MachineCreate, MachineRead } from '../types/api';
 import { formatMeterInput, MAX_METER_HOURS } from './machines';
@@ -34,6 +34,24 @@ export const MACHINE_SCHEMA = object({
     (text, { parent }) => areReadingsInOrder(text, parent.hourMeter ?? '0'),
   ),
 });
+
+export function buildPastDateSchema(today: string): StringSchema {
+  return string()
+    .required()
+    .test(
+      'past',
+      () => i18n.t('machines.futureDate'),
+      (date) => date <= today,
+    );
+}
+
+export function buildServiceSchema(today: string): Schema {
+  return object({
+    date: buildPastDateSchema(today),
+    hourMeter: METER_SCHEMA.required(),
+    note: string().trim().max(MAX_LENGTHS.longText),
+  });
+}
 
 export function buildMachineFormValues(machine: MachineRead | undefined): MachineFormValues {
   return {

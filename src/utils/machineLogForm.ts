@@ -22,9 +22,16 @@ export interface MachineLogFormValues {
   reason: string;
 }
 
-export type MachineLogFields = Pick<MachineLogRead, 'machineId' | 'date' | 'minutes' | 'meterStart' | 'meterEnd' | 'note'>;
+export type MachineLogFields = Pick<
+  MachineLogRead,
+  'machineId' | 'date' | 'minutes' | 'meterStart' | 'meterEnd' | 'note'
+>;
 
-const MINUTES_SCHEMA = buildDecimalSchema({ maximum: MAX_METER_HOURS * MINUTES_PER_HOUR, isPositive: true, isInteger: true }).required();
+const MINUTES_SCHEMA = buildDecimalSchema({
+  maximum: MAX_METER_HOURS * MINUTES_PER_HOUR,
+  isPositive: true,
+  isInteger: true,
+}).required();
 
 const METER_END_SCHEMA = METER_SCHEMA.required().test(
   'order',
@@ -33,7 +40,12 @@ const METER_END_SCHEMA = METER_SCHEMA.required().test(
 );
 
 /** Returns null while the typed text does not yet give a duration. */
-export function calculateTypedMinutes({ inputMode, meterStart = '', meterEnd = '', minutes = '' }: Partial<MachineLogFormValues>): number | null {
+export function calculateTypedMinutes({
+  inputMode,
+  meterStart = '',
+  meterEnd = '',
+  minutes = '',
+}: Partial<MachineLogFormValues>): number | null {
   if (inputMode === 'minutes') return parseDecimal(minutes);
   const start = parseDecimal(meterStart);
   const end = parseDecimal(meterEnd);
@@ -50,7 +62,8 @@ export function buildMachineLogSchema(today: string, isReasonRequired: boolean):
     isDurationConfirmed: boolean().test(
       'confirmed',
       () => i18n.t('machineLogs.confirmationRequired'),
-      (isConfirmed, { parent }) => isConfirmed || !isImplausibleDuration(calculateTypedMinutes(parent) ?? 0),
+      (isConfirmed, { parent }) =>
+        isConfirmed || !isImplausibleDuration(calculateTypedMinutes(parent) ?? 0),
     ),
     date: buildPastDateSchema(today),
     note: string().trim().max(MAX_LENGTHS.longText),
@@ -58,7 +71,10 @@ export function buildMachineLogSchema(today: string, isReasonRequired: boolean):
   });
 }
 
-export function buildMachineLogFormValues(log: MachineLogRead | undefined, defaults: { machine: MachineRead | undefined; date: string }): MachineLogFormValues {
+export function buildMachineLogFormValues(
+  log: MachineLogRead | undefined,
+  defaults: { machine: MachineRead | undefined; date: string },
+): MachineLogFormValues {
   return {
     machineId: log?.machineId ?? defaults.machine?.id ?? '',
     inputMode: log && (log.meterStart === null || log.meterEnd === null) ? 'minutes' : 'meter',

@@ -1,10 +1,12 @@
 import type { IconName } from '../components/common/Icon';
 import type { Tone } from '../theme/colors';
 import type { MachineCategory, MachineRead } from '../types/api';
-import { removeFloatError } from './numbers';
+import { formatInputNumber, removeFloatError } from './numbers';
 
 /** A service is announced once this fraction of its interval remains. */
 const SERVICE_NOTICE_FRACTION = 0.1;
+
+const METER_FRACTION_DIGITS = 2;
 
 export const MAX_METER_HOURS = 100_000;
 
@@ -75,4 +77,9 @@ export function deriveServiceState(machine: MachineRead): MachineRead {
     return { ...machine, nextServiceMeter: null, serviceDue: false };
   const nextServiceMeter = removeFloatError(lastServiceMeter + serviceIntervalHours);
   return { ...machine, nextServiceMeter, serviceDue: hourMeter >= nextServiceMeter };
+}
+
+/** Logged minutes give the hour meter more decimals than a real meter shows. */
+export function formatMeterInput(machine: MachineRead | undefined): string {
+  return formatInputNumber(machine?.hourMeter, METER_FRACTION_DIGITS);
 }

@@ -1,9 +1,15 @@
 import { object, type Schema } from 'yup';
 
 import type { AreaRead, MeasurementCreate, MeasurementType } from '../types/api';
-import { listMemberIds } from './areas';
+import { isGroup, listMemberIds, sortAreas } from './areas';
 import type { MeasurementFields } from './measurementForms';
-import { buildInput, buildInputSchema, parseInputValue, type MeasurementInput, type MeasurementScale } from './measurementInput';
+import {
+  buildInput,
+  buildInputSchema,
+  parseInputValue,
+  type MeasurementInput,
+  type MeasurementScale,
+} from './measurementInput';
 import { sortByName } from './search';
 
 export interface BatchEntry extends MeasurementInput {
@@ -18,16 +24,31 @@ export interface BatchFormValues {
   entriesByAreaId: Record<string, BatchEntry>;
 }
 
+/** Returns the largest group of greens, or the greens themselves if they have no group. */
+export function listDefaultAreaIds(areas: AreaRead[]): string[] {
+  const greens = sortAreas(areas.filter(({ active, kind }) => active && kind === 'green'));
+  const largestGroup = greens.find(isGroup);
+  return largestGroup ? [largestGroup.id] : greens.map(({ id }) => id);
+}
+
 /** Returns the single areas to measure, in playing order. An area with an entry is always listed. */
-export function listBatchAreas({ areaIds, entriesByAreaId }: BatchFormValues, areas: AreaRead[]): AreaRead[] {
+export function listBatchAreas(
+  { areaIds, entriesByAreaId }: BatchFormValues,
+  areas: AreaRead[],
+): AreaRead[] {
   const memberIds = new Set(areas.filter(({ id }) => areaIds.includes(id)).flatMap(listMemberIds));
-  const batchAreas = areas.filter(({ id, active }) => (active && memberIds.has(id)) || id in entriesByAreaId);
+  const batchAreas = areas.filter(
+    ({ id, active }) => (active && memberIds.has(id)) || id in entriesByAreaId,
+  );
   const getHoleOrder = ({ holeNumber }: AreaRead): number => holeNumber ?? Number.MAX_SAFE_INTEGER;
   return sortByName(batchAreas).sort((first, second) => getHoleOrder(first) - getHoleOrder(second));
 }
 
 /** Returns a measurement for each valid entry. An empty entry is a skipped area. */
-export function listBatchMeasurements({ entriesByAreaId }: BatchFormValues, scale: MeasurementScale): MeasurementFields[] {
+export function listBatchMeasurements(
+  { entriesByAreaId }: BatchFormValues,
+  scale: MeasurementScale,
+): MeasurementFields[] {
   return Object.entries(entriesByAreaId).flatMap(([areaId, entry]) => {
     const value = parseInputValue(entry, scale);
     return value === null ? [] : { areaId, type: scale.type, value, takenAt: entry.takenAt };
@@ -35,17 +56,30 @@ export function listBatchMeasurements({ entriesByAreaId }: BatchFormValues, scal
 }
 
 /** The inverse of listBatchMeasurements, for correcting a rejected batch. */
-export function buildBatchFormValues(items: MeasurementCreate[], scale: MeasurementScale): BatchFormValues {
+export function buildBatchFormValues(
+  items: MeasurementCreate[],
+  scale: MeasurementScale,
+): BatchFormValues {
   return {
     type: scale.type,
     areaIds: items.map(({ areaId }) => areaId),
-    entriesByAreaId: Object.fromEntries(items.map(({ areaId, value, takenAt = new Date().toISOString() }) => [areaId, { ...buildInput(value, scale), takenAt }])),
+    entriesByAreaId: Object.fromEntries(
+      items.map(({ areaId, value, takenAt = new Date().toISOString() }) => [
+        areaId,
+        { ...buildInput(value, scale), takenAt },
+      ]),
+    ),
   };
 }
 
-export function buildBatchSchema({ entriesByAreaId }: BatchFormValues, scale: MeasurementScale): Schema {
+export function buildBatchSchema(
+  { entriesByAreaId }: BatchFormValues,
+  scale: MeasurementScale,
+): Schema {
   const entrySchema = buildInputSchema(scale, { isOptional: true });
   return object({
-    entriesByAreaId: object(Object.fromEntries(Object.keys(entriesByAreaId).map((areaId) => [areaId, entrySchema]))),
+    entriesByAreaId: object(
+      Object.fromEntries(Object.keys(entriesByAreaId).map((areaId) => [areaId, entrySchema])),
+    ),
   });
 }

@@ -4,7 +4,12 @@ import { i18n } from '../i18n';
 import type { MeasurementRead, MeasurementType } from '../types/api';
 import { buildReasonSchema } from './corrections';
 import { MS_PER_HOUR } from './dates';
-import { buildInputSchema, parseInputValue, type MeasurementInput, type MeasurementScale } from './measurementInput';
+import {
+  buildInputSchema,
+  parseInputValue,
+  type MeasurementInput,
+  type MeasurementScale,
+} from './measurementInput';
 
 /** A reading from a phone whose clock runs fast stays editable on other phones. */
 const CLOCK_TOLERANCE_MS = MS_PER_HOUR;
@@ -25,7 +30,11 @@ export function buildMeasurementSchema(scale: MeasurementScale, isReasonRequired
     input: buildInputSchema(scale),
     takenAt: string()
       .required()
-      .test('past', () => i18n.t('measurements.futureTime'), (takenAt) => Date.parse(takenAt) <= Date.now() + CLOCK_TOLERANCE_MS),
+      .test(
+        'past',
+        () => i18n.t('measurements.futureTime'),
+        (takenAt) => Date.parse(takenAt) <= Date.now() + CLOCK_TOLERANCE_MS,
+      ),
     reason: buildReasonSchema(isReasonRequired),
   });
 }

@@ -2,7 +2,12 @@ import { object, string, type Schema } from 'yup';
 
 import { i18n } from '../i18n';
 import type { MeasurementType } from '../types/api';
-import { INCHES_PER_FOOT, MEASUREMENT_RANGES, READING_FRACTION_DIGITS, splitFeet } from './measurements';
+import {
+  INCHES_PER_FOOT,
+  MEASUREMENT_RANGES,
+  READING_FRACTION_DIGITS,
+  splitFeet,
+} from './measurements';
 import { formatInputNumber, parseDecimal, requireDecimal } from './numbers';
 import { convertToDisplay, convertToStored, type DisplayUnit } from './units';
 import { findDecimalError } from './validation';
@@ -36,9 +41,12 @@ function findGreenSpeedError(input: MeasurementInput): string | null {
   const feet = parseDecimal(input.value);
   const inches = parseDecimal(input.inches.trim() || '0');
   if (feet === null || !Number.isInteger(feet)) return i18n.t('measurements.invalidFeet');
-  if (inches === null || inches < 0 || inches >= INCHES_PER_FOOT) return i18n.t('measurements.invalidInches');
+  if (inches === null || inches < 0 || inches >= INCHES_PER_FOOT)
+    return i18n.t('measurements.invalidInches');
   const speedFt = feet + inches / INCHES_PER_FOOT;
-  return speedFt < range.minimum || speedFt > range.maximum ? i18n.t('measurements.speedRange', range) : null;
+  return speedFt < range.minimum || speedFt > range.maximum
+    ? i18n.t('measurements.speedRange', range)
+    : null;
 }
 
 function findInputError(input: MeasurementInput, { type, unit }: MeasurementScale): string | null {
@@ -48,7 +56,10 @@ function findInputError(input: MeasurementInput, { type, unit }: MeasurementScal
 }
 
 /** Returns the stored value of an input that a form's schema has already validated. */
-export function requireInputValue(input: MeasurementInput, { type, unit }: MeasurementScale): number {
+export function requireInputValue(
+  input: MeasurementInput,
+  { type, unit }: MeasurementScale,
+): number {
   const value = requireDecimal(input.value);
   if (type !== 'greenSpeedFt') return convertToStored(value, unit);
   return (value * INCHES_PER_FOOT + (parseDecimal(input.inches) ?? 0)) / INCHES_PER_FOOT;
@@ -59,17 +70,24 @@ export function parseInputValue(input: MeasurementInput, scale: MeasurementScale
   return findInputError(input, scale) === null ? requireInputValue(input, scale) : null;
 }
 
-export function buildInput(value: number | undefined, { type, unit }: MeasurementScale): MeasurementInput {
+export function buildInput(
+  value: number | undefined,
+  { type, unit }: MeasurementScale,
+): MeasurementInput {
   if (value === undefined) return EMPTY_INPUT;
-  if (type !== 'greenSpeedFt') return { value: formatInputNumber(convertToDisplay(value, unit)), inches: '' };
+  if (type !== 'greenSpeedFt')
+    return { value: formatInputNumber(convertToDisplay(value, unit)), inches: '' };
   const { feet, inches } = splitFeet(value, READING_FRACTION_DIGITS);
   return { value: formatInputNumber(feet), inches: formatInputNumber(inches) };
 }
 
 export function buildInputSchema(scale: MeasurementScale, { isOptional = false } = {}): Schema {
-  return object({ value: string().default(''), inches: string().default('') }).test('measurement', (input, context) => {
-    if (isOptional && isInputEmpty(input, scale.type)) return true;
-    const message = findInputError(input, scale);
-    return message === null || context.createError({ message });
-  });
+  return object({ value: string().default(''), inches: string().default('') }).test(
+    'measurement',
+    (input, context) => {
+      if (isOptional && isInputEmpty(input, scale.type)) return true;
+      const message = findInputError(input, scale);
+      return message === null || context.createError({ message });
+    },
+  );
 }

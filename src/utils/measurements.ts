@@ -4,6 +4,8 @@ import { roundNumber } from './numbers';
 import { defineUnit, getDisplayUnit, type DisplayUnit } from './units';
 
 export const INCHES_PER_FOOT = 12;
+/** The finest instruments read to a thousandth of their unit. */
+export const READING_FRACTION_DIGITS = 3;
 
 export const MEASUREMENT_TYPES: MeasurementType[] = [
   'greenSpeedFt',

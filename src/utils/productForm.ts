@@ -1,7 +1,14 @@
 import { object, string, type StringSchema } from 'yup';
 
 import { i18n } from '../i18n';
-import type { ProductCategory, ProductCreate, ProductRead, ProductUnit, RateUnit, UnitSystem } from '../types/api';
+import type {
+  ProductCategory,
+  ProductCreate,
+  ProductRead,
+  ProductUnit,
+  RateUnit,
+  UnitSystem,
+} from '../types/api';
 import { formatInputNumber, parseDecimal, requireDecimal } from './numbers';
 import { getMaxRate } from './products';
 import { convertFromRatePerHa, convertToRatePerHa, getDefaultRateUnit } from './rateUnits';
@@ -42,11 +49,16 @@ export function parseResistanceGroups(text: string): string[] {
 
 function areResistanceGroupsValid(text = ''): boolean {
   const groups = parseResistanceGroups(text);
-  return groups.length <= MAX_GROUP_COUNT && groups.every(({ length }) => length <= MAX_GROUP_LENGTH);
+  return (
+    groups.length <= MAX_GROUP_COUNT && groups.every(({ length }) => length <= MAX_GROUP_LENGTH)
+  );
 }
 
 /** A regulator has both degree-day fields or neither. Other categories ignore them. */
-function buildRegulatorSchema(schema: StringSchema, pairedField: keyof ProductFormValues): StringSchema {
+function buildRegulatorSchema(
+  schema: StringSchema,
+  pairedField: keyof ProductFormValues,
+): StringSchema {
   return string().when('category', {
     is: 'growthRegulator',
     then: () =>
@@ -68,19 +80,32 @@ export const PRODUCT_SCHEMA = object({
   activeIngredient: SHORT_TEXT_SCHEMA,
   resistanceGroups: string().test(
     'groups',
-    () => i18n.t('products.form.invalidGroups', { limit: MAX_GROUP_COUNT, length: MAX_GROUP_LENGTH }),
+    () =>
+      i18n.t('products.form.invalidGroups', { limit: MAX_GROUP_COUNT, length: MAX_GROUP_LENGTH }),
     areResistanceGroupsValid,
   ),
   maxRate: string().when('rateUnit', ([rateUnit]) =>
-    buildDecimalSchema({ maximum: Math.floor(convertFromRatePerHa(MAX_RATE_PER_HA, rateUnit)), isPositive: true }).required(),
+    buildDecimalSchema({
+      maximum: Math.floor(convertFromRatePerHa(MAX_RATE_PER_HA, rateUnit)),
+      isPositive: true,
+    }).required(),
   ),
   rateUnit: string().required(),
   reEntryHours: buildDecimalSchema({ maximum: MAX_RE_ENTRY_HOURS, isInteger: true }).required(),
-  regulatorBaseC: buildRegulatorSchema(buildDecimalSchema(REGULATOR_BASE_LIMITS), 'regulatorTargetDegreeDays'),
-  regulatorTargetDegreeDays: buildRegulatorSchema(buildDecimalSchema(REGULATOR_TARGET_LIMITS), 'regulatorBaseC'),
+  regulatorBaseC: buildRegulatorSchema(
+    buildDecimalSchema(REGULATOR_BASE_LIMITS),
+    'regulatorTargetDegreeDays',
+  ),
+  regulatorTargetDegreeDays: buildRegulatorSchema(
+    buildDecimalSchema(REGULATOR_TARGET_LIMITS),
+    'regulatorBaseC',
+  ),
 });
 
-export function buildProductFormValues(product: ProductRead | undefined, units: UnitSystem): ProductFormValues {
+export function buildProductFormValues(
+  product: ProductRead | undefined,
+  units: UnitSystem,
+): ProductFormValues {
   return {
     name: product?.name ?? '',
     category: product?.category ?? null,

@@ -21,7 +21,7 @@ function formatLimit(limit: number, unit: DisplayUnit | undefined): string {
   return `${formatInputNumber(convertToDisplay(limit, unit), unit.fractionDigits + 1)} ${unit.symbol}`;
 }
 
-function findDecimalError(text: string, limits: DecimalLimits): string | null {
+export function findDecimalError(text: string, limits: DecimalLimits): string | null {
   const { minimum = 0, maximum, isPositive, isInteger, unit } = limits;
   if (isAmbiguousDecimal(text)) {
     return i18n.t('validation.ambiguousNumber', {

@@ -7,7 +7,7 @@ import { spacing } from '../../theme/metrics';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { FlexColumn } from './Row';
+import { FlexColumn, Row } from './Row';
 
 export interface TimelineEvent {
   id: string;
@@ -16,6 +16,8 @@ export interface TimelineEvent {
   title: string;
   subtitle: string;
   content?: ReactNode;
+  /** Shown beside the title, such as an IconButton. */
+  trailing?: ReactNode;
 }
 
 export function Timeline({ events }: { events: TimelineEvent[] }) {
@@ -31,10 +33,13 @@ export function Timeline({ events }: { events: TimelineEvent[] }) {
               {hasNext && <View style={[styles.line, { backgroundColor: colors.border }]} />}
             </View>
             <FlexColumn style={[styles.body, hasNext && styles.spaced]}>
-              <View>
-                <AppText variant="strong">{event.title}</AppText>
-                <AppText variant="secondary">{event.subtitle}</AppText>
-              </View>
+              <Row gap={0}>
+                <FlexColumn>
+                  <AppText variant="strong">{event.title}</AppText>
+                  <AppText variant="secondary">{event.subtitle}</AppText>
+                </FlexColumn>
+                {event.trailing}
+              </Row>
               {event.content}
             </FlexColumn>
           </View>

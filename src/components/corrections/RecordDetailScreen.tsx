@@ -21,7 +21,14 @@ interface RecordDetailScreenProps extends Omit<ScrollScreenProps, 'actions'> {
 }
 
 /** A logged record with its history, and with Edit and Delete where the user may change it. */
-export function RecordDetailScreen({ record, deletionTexts, onEdit, onDelete, children, ...screenProps }: RecordDetailScreenProps) {
+export function RecordDetailScreen({
+  record,
+  deletionTexts,
+  onEdit,
+  onDelete,
+  children,
+  ...screenProps
+}: RecordDetailScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
@@ -43,14 +50,31 @@ export function RecordDetailScreen({ record, deletionTexts, onEdit, onDelete, ch
       actions={
         isChangeable && (
           <>
-            <Button label={t('common.delete')} variant="danger" flex={1} onPress={() => setIsDeleting(true)} />
-            <Button label={t(isReasonRequired ? 'corrections.correct' : 'common.edit')} icon="pencil-outline" flex={1.7} onPress={onEdit} />
+            <Button
+              label={t('common.delete')}
+              variant="danger"
+              flex={1}
+              onPress={() => setIsDeleting(true)}
+            />
+            <Button
+              label={t(isReasonRequired ? 'corrections.correct' : 'common.edit')}
+              icon="pencil-outline"
+              flex={1.7}
+              onPress={onEdit}
+            />
           </>
         )
       }
     >
       <RejectionBanner recordId={record.id} />
-      {!isChangeable && <Banner tone="neutral" icon="lock-outline" title={t('corrections.lockedTitle')} message={t('corrections.lockedMessage')} />}
+      {!isChangeable && (
+        <Banner
+          tone="neutral"
+          icon="lock-outline"
+          title={t('corrections.lockedTitle')}
+          message={t('corrections.lockedMessage')}
+        />
+      )}
       {children}
       <RecordHistoryRow recordId={record.id} />
       <DeleteRecordSheet

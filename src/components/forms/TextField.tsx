@@ -8,7 +8,7 @@ import { Input, type InputProps } from '../common/Input';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 // The decimal keypad has no minus key.
-const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+export const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 type TextFieldProps = FieldProps & Omit<InputProps, 'value' | 'onBlur' | 'isInvalid'>;
 

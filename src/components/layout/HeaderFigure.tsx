@@ -3,13 +3,27 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../common/AppText';
 
 /** A labelled number for a HeaderPanel. */
-export function HeaderFigure({ label, value, unit }: { label: string; value: string; unit: string }) {
+export function HeaderFigure({
+  label,
+  value,
+  unit,
+}: {
+  label: string;
+  value: string;
+  unit: string;
+}) {
   return (
     <View accessible style={styles.figure}>
-      <AppText variant="secondary" color="onHeaderSecondary">{label}</AppText>
+      <AppText variant="secondary" color="onHeaderSecondary">
+        {label}
+      </AppText>
       <AppText variant="title" color="onHeader">
         {value}
-        <AppText variant="strong" color="onHeaderSecondary" style={styles.unit}>{` ${unit}`}</AppText>
+        <AppText
+          variant="strong"
+          color="onHeaderSecondary"
+          style={styles.unit}
+        >{` ${unit}`}</AppText>
       </AppText>
     </View>
   );

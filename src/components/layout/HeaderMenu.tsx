@@ -10,8 +10,18 @@ export function HeaderMenu({ title, actions }: { title: string; actions: SheetAc
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton icon="dots-horizontal" label={t('common.moreActions')} variant="onHeader" onPress={() => setIsOpen(true)} />
-      <ActionSheet isOpen={isOpen} title={title} actions={actions} onClose={() => setIsOpen(false)} />
+      <IconButton
+        icon="dots-horizontal"
+        label={t('common.moreActions')}
+        variant="onHeader"
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        isOpen={isOpen}
+        title={title}
+        actions={actions}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

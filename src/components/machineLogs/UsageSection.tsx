@@ -27,7 +27,9 @@ function DurationSummary({ minutes }: { minutes: number | null }) {
       <IconTile icon="timer-outline" tone={minutes === null ? 'neutral' : 'info'} size={48} />
       <FlexColumn>
         <AppText variant="secondary">{t('machineLogs.duration')}</AppText>
-        <AppText variant="title" color={minutes === null ? 'textSecondary' : 'text'}>{formatDuration(minutes ?? 0)}</AppText>
+        <AppText variant="title" color={minutes === null ? 'textSecondary' : 'text'}>
+          {formatDuration(minutes ?? 0)}
+        </AppText>
       </FlexColumn>
     </Row>
   );
@@ -38,7 +40,12 @@ function DurationConfirmation() {
   const { error } = useFormField('isDurationConfirmed');
   return (
     <>
-      <Banner tone="warning" icon="alert-outline" title={t('machineLogs.implausibleTitle')} message={t('machineLogs.implausibleMessage')} />
+      <Banner
+        tone="warning"
+        icon="alert-outline"
+        title={t('machineLogs.implausibleTitle')}
+        message={t('machineLogs.implausibleMessage')}
+      />
       <CheckboxField name="isDurationConfirmed" label={t('machineLogs.confirmDuration')} />
       {error ? <FieldError message={error} /> : null}
     </>
@@ -66,15 +73,37 @@ export function UsageSection() {
       />
       {values.inputMode === 'meter' ? (
         <FieldRow>
-          <NumberField name="meterStart" label={t('machineLogs.meterStart')} unit="h" onChangeText={resetConfirmation} />
-          <NumberField name="meterEnd" label={t('machineLogs.meterEnd')} unit="h" onChangeText={resetConfirmation} />
+          <NumberField
+            name="meterStart"
+            label={t('machineLogs.meterStart')}
+            unit="h"
+            onChangeText={resetConfirmation}
+          />
+          <NumberField
+            name="meterEnd"
+            label={t('machineLogs.meterEnd')}
+            unit="h"
+            onChangeText={resetConfirmation}
+          />
         </FieldRow>
       ) : (
         <>
-          <NumberField name="minutes" label={t('machineLogs.minutesUsed')} unit="min" keyboardType="number-pad" onChangeText={resetConfirmation} />
+          <NumberField
+            name="minutes"
+            label={t('machineLogs.minutesUsed')}
+            unit="min"
+            keyboardType="number-pad"
+            onChangeText={resetConfirmation}
+          />
           <Row gap={6} isWrapping>
             {PRESET_MINUTES.map((preset) => (
-              <Chip key={preset} role="radio" label={formatDuration(preset)} isSelected={preset === minutes} onPress={() => setFieldValue('minutes', String(preset))} />
+              <Chip
+                key={preset}
+                role="radio"
+                label={formatDuration(preset)}
+                isSelected={preset === minutes}
+                onPress={() => setFieldValue('minutes', String(preset))}
+              />
             ))}
           </Row>
         </>

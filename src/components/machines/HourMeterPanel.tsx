@@ -17,18 +17,30 @@ function ServiceProgress({ machine }: { machine: MachineRead }) {
   const { serviceIntervalHours } = machine;
   const remainingHours = calculateHoursToService(machine);
   if (remainingHours === null || serviceIntervalHours === null) {
-    return <AppText variant="secondary" color="onHeaderSecondary">{t('machines.noInterval')}</AppText>;
+    return (
+      <AppText variant="secondary" color="onHeaderSecondary">
+        {t('machines.noInterval')}
+      </AppText>
+    );
   }
 
   const hours = formatQuantity('meterHours', Math.abs(remainingHours));
   const label = t(remainingHours < 0 ? 'machines.serviceOverdue' : 'machines.serviceIn', { hours });
   return (
     <>
-      <ProgressBar label={label} fraction={1 - remainingHours / serviceIntervalHours} color="accent" />
+      <ProgressBar
+        label={label}
+        fraction={1 - remainingHours / serviceIntervalHours}
+        color="accent"
+      />
       <Row isSpread isWrapping gap={2}>
-        <AppText variant="label" color="onHeader">{label}</AppText>
+        <AppText variant="label" color="onHeader">
+          {label}
+        </AppText>
         <AppText variant="secondary" color="onHeaderSecondary">
-          {t('machines.serviceEvery', { hours: formatQuantity('meterHours', serviceIntervalHours) })}
+          {t('machines.serviceEvery', {
+            hours: formatQuantity('meterHours', serviceIntervalHours),
+          })}
         </AppText>
       </Row>
     </>
@@ -41,7 +53,11 @@ export function HourMeterPanel({ machine }: { machine: MachineRead }) {
   return (
     <HeaderPanel>
       <Row isWrapping>
-        <HeaderFigure label={t('machines.hourMeter')} value={formatNumber(machine.hourMeter)} unit="h" />
+        <HeaderFigure
+          label={t('machines.hourMeter')}
+          value={formatNumber(machine.hourMeter)}
+          unit="h"
+        />
         <MachineStatusBadge status={getMachineStatus(machine)} />
         <SyncBadge recordId={machine.id} />
       </Row>

@@ -17,14 +17,22 @@ export function MachineMenu({ machine }: { machine: MachineRead }) {
   const { outOfService, active } = machine;
 
   function saveChanges(changes: MachineUpdate): void {
-    updateMachine(machine, changes).then(() => showToast({ message: t('machines.saved') }), showError);
+    updateMachine(machine, changes).then(
+      () => showToast({ message: t('machines.saved') }),
+      showError,
+    );
   }
 
   return (
     <HeaderMenu
       title={machine.name}
       actions={[
-        { label: t('machines.edit'), icon: 'pencil-outline', tone: 'info', onPress: () => navigation.navigate('MachineForm', { machineId: machine.id }) },
+        {
+          label: t('machines.edit'),
+          icon: 'pencil-outline',
+          tone: 'info',
+          onPress: () => navigation.navigate('MachineForm', { machineId: machine.id }),
+        },
         {
           label: t(outOfService ? 'machines.returnToService' : 'machines.markOutOfService'),
           description: outOfService ? undefined : t('machines.outOfServiceHint'),

@@ -19,7 +19,10 @@ export function MachineRow({ machine }: { machine: MachineRead }) {
   return (
     <ListRow
       title={machine.name}
-      subtitle={joinDetails(formatQuantity('meterHours', machine.hourMeter), t(`machines.categories.${machine.category}`))}
+      subtitle={joinDetails(
+        formatQuantity('meterHours', machine.hourMeter),
+        t(`machines.categories.${machine.category}`),
+      )}
       icon={MACHINE_ICONS[machine.category]}
       tone={MACHINE_STATUS_STYLES[status].tone}
       badges={

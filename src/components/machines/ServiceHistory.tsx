@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useErrorToast } from '../../hooks/common/useErrorToast';
 import { useFormat } from '../../hooks/common/useFormat';
-import { useMachineServiceActions, useMachineServices } from '../../hooks/machines/useMachineServices';
+import { useMachineServiceActions } from '../../hooks/machines/useMachineServices';
 import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
+import type { SyncedQuery } from '../../hooks/sync/useSyncedQuery';
 import type { MachineRead, MachineServiceRead } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
 import { AppText } from '../common/AppText';
@@ -36,7 +37,13 @@ function ServiceContent({ service }: { service: MachineServiceRead }) {
   );
 }
 
-function DeleteServiceButton({ machine, service }: { machine: MachineRead; service: MachineServiceRead }) {
+function DeleteServiceButton({
+  machine,
+  service,
+}: {
+  machine: MachineRead;
+  service: MachineServiceRead;
+}) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const showError = useErrorToast();
@@ -46,7 +53,12 @@ function DeleteServiceButton({ machine, service }: { machine: MachineRead; servi
   if (useUnsentWrite(service.id)?.rejection) return null;
   return (
     <>
-      <IconButton icon="trash-can-outline" label={t('machineServices.delete', { date: formatDate(service.date) })} color="textSecondary" onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="trash-can-outline"
+        label={t('machineServices.delete', { date: formatDate(service.date) })}
+        color="textSecondary"
+        onPress={() => setIsOpen(true)}
+      />
       <DeleteRecordSheet
         isOpen={isOpen}
         title={t('machineServices.deleteTitle')}
@@ -59,10 +71,14 @@ function DeleteServiceButton({ machine, service }: { machine: MachineRead; servi
   );
 }
 
-export function ServiceHistory({ machine }: { machine: MachineRead }) {
+interface ServiceHistoryProps {
+  machine: MachineRead;
+  query: SyncedQuery<MachineServiceRead[]>;
+}
+
+export function ServiceHistory({ machine, query }: ServiceHistoryProps) {
   const { t } = useTranslation();
   const { formatQuantity, formatRelativeDate } = useFormat();
-  const query = useMachineServices(machine.id);
   const [isExpanded, setIsExpanded] = useState(false);
   const services = isExpanded ? query.data : query.data.slice(0, COLLAPSED_SERVICE_COUNT);
   const expandAction = { label: t('machineServices.showAll'), onPress: () => setIsExpanded(true) };
@@ -72,7 +88,9 @@ export function ServiceHistory({ machine }: { machine: MachineRead }) {
       id: service.id,
       icon: 'wrench-outline',
       tone: 'success',
-      title: t('machineServices.servicedAt', { hours: formatQuantity('meterHours', service.hourMeter) }),
+      title: t('machineServices.servicedAt', {
+        hours: formatQuantity('meterHours', service.hourMeter),
+      }),
       subtitle: joinDetails(formatRelativeDate(service.date), service.userName),
       content: <ServiceContent service={service} />,
       trailing: <DeleteServiceButton machine={machine} service={service} />,
@@ -81,7 +99,10 @@ export function ServiceHistory({ machine }: { machine: MachineRead }) {
 
   return (
     <>
-      <SectionHeader title={t('machineServices.history')} action={services.length < query.data.length ? expandAction : undefined} />
+      <SectionHeader
+        title={t('machineServices.history')}
+        action={services.length < query.data.length ? expandAction : undefined}
+      />
       {services.length > 0 ? (
         <Card>
           <Timeline events={services.map(buildEvent)} />

@@ -24,13 +24,30 @@ interface BatchEntryRowProps {
   onSubmit: () => void;
 }
 
-export function BatchEntryRow({ inputRef, area, scale, target, onFocus, onSubmit }: BatchEntryRowProps) {
+export function BatchEntryRow({
+  inputRef,
+  area,
+  scale,
+  target,
+  onFocus,
+  onSubmit,
+}: BatchEntryRowProps) {
   const { fontScale } = useWindowDimensions();
-  const { value: entry, error, setValue, markTouched } = useFormField<BatchEntry | undefined>(`entriesByAreaId.${area.id}`);
+  const {
+    value: entry,
+    error,
+    setValue,
+    markTouched,
+  } = useFormField<BatchEntry | undefined>(`entriesByAreaId.${area.id}`);
   return (
     <View style={styles.row}>
       <Row isWrapping>
-        <Row isSpread isWrapping gap={2} style={[styles.name, { minWidth: MIN_NAME_WIDTH * fontScale }]}>
+        <Row
+          isSpread
+          isWrapping
+          gap={2}
+          style={[styles.name, { minWidth: MIN_NAME_WIDTH * fontScale }]}
+        >
           <AppText variant="strong">{area.name}</AppText>
           {entry && <TargetBadge value={parseInputValue(entry, scale)} target={target} isCompact />}
         </Row>
@@ -42,7 +59,9 @@ export function BatchEntryRow({ inputRef, area, scale, target, onFocus, onSubmit
             input={entry ?? EMPTY_INPUT}
             isInvalid={Boolean(error)}
             submitBehavior="submit"
-            onChange={(input) => setValue({ ...input, takenAt: entry?.takenAt ?? new Date().toISOString() })}
+            onChange={(input) =>
+              setValue({ ...input, takenAt: entry?.takenAt ?? new Date().toISOString() })
+            }
             onFocus={onFocus}
             onBlur={markTouched}
             onSubmitEditing={onSubmit}

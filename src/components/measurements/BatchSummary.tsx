@@ -25,12 +25,21 @@ export function BatchSummary({ type, values, areaCount, target }: BatchSummaryPr
       <Row accessible isSpread isWrapping>
         <View>
           <AppText variant="secondary">{t('measurementBatches.average')}</AppText>
-          <AppText variant="title" color={average === null ? 'textSecondary' : 'text'}>{average === null ? '–' : formatAverage(type, average)}</AppText>
+          <AppText variant="title" color={average === null ? 'textSecondary' : 'text'}>
+            {average === null ? '–' : formatAverage(type, average)}
+          </AppText>
         </View>
         <TargetBadge value={average} target={target} isCompact />
       </Row>
-      <ProgressBar label={t('measurementBatches.progress', { done: values.length, total: areaCount })} fraction={values.length / areaCount} />
-      {target && <AppText variant="secondary">{t('measurementTargets.band', { band: formatTarget(target) })}</AppText>}
+      <ProgressBar
+        label={t('measurementBatches.progress', { done: values.length, total: areaCount })}
+        fraction={values.length / areaCount}
+      />
+      {target && (
+        <AppText variant="secondary">
+          {t('measurementTargets.band', { band: formatTarget(target) })}
+        </AppText>
+      )}
     </>
   );
 }

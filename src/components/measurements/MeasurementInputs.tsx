@@ -2,7 +2,11 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputInstance } from 'react-native';
 
-import { isFeetComplete, type MeasurementInput, type MeasurementScale } from '../../utils/measurementInput';
+import {
+  isFeetComplete,
+  type MeasurementInput,
+  type MeasurementScale,
+} from '../../utils/measurementInput';
 import { MEASUREMENT_RANGES } from '../../utils/measurements';
 import { Input, type InputProps } from '../common/Input';
 import { FlexColumn, Row } from '../common/Row';
@@ -10,7 +14,16 @@ import { SIGNED_KEYBOARD } from '../forms/TextField';
 
 const MAX_TEXT_LENGTH = 8;
 
-interface MeasurementInputsProps extends Pick<InputProps, 'ref' | 'isInvalid' | 'returnKeyType' | 'submitBehavior' | 'onFocus' | 'onBlur' | 'onSubmitEditing'> {
+interface MeasurementInputsProps extends Pick<
+  InputProps,
+  | 'ref'
+  | 'isInvalid'
+  | 'returnKeyType'
+  | 'submitBehavior'
+  | 'onFocus'
+  | 'onBlur'
+  | 'onSubmitEditing'
+> {
   label: string;
   scale: MeasurementScale;
   input: MeasurementInput;
@@ -18,7 +31,14 @@ interface MeasurementInputsProps extends Pick<InputProps, 'ref' | 'isInvalid' | 
 }
 
 /** One numeric input, or feet and inches for green speed. ref is that of the first input. */
-export function MeasurementInputs({ ref, label, scale, input, onChange, ...otherProps }: MeasurementInputsProps) {
+export function MeasurementInputs({
+  ref,
+  label,
+  scale,
+  input,
+  onChange,
+  ...otherProps
+}: MeasurementInputsProps) {
   const { t } = useTranslation();
   const inchesRef = useRef<TextInputInstance>(null);
   const inputProps = { selectTextOnFocus: true, maxLength: MAX_TEXT_LENGTH, ...otherProps };

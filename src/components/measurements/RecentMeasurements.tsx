@@ -16,14 +16,22 @@ export function RecentMeasurements({ measurement }: { measurement: MeasurementRe
   const { formatDateTime } = useFormat();
   const { formatMeasurement } = useMeasurementFormat();
   const { type, areaId } = measurement;
-  const otherMeasurements = useMeasurements({ type, areaId, limit: RECENT_MEASUREMENT_COUNT }).data.filter((other) => other.id !== measurement.id && other.areaId === areaId);
+  const otherMeasurements = useMeasurements({
+    type,
+    areaId,
+    limit: RECENT_MEASUREMENT_COUNT,
+  }).data.filter((other) => other.id !== measurement.id && other.areaId === areaId);
   if (otherMeasurements.length === 0) return null;
   return (
     <>
       <SectionHeader title={t('measurements.recent')} />
       <RowGroup>
         {otherMeasurements.map(({ id, takenAt, value }) => (
-          <DetailRow key={id} label={formatDateTime(takenAt)} value={formatMeasurement(type, value)} />
+          <DetailRow
+            key={id}
+            label={formatDateTime(takenAt)}
+            value={formatMeasurement(type, value)}
+          />
         ))}
       </RowGroup>
     </>

@@ -20,5 +20,10 @@ export function TargetBadge({ value, target, isCompact }: TargetBadgeProps) {
   const { t } = useTranslation();
   if (value === null || !target) return null;
   const status = getTargetStatus(value, target);
-  return <Badge {...BADGE_STYLES[status]} label={t(`measurementTargets.${isCompact ? 'compactStatuses' : 'statuses'}.${status}`)} />;
+  return (
+    <Badge
+      {...BADGE_STYLES[status]}
+      label={t(`measurementTargets.${isCompact ? 'compactStatuses' : 'statuses'}.${status}`)}
+    />
+  );
 }

@@ -16,13 +16,26 @@ const BAND_START_PERCENT = 25;
 const BAND_WIDTH_PERCENT = 50;
 const EDGE_PERCENT = 3;
 
-function calculateMarkerPercent(value: number, { minimum, maximum }: MeasurementTargetRead): number {
+function calculateMarkerPercent(
+  value: number,
+  { minimum, maximum }: MeasurementTargetRead,
+): number {
   const bandFraction = value === minimum ? 0 : (value - minimum) / (maximum - minimum);
-  return clampValue(BAND_START_PERCENT + bandFraction * BAND_WIDTH_PERCENT, EDGE_PERCENT, 100 - EDGE_PERCENT);
+  return clampValue(
+    BAND_START_PERCENT + bandFraction * BAND_WIDTH_PERCENT,
+    EDGE_PERCENT,
+    100 - EDGE_PERCENT,
+  );
 }
 
 /** A track whose middle half is the target band, with a marker at value. */
-export function TargetGauge({ value, target }: { value: number | null; target: MeasurementTargetRead }) {
+export function TargetGauge({
+  value,
+  target,
+}: {
+  value: number | null;
+  target: MeasurementTargetRead;
+}) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const { formatMeasurement } = useMeasurementFormat();
@@ -41,15 +54,22 @@ export function TargetGauge({ value, target }: { value: number | null; target: M
               {
                 left: `${calculateMarkerPercent(value, target)}%`,
                 borderColor: colors.surface,
-                backgroundColor: getTargetStatus(value, target) === 'within' ? colors.primary : tones.warning.foreground,
+                backgroundColor:
+                  getTargetStatus(value, target) === 'within'
+                    ? colors.primary
+                    : tones.warning.foreground,
               },
             ]}
           />
         )}
       </View>
       <Row gap={0}>
-        <AppText variant="secondary" isCentered style={styles.limit}>{formatMeasurement(target.type, target.minimum)}</AppText>
-        <AppText variant="secondary" isCentered style={styles.limit}>{formatMeasurement(target.type, target.maximum)}</AppText>
+        <AppText variant="secondary" isCentered style={styles.limit}>
+          {formatMeasurement(target.type, target.minimum)}
+        </AppText>
+        <AppText variant="secondary" isCentered style={styles.limit}>
+          {formatMeasurement(target.type, target.maximum)}
+        </AppText>
       </Row>
     </View>
   );
@@ -60,6 +80,13 @@ const styles = StyleSheet.create({
   heading: { minHeight: 28 },
   track: { height: 10, justifyContent: 'center', borderRadius: radii.pill },
   band: { left: `${BAND_START_PERCENT}%`, width: `${BAND_WIDTH_PERCENT}%`, opacity: 0.35 },
-  marker: { position: 'absolute', width: MARKER_SIZE, height: MARKER_SIZE, marginLeft: -MARKER_SIZE / 2, borderRadius: radii.pill, borderWidth: 3 },
+  marker: {
+    position: 'absolute',
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    marginLeft: -MARKER_SIZE / 2,
+    borderRadius: radii.pill,
+    borderWidth: 3,
+  },
   limit: { flex: 1 },
 });

@@ -5,7 +5,11 @@ import { useCourse } from '../../context/AccountContext';
 import type { ProductUnit } from '../../types/api';
 import { TRINEXAPAC_PRESET, type ProductFormValues } from '../../utils/productForm';
 import { PRODUCT_CATEGORIES, PRODUCT_STYLES } from '../../utils/products';
-import { getDefaultRateUnit, getRateUnitSymbol, RATE_UNITS_BY_PRODUCT_UNIT } from '../../utils/rateUnits';
+import {
+  getDefaultRateUnit,
+  getRateUnitSymbol,
+  RATE_UNITS_BY_PRODUCT_UNIT,
+} from '../../utils/rateUnits';
 import { Banner } from '../common/Banner';
 import { SegmentField } from '../forms/ChoiceField';
 import { FieldRow } from '../forms/FieldFrame';
@@ -22,7 +26,12 @@ export function ProductNameSection() {
   }));
   return (
     <FormSection title={t('products.product')}>
-      <TextField name="name" label={t('products.form.name')} autoCapitalize="words" autoCorrect={false} />
+      <TextField
+        name="name"
+        label={t('products.form.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       <PickerField name="category" label={t('products.form.category')} options={categoryOptions} />
     </FormSection>
   );
@@ -32,7 +41,10 @@ export function ProductLimitsSection() {
   const { t } = useTranslation();
   const { units } = useCourse();
   const { values, setFieldValue } = useFormikContext<ProductFormValues>();
-  const rateUnitOptions = RATE_UNITS_BY_PRODUCT_UNIT[values.unit].map((rateUnit) => ({ value: rateUnit, label: getRateUnitSymbol(rateUnit) }));
+  const rateUnitOptions = RATE_UNITS_BY_PRODUCT_UNIT[values.unit].map((rateUnit) => ({
+    value: rateUnit,
+    label: getRateUnitSymbol(rateUnit),
+  }));
   return (
     <FormSection title={t('products.form.limits')} detail={t('products.form.fromLabel')}>
       <SegmentField<ProductUnit>
@@ -43,14 +55,28 @@ export function ProductLimitsSection() {
           { value: 'kg', label: t('products.form.mass') },
         ]}
         onChange={(unit) => {
-          if (unit !== values.unit) void setFieldValue('rateUnit', getDefaultRateUnit({ unit, labelRateUnit: null }, units));
+          if (unit !== values.unit)
+            void setFieldValue(
+              'rateUnit',
+              getDefaultRateUnit({ unit, labelRateUnit: null }, units),
+            );
         }}
       />
       <FieldRow minFieldWidth={140}>
         <NumberField name="maxRate" label={t('products.maxRate')} />
-        <PickerField name="rateUnit" label={t('products.form.rateUnit')} options={rateUnitOptions} />
+        <PickerField
+          name="rateUnit"
+          label={t('products.form.rateUnit')}
+          options={rateUnitOptions}
+        />
       </FieldRow>
-      <NumberField name="reEntryHours" label={t('products.reEntry')} hint={t('products.form.reEntryHint')} unit="h" keyboardType="number-pad" />
+      <NumberField
+        name="reEntryHours"
+        label={t('products.reEntry')}
+        hint={t('products.form.reEntryHint')}
+        unit="h"
+        keyboardType="number-pad"
+      />
     </FormSection>
   );
 }
@@ -59,10 +85,33 @@ export function ProductRegistrationSection() {
   const { t } = useTranslation();
   return (
     <FormSection title={t('products.registration')} detail={t('products.form.forRegister')}>
-      <TextField name="regNumber" label={t('products.regNumber')} autoCapitalize="characters" autoCorrect={false} isOptional />
-      <TextField name="activeIngredient" label={t('products.activeIngredient')} autoCorrect={false} isOptional />
-      <TextField name="resistanceGroups" label={t('products.resistanceGroups')} hint={t('products.form.groupsHint')} autoCapitalize="characters" autoCorrect={false} isOptional />
-      <TextField name="manufacturer" label={t('products.manufacturer')} autoCapitalize="words" isOptional />
+      <TextField
+        name="regNumber"
+        label={t('products.regNumber')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        isOptional
+      />
+      <TextField
+        name="activeIngredient"
+        label={t('products.activeIngredient')}
+        autoCorrect={false}
+        isOptional
+      />
+      <TextField
+        name="resistanceGroups"
+        label={t('products.resistanceGroups')}
+        hint={t('products.form.groupsHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        isOptional
+      />
+      <TextField
+        name="manufacturer"
+        label={t('products.manufacturer')}
+        autoCapitalize="words"
+        isOptional
+      />
     </FormSection>
   );
 }
@@ -75,14 +124,21 @@ export function ProductRegulatorSection() {
     <FormSection title={t('products.regulator')} detail={t('common.optional')}>
       <FieldRow>
         <NumberField name="regulatorBaseC" label={t('products.regulatorBase')} unit="°C" isSigned />
-        <NumberField name="regulatorTargetDegreeDays" label={t('products.regulatorTarget')} unit={t('products.degreeDays')} />
+        <NumberField
+          name="regulatorTargetDegreeDays"
+          label={t('products.regulatorTarget')}
+          unit={t('products.degreeDays')}
+        />
       </FieldRow>
       <Banner
         tone="info"
         icon="book-open-variant"
         title={t('products.form.presetTitle')}
         message={t('products.form.presetMessage')}
-        action={{ label: t('products.form.usePreset'), onPress: () => void setValues({ ...values, ...TRINEXAPAC_PRESET }) }}
+        action={{
+          label: t('products.form.usePreset'),
+          onPress: () => void setValues({ ...values, ...TRINEXAPAC_PRESET }),
+        }}
       />
     </FormSection>
   );

@@ -6,12 +6,23 @@ import { Button } from '../common/Button';
 import type { Action } from '../common/TextLink';
 
 /** The ActionBar content of a list that a spreadsheet can fill. */
-export function AddOrImportButtons({ resource, addAction }: { resource: SpreadsheetKind; addAction: Action }) {
+export function AddOrImportButtons({
+  resource,
+  addAction,
+}: {
+  resource: SpreadsheetKind;
+  addAction: Action;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <>
-      <Button label={t('spreadsheets.import')} variant="outline" flex={1} onPress={() => navigation.navigate('SpreadsheetImport', { resource })} />
+      <Button
+        label={t('spreadsheets.import')}
+        variant="outline"
+        flex={1}
+        onPress={() => navigation.navigate('SpreadsheetImport', { resource })}
+      />
       <Button {...addAction} flex={1.7} />
     </>
   );

@@ -1,6 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 
-import { buildMachineLogCreation, buildMachineLogDeletion, buildMachineLogUpdate } from '../../services/machineLogs';
+import {
+  buildMachineLogCreation,
+  buildMachineLogDeletion,
+  buildMachineLogUpdate,
+} from '../../services/machineLogs';
 import { saveRecordEdit } from '../../sync/recordEdits';
 import type { MachineLogRead } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
@@ -26,11 +30,15 @@ export function useMachineLogActions(): MachineLogActions {
   }
 
   return {
-    createLog: (fields, taskId) => queue.enqueueWrite(buildMachineLogCreation(randomUUID(), { ...fields, taskId }, summarizeLog(fields))),
+    createLog: (fields, taskId) =>
+      queue.enqueueWrite(
+        buildMachineLogCreation(randomUUID(), { ...fields, taskId }, summarizeLog(fields)),
+      ),
     updateLog(log, fields, reason) {
       const changes = { ...pickChangedFields(log, fields), reason };
       return saveRecordEdit(queue, buildMachineLogUpdate(log.id, changes, summarizeLog(fields)));
     },
-    deleteLog: (log, reason) => saveRecordEdit(queue, buildMachineLogDeletion(log.id, reason, summarizeLog(log))),
+    deleteLog: (log, reason) =>
+      saveRecordEdit(queue, buildMachineLogDeletion(log.id, reason, summarizeLog(log))),
   };
 }

@@ -3,7 +3,11 @@ import { useCallback } from 'react';
 
 import { useCurrentUser } from '../../context/AccountContext';
 import { useApi } from '../../context/SessionContext';
-import { buildServiceCreation, buildServiceDeletion, fetchMachineServices } from '../../services/machines';
+import {
+  buildServiceCreation,
+  buildServiceDeletion,
+  fetchMachineServices,
+} from '../../services/machines';
 import type { QueuedWrite } from '../../sync/writes';
 import type { MachineRead, MachineServiceCreate, MachineServiceRead } from '../../types/api';
 import { insertRecord, removeRecord } from '../../utils/records';
@@ -19,8 +23,17 @@ export function useMachineServices(machineId: string): SyncedQuery<MachineServic
       if (write.pathParams?.id !== machineId) return services;
       switch (write.route) {
         case 'POST /machines/{id}/services': {
-          const service = { note: '', ...write.body, id: write.recordId, machineId, userId, userName };
-          return [...insertRecord(services, service)].sort((first, second) => Date.parse(second.date) - Date.parse(first.date));
+          const service = {
+            note: '',
+            ...write.body,
+            id: write.recordId,
+            machineId,
+            userId,
+            userName,
+          };
+          return [...insertRecord(services, service)].sort(
+            (first, second) => Date.parse(second.date) - Date.parse(first.date),
+          );
         }
         case 'DELETE /machines/{id}/services/{service_id}':
           return write.rejection ? services : removeRecord(services, write.recordId);
@@ -48,7 +61,9 @@ export function useMachineServiceActions(machine: MachineRead): MachineServiceAc
   return {
     createService(fields, rejectedWrite) {
       const write = buildServiceCreation(machine, rejectedWrite?.recordId ?? randomUUID(), fields);
-      return rejectedWrite ? queue.replaceRejectedWrite(rejectedWrite.id, write) : queue.enqueueWrite(write);
+      return rejectedWrite
+        ? queue.replaceRejectedWrite(rejectedWrite.id, write)
+        : queue.enqueueWrite(write);
     },
     deleteService: (serviceId) => queue.enqueueWrite(buildServiceDeletion(machine, serviceId)),
   };

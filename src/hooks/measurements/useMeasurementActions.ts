@@ -1,7 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
-import { buildMeasurementBatchCreation, buildMeasurementCreation, buildMeasurementDeletion, buildMeasurementUpdate } from '../../services/measurements';
+import {
+  buildMeasurementBatchCreation,
+  buildMeasurementCreation,
+  buildMeasurementDeletion,
+  buildMeasurementUpdate,
+} from '../../services/measurements';
 import { saveRecordEdit } from '../../sync/recordEdits';
 import type { QueuedWrite } from '../../sync/writes';
 import type { MeasurementCreate, MeasurementRead, MeasurementType } from '../../types/api';
@@ -14,8 +19,16 @@ import { useMeasurementFormat } from './useMeasurementFormat';
 
 interface MeasurementActions {
   createMeasurement: (fields: MeasurementFields) => Promise<void>;
-  createBatch: (type: MeasurementType, measurements: MeasurementFields[], rejectedWrite?: QueuedWrite) => Promise<void>;
-  updateMeasurement: (measurement: MeasurementRead, fields: MeasurementFields, reason?: string) => Promise<void>;
+  createBatch: (
+    type: MeasurementType,
+    measurements: MeasurementFields[],
+    rejectedWrite?: QueuedWrite,
+  ) => Promise<void>;
+  updateMeasurement: (
+    measurement: MeasurementRead,
+    fields: MeasurementFields,
+    reason?: string,
+  ) => Promise<void>;
   deleteMeasurement: (measurement: MeasurementRead, reason?: string) => Promise<void>;
 }
 
@@ -34,19 +47,39 @@ export function useMeasurementActions(): MeasurementActions {
   }
 
   return {
-    createMeasurement: (fields) => queue.enqueueWrite(buildMeasurementCreation({ ...fields, id: randomUUID() }, summarizeMeasurement(fields))),
+    createMeasurement: (fields) =>
+      queue.enqueueWrite(
+        buildMeasurementCreation({ ...fields, id: randomUUID() }, summarizeMeasurement(fields)),
+      ),
     createBatch(type, measurements, rejectedWrite) {
       // Edits queued behind a rejected batch refer to its ids.
-      const idsByAreaId = new Map(listBatchItems(rejectedWrite).map(({ areaId, id }) => [areaId, id]));
-      const items = measurements.map((fields) => ({ ...fields, id: idsByAreaId.get(fields.areaId) ?? randomUUID() }));
-      const summary = joinDetails(t(`measurements.types.${type}`), t('measurementBatches.count', { count: items.length }));
+      const idsByAreaId = new Map(
+        listBatchItems(rejectedWrite).map(({ areaId, id }) => [areaId, id]),
+      );
+      const items = measurements.map((fields) => ({
+        ...fields,
+        id: idsByAreaId.get(fields.areaId) ?? randomUUID(),
+      }));
+      const summary = joinDetails(
+        t(`measurements.types.${type}`),
+        t('measurementBatches.count', { count: items.length }),
+      );
       const write = buildMeasurementBatchCreation(randomUUID(), items, summary);
-      return rejectedWrite ? queue.replaceRejectedWrite(rejectedWrite.id, write) : queue.enqueueWrite(write);
+      return rejectedWrite
+        ? queue.replaceRejectedWrite(rejectedWrite.id, write)
+        : queue.enqueueWrite(write);
     },
     updateMeasurement(measurement, fields, reason) {
       const changes = { ...pickChangedFields(measurement, fields), reason };
-      return saveRecordEdit(queue, buildMeasurementUpdate(measurement.id, changes, summarizeMeasurement(fields)));
+      return saveRecordEdit(
+        queue,
+        buildMeasurementUpdate(measurement.id, changes, summarizeMeasurement(fields)),
+      );
     },
-    deleteMeasurement: (measurement, reason) => saveRecordEdit(queue, buildMeasurementDeletion(measurement.id, reason, summarizeMeasurement(measurement))),
+    deleteMeasurement: (measurement, reason) =>
+      saveRecordEdit(
+        queue,
+        buildMeasurementDeletion(measurement.id, reason, summarizeMeasurement(measurement)),
+      ),
   };
 }

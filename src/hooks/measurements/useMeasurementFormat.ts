@@ -1,14 +1,12 @@
 import { useCourse } from '../../context/AccountContext';
 import type { MeasurementTargetRead, MeasurementType } from '../../types/api';
-import { getMeasurementUnit, splitFeet } from '../../utils/measurements';
+import type { MeasurementScale } from '../../utils/measurementInput';
+import { getMeasurementUnit, READING_FRACTION_DIGITS, splitFeet } from '../../utils/measurements';
 import { convertToDisplay, type DisplayUnit } from '../../utils/units';
 import { useFormat } from '../common/useFormat';
 
-/** The finest instruments read to a thousandth of their unit. */
-const READING_FRACTION_DIGITS = 3;
-
 interface MeasurementFormatter {
-  getUnit: (type: MeasurementType) => DisplayUnit;
+  getScale: (type: MeasurementType) => MeasurementScale;
   /** "10 ft 4.5 in" or "21.25 %" */
   formatMeasurement: (type: MeasurementType, value: number) => string;
   /** "10 ft 5 in" or "21.3 %" */
@@ -37,7 +35,7 @@ export function useMeasurementFormat(): MeasurementFormatter {
   }
 
   return {
-    getUnit,
+    getScale: (type) => ({ type, unit: getUnit(type) }),
     formatMeasurement,
     formatAverage(type, value) {
       if (type === 'greenSpeedFt') return formatGreenSpeed(value, 0);

@@ -37,7 +37,9 @@ export function useMeasurementTargets(): SyncedQuery<MeasurementTargetRead[]> {
   });
 }
 
-export function useMeasurementTarget(type: MeasurementType): MeasurementTargetRead | undefined {
+export function useMeasurementTarget(
+  type: MeasurementType | undefined,
+): MeasurementTargetRead | undefined {
   return useMeasurementTargets().data.find((target) => target.type === type);
 }
 

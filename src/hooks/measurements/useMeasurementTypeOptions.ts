@@ -6,5 +6,9 @@ import { MEASUREMENT_ICONS, MEASUREMENT_TYPES } from '../../utils/measurements';
 
 export function useMeasurementTypeOptions(): Option<MeasurementType>[] {
   const { t } = useTranslation();
-  return MEASUREMENT_TYPES.map((type) => ({ value: type, label: t(`measurements.types.${type}`), icon: MEASUREMENT_ICONS[type] }));
+  return MEASUREMENT_TYPES.map((type) => ({
+    value: type,
+    label: t(`measurements.types.${type}`),
+    icon: MEASUREMENT_ICONS[type],
+  }));
 }

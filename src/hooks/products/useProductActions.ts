@@ -14,6 +14,7 @@ export function useProductActions(): ProductActions {
   const queue = useWriteQueue();
   return {
     createProduct: (fields) => queue.enqueueWrite(buildProductCreation(randomUUID(), fields)),
-    updateProduct: (product, changes) => saveRecordEdit(queue, buildProductUpdate(product, changes)),
+    updateProduct: (product, changes) =>
+      saveRecordEdit(queue, buildProductUpdate(product, changes)),
   };
 }

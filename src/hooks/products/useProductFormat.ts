@@ -27,6 +27,9 @@ export function useProductFormat(): ProductFormatter {
   return {
     formatMaxRate,
     formatLimits: (product) =>
-      joinDetails(t('products.maxRateOf', formatMaxRate(product)), product.reEntryHours > 0 && t('products.reEntryOf', { hours: product.reEntryHours })),
+      joinDetails(
+        t('products.maxRateOf', formatMaxRate(product)),
+        product.reEntryHours > 0 && t('products.reEntryOf', { hours: product.reEntryHours }),
+      ),
   };
 }

@@ -13,7 +13,11 @@ import { useMachineActions } from '../../hooks/machines/useMachineActions';
 import { useMachine } from '../../hooks/machines/useMachines';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { MachineRead } from '../../types/api';
-import { buildMachineFields, buildMachineFormValues, MACHINE_SCHEMA } from '../../utils/machineForm';
+import {
+  buildMachineFields,
+  buildMachineFormValues,
+  MACHINE_SCHEMA,
+} from '../../utils/machineForm';
 import { MACHINE_CATEGORIES, MACHINE_ICONS } from '../../utils/machines';
 import { pickChangedFields } from '../../utils/records';
 
@@ -29,7 +33,8 @@ function MachineForm({ machine }: { machine: MachineRead | undefined }) {
     draftName: machine ? undefined : 'machine',
     async onSubmit(values) {
       const fields = buildMachineFields(values);
-      if (machine) await updateMachine(machine, pickChangedFields(buildMachineFields(initialValues), fields));
+      if (machine)
+        await updateMachine(machine, pickChangedFields(buildMachineFields(initialValues), fields));
       else await createMachine(fields);
       showToast({ message: t('machines.saved') });
     },
@@ -41,16 +46,45 @@ function MachineForm({ machine }: { machine: MachineRead | undefined }) {
   }));
 
   return (
-    <FormScreen form={form} title={t(machine ? 'machines.edit' : 'machines.new')} subtitle={machine?.name} submitLabel={t('machines.form.save')}>
+    <FormScreen
+      form={form}
+      title={t(machine ? 'machines.edit' : 'machines.new')}
+      subtitle={machine?.name}
+      submitLabel={t('machines.form.save')}
+    >
       <RejectionBanner recordId={machine?.id} />
       <FormSection title={t('machines.machine')}>
         <TextField name="name" label={t('machines.form.name')} hint={t('machines.form.nameHint')} />
-        <PickerField name="category" label={t('machines.form.category')} options={categoryOptions} />
-        <NumberField name="hourMeter" label={t('machines.hourMeter')} hint={t(machine ? 'machines.form.meterEditHint' : 'machines.form.meterHint')} unit="h" isOptional />
+        <PickerField
+          name="category"
+          label={t('machines.form.category')}
+          options={categoryOptions}
+        />
+        <NumberField
+          name="hourMeter"
+          label={t('machines.hourMeter')}
+          hint={t(machine ? 'machines.form.meterEditHint' : 'machines.form.meterHint')}
+          unit="h"
+          isOptional
+        />
       </FormSection>
       <FormSection title={t('machines.form.service')}>
-        <NumberField name="serviceIntervalHours" label={t('machines.form.interval')} hint={t('machines.form.intervalHint')} unit="h" isOptional />
-        {!machine && <NumberField name="lastServiceMeter" label={t('machines.form.lastService')} hint={t('machines.form.lastServiceHint')} unit="h" isOptional />}
+        <NumberField
+          name="serviceIntervalHours"
+          label={t('machines.form.interval')}
+          hint={t('machines.form.intervalHint')}
+          unit="h"
+          isOptional
+        />
+        {!machine && (
+          <NumberField
+            name="lastServiceMeter"
+            label={t('machines.form.lastService')}
+            hint={t('machines.form.lastServiceHint')}
+            unit="h"
+            isOptional
+          />
+        )}
       </FormSection>
     </FormScreen>
   );
@@ -60,6 +94,7 @@ export function MachineFormScreen({ route }: StackScreenProps<'MachineForm'>) {
   const { t } = useTranslation();
   const machineId = route.params?.machineId;
   const query = useMachine(machineId);
-  if (machineId && !query.data) return <MissingRecordScreen title={t('machines.edit')} query={query} />;
+  if (machineId && !query.data)
+    return <MissingRecordScreen title={t('machines.edit')} query={query} />;
   return <MachineForm machine={query.data} />;
 }

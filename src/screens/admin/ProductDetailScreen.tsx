@@ -36,7 +36,9 @@ function LimitsPanel({ product }: { product: ProductRead }) {
       </Row>
       {(isUnsent || !product.active) && (
         <Row isWrapping>
-          {!product.active && <Badge label={t('products.inactive')} icon="archive-outline" tone="neutral" />}
+          {!product.active && (
+            <Badge label={t('products.inactive')} icon="archive-outline" tone="neutral" />
+          )}
           <SyncBadge recordId={product.id} />
         </Row>
       )}
@@ -81,7 +83,14 @@ export function ProductDetailScreen({ route, navigation }: StackScreenProps<'Pro
     <GradientScreen
       title={product.name}
       overline={t(`products.categories.${product.category}`)}
-      headerAction={<IconButton icon="pencil-outline" label={t('products.edit')} variant="onHeader" onPress={() => navigation.navigate('ProductForm', { productId })} />}
+      headerAction={
+        <IconButton
+          icon="pencil-outline"
+          label={t('products.edit')}
+          variant="onHeader"
+          onPress={() => navigation.navigate('ProductForm', { productId })}
+        />
+      }
       headerContent={<LimitsPanel product={product} />}
       query={query}
     >
@@ -89,16 +98,28 @@ export function ProductDetailScreen({ route, navigation }: StackScreenProps<'Pro
       <SectionHeader title={t('products.registration')} />
       <RowGroup>
         <DetailRow label={t('products.regNumber')} value={product.regNumber || missingText} />
-        <DetailRow label={t('products.activeIngredient')} value={product.activeIngredient || missingText} />
-        <DetailRow label={t('products.resistanceGroups')} value={product.resistanceGroups.join(', ') || missingText} />
+        <DetailRow
+          label={t('products.activeIngredient')}
+          value={product.activeIngredient || missingText}
+        />
+        <DetailRow
+          label={t('products.resistanceGroups')}
+          value={product.resistanceGroups.join(', ') || missingText}
+        />
         <DetailRow label={t('products.manufacturer')} value={product.manufacturer || missingText} />
       </RowGroup>
       {regulatorBaseC !== null && regulatorTargetDegreeDays !== null && (
         <>
           <SectionHeader title={t('products.regulator')} />
           <RowGroup>
-            <DetailRow label={t('products.regulatorBase')} value={`${formatNumber(regulatorBaseC)} °C`} />
-            <DetailRow label={t('products.regulatorTarget')} value={`${formatNumber(regulatorTargetDegreeDays)} ${t('products.degreeDays')}`} />
+            <DetailRow
+              label={t('products.regulatorBase')}
+              value={`${formatNumber(regulatorBaseC)} °C`}
+            />
+            <DetailRow
+              label={t('products.regulatorTarget')}
+              value={`${formatNumber(regulatorTargetDegreeDays)} ${t('products.degreeDays')}`}
+            />
           </RowGroup>
         </>
       )}

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { RejectionBanner } from '../../components/common/RejectionBanner';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
-import { ProductLimitsSection, ProductNameSection, ProductRegistrationSection, ProductRegulatorSection } from '../../components/products/ProductFormSections';
+import {
+  ProductLimitsSection,
+  ProductNameSection,
+  ProductRegistrationSection,
+  ProductRegulatorSection,
+} from '../../components/products/ProductFormSections';
 import { useCourse } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
 import { useForm } from '../../hooks/forms/useForm';
@@ -12,7 +17,11 @@ import { useProductActions } from '../../hooks/products/useProductActions';
 import { useProducts } from '../../hooks/products/useProducts';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { ProductRead } from '../../types/api';
-import { buildProductFields, buildProductFormValues, PRODUCT_SCHEMA } from '../../utils/productForm';
+import {
+  buildProductFields,
+  buildProductFormValues,
+  PRODUCT_SCHEMA,
+} from '../../utils/productForm';
 import { pickChangedFields } from '../../utils/records';
 
 function ProductForm({ product }: { product: ProductRead | undefined }) {
@@ -28,14 +37,20 @@ function ProductForm({ product }: { product: ProductRead | undefined }) {
     draftName: `product:${product?.id ?? 'new'}`,
     async onSubmit(values) {
       const fields = buildProductFields(values);
-      if (product) await updateProduct(product, pickChangedFields(buildProductFields(initialValues), fields));
+      if (product)
+        await updateProduct(product, pickChangedFields(buildProductFields(initialValues), fields));
       else await createProduct(fields);
       showToast({ message: t('products.saved') });
     },
   });
 
   return (
-    <FormScreen form={form} title={t(product ? 'products.edit' : 'products.new')} subtitle={product && t('products.form.editHint')} submitLabel={t('products.form.save')}>
+    <FormScreen
+      form={form}
+      title={t(product ? 'products.edit' : 'products.new')}
+      subtitle={product && t('products.form.editHint')}
+      submitLabel={t('products.form.save')}
+    >
       <RejectionBanner recordId={product?.id} />
       <ProductNameSection />
       <ProductLimitsSection />
@@ -50,6 +65,7 @@ export function ProductFormScreen({ route }: StackScreenProps<'ProductForm'>) {
   const productId = route.params?.productId;
   const query = useProducts();
   const product = query.data.find(({ id }) => id === productId);
-  if (productId && !product) return <MissingRecordScreen title={t('products.edit')} query={query} />;
+  if (productId && !product)
+    return <MissingRecordScreen title={t('products.edit')} query={query} />;
   return <ProductForm product={product} />;
 }

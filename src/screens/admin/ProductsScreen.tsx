@@ -32,7 +32,9 @@ export function ProductsScreen({ navigation }: StackScreenProps<'Products'>) {
   const productsBySection = groupItems(sortByName(query.data), getSection);
   const visibleProducts = (selectedSection ? [selectedSection] : SECTIONS)
     .flatMap((section) => productsBySection.get(section) ?? [])
-    .filter(({ name, activeIngredient, regNumber }) => matchesSearch(`${name} ${activeIngredient} ${regNumber}`, searchText));
+    .filter(({ name, activeIngredient, regNumber }) =>
+      matchesSearch(`${name} ${activeIngredient} ${regNumber}`, searchText),
+    );
   const sectionOptions = SECTIONS.map((section) => ({
     value: section,
     label: t(`products.sections.${section}`),
@@ -49,8 +51,16 @@ export function ProductsScreen({ navigation }: StackScreenProps<'Products'>) {
       controls={
         hasProducts && (
           <>
-            <SearchInput value={searchText} onChange={setSearchText} placeholder={t('products.search')} />
-            <CountChips options={sectionOptions} value={selectedSection} onChange={setSelectedSection} />
+            <SearchInput
+              value={searchText}
+              onChange={setSearchText}
+              placeholder={t('products.search')}
+            />
+            <CountChips
+              options={sectionOptions}
+              value={selectedSection}
+              onChange={setSelectedSection}
+            />
           </>
         )
       }
@@ -58,10 +68,23 @@ export function ProductsScreen({ navigation }: StackScreenProps<'Products'>) {
         hasProducts ? (
           <EmptyState icon="magnify" tone="neutral" title={t('states.noMatches')} />
         ) : (
-          <EmptyState icon="flask-outline" tone="suggestion" title={t('products.emptyTitle')} message={t('products.emptyMessage')} />
+          <EmptyState
+            icon="flask-outline"
+            tone="suggestion"
+            title={t('products.emptyTitle')}
+            message={t('products.emptyMessage')}
+          />
         )
       }
-      actions={<AddOrImportButtons resource="products" addAction={{ label: t('products.add'), onPress: () => navigation.navigate('ProductForm') }} />}
+      actions={
+        <AddOrImportButtons
+          resource="products"
+          addAction={{
+            label: t('products.add'),
+            onPress: () => navigation.navigate('ProductForm'),
+          }}
+        />
+      }
     />
   );
 }

@@ -39,9 +39,24 @@ export function MachineDetailScreen({ route, navigation }: StackScreenProps<'Mac
       <RejectionBanner recordId={machineId} />
       {machine.active && (
         <Row>
-          <ActionTile label={t('machineServices.record')} icon="wrench-outline" tone="success" onPress={() => navigation.navigate('MachineServiceForm', { machineId })} />
-          <ActionTile label={t('machines.logUse')} icon="engine-outline" tone="info" onPress={() => navigation.navigate('MachineLogForm', { machineId })} />
-          <ActionTile label={t('machines.reportIssue')} icon="camera-outline" tone="danger" onPress={() => navigation.navigate('IssueForm', { machineId })} />
+          <ActionTile
+            label={t('machineServices.record')}
+            icon="wrench-outline"
+            tone="success"
+            onPress={() => navigation.navigate('MachineServiceForm', { machineId })}
+          />
+          <ActionTile
+            label={t('machines.logUse')}
+            icon="engine-outline"
+            tone="info"
+            onPress={() => navigation.navigate('MachineLogForm', { machineId })}
+          />
+          <ActionTile
+            label={t('machines.reportIssue')}
+            icon="camera-outline"
+            tone="danger"
+            onPress={() => navigation.navigate('IssueForm', { machineId })}
+          />
         </Row>
       )}
       <ServiceHistory machine={machine} query={servicesQuery} />

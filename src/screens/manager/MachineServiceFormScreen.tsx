@@ -28,37 +28,56 @@ function MachineServiceForm({ machine, writeId }: { machine: MachineRead; writeI
   const today = useToday();
   const { createService } = useMachineServiceActions(machine);
   const rejectedWrite = useRejectedWrite(writeId);
-  const rejectedFields = rejectedWrite?.route === 'POST /machines/{id}/services' ? rejectedWrite.body : undefined;
+  const rejectedFields =
+    rejectedWrite?.route === 'POST /machines/{id}/services' ? rejectedWrite.body : undefined;
   const form = useForm({
     initialValues: {
       date: rejectedFields?.date ?? today,
-      hourMeter: rejectedFields ? formatInputNumber(rejectedFields.hourMeter) : formatMeterInput(machine),
+      hourMeter: rejectedFields
+        ? formatInputNumber(rejectedFields.hourMeter)
+        : formatMeterInput(machine),
       note: rejectedFields?.note ?? '',
     },
     schema: buildServiceSchema(today),
     draftName: `machine-service:${writeId ?? machine.id}`,
     async onSubmit({ date, hourMeter, note }) {
-      await createService({ date, hourMeter: requireDecimal(hourMeter), note: note.trim() }, rejectedWrite);
+      await createService(
+        { date, hourMeter: requireDecimal(hourMeter), note: note.trim() },
+        rejectedWrite,
+      );
       showToast({ message: t('machineServices.saved') });
     },
   });
   const serviceMeter = parseDecimal(form.values.hourMeter);
 
   return (
-    <FormScreen form={form} title={t('machineServices.record')} subtitle={machine.name} submitLabel={t('machineServices.save')}>
+    <FormScreen
+      form={form}
+      title={t('machineServices.record')}
+      subtitle={machine.name}
+      submitLabel={t('machineServices.save')}
+    >
       <RejectionBanner recordId={rejectedWrite?.recordId} />
       <Card>
         <FieldRow minFieldWidth={140}>
           <DateField name="date" label={t('machineServices.date')} />
           <NumberField name="hourMeter" label={t('machines.hourMeter')} unit="h" />
         </FieldRow>
-        <TextField name="note" label={t('machineServices.note')} placeholder={t('machineServices.notePlaceholder')} multiline isOptional />
+        <TextField
+          name="note"
+          label={t('machineServices.note')}
+          placeholder={t('machineServices.notePlaceholder')}
+          multiline
+          isOptional
+        />
       </Card>
       {serviceMeter !== null && machine.serviceIntervalHours !== null && (
         <Banner
           tone="info"
           icon="wrench-clock-outline"
-          title={t('machineServices.nextAt', { hours: formatQuantity('meterHours', serviceMeter + machine.serviceIntervalHours) })}
+          title={t('machineServices.nextAt', {
+            hours: formatQuantity('meterHours', serviceMeter + machine.serviceIntervalHours),
+          })}
           message={t('machineServices.nextHint')}
         />
       )}

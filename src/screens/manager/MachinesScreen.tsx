@@ -14,7 +14,13 @@ import { groupItems } from '../../utils/lists';
 import { getMachineStatus, type MachineStatus } from '../../utils/machines';
 import { matchesSearch, sortByName } from '../../utils/search';
 
-const STATUS_ORDER: MachineStatus[] = ['outOfService', 'serviceDue', 'serviceSoon', 'ready', 'inactive'];
+const STATUS_ORDER: MachineStatus[] = [
+  'outOfService',
+  'serviceDue',
+  'serviceSoon',
+  'ready',
+  'inactive',
+];
 
 const SECTIONS_BY_STATUS = {
   outOfService: 'attention',
@@ -35,7 +41,9 @@ export function MachinesScreen({ navigation }: StackScreenProps<'Machines'>) {
   const machinesByStatus = groupItems(sortByName(query.data), getMachineStatus);
   const visibleMachines = (selectedStatus ? [selectedStatus] : STATUS_ORDER)
     .flatMap((status) => machinesByStatus.get(status) ?? [])
-    .filter(({ name, category }) => matchesSearch(`${name} ${t(`machines.categories.${category}`)}`, searchText));
+    .filter(({ name, category }) =>
+      matchesSearch(`${name} ${t(`machines.categories.${category}`)}`, searchText),
+    );
   const statusOptions = STATUS_ORDER.map((status) => ({
     value: status,
     label: t(`machines.statuses.${status}`),
@@ -48,12 +56,22 @@ export function MachinesScreen({ navigation }: StackScreenProps<'Machines'>) {
       query={query}
       items={visibleMachines}
       renderRow={(machine) => <MachineRow machine={machine} />}
-      getSectionTitle={(machine) => t(`machines.sections.${SECTIONS_BY_STATUS[getMachineStatus(machine)]}`)}
+      getSectionTitle={(machine) =>
+        t(`machines.sections.${SECTIONS_BY_STATUS[getMachineStatus(machine)]}`)
+      }
       controls={
         hasMachines && (
           <>
-            <SearchInput value={searchText} onChange={setSearchText} placeholder={t('machines.search')} />
-            <CountChips options={statusOptions} value={selectedStatus} onChange={setSelectedStatus} />
+            <SearchInput
+              value={searchText}
+              onChange={setSearchText}
+              placeholder={t('machines.search')}
+            />
+            <CountChips
+              options={statusOptions}
+              value={selectedStatus}
+              onChange={setSelectedStatus}
+            />
           </>
         )
       }
@@ -61,10 +79,25 @@ export function MachinesScreen({ navigation }: StackScreenProps<'Machines'>) {
         hasMachines ? (
           <EmptyState icon="magnify" tone="neutral" title={t('states.noMatches')} />
         ) : (
-          <EmptyState icon="tractor-variant" tone="warning" title={t('machines.emptyTitle')} message={t(isAdmin ? 'machines.emptyMessage' : 'machines.addedByAdmin')} />
+          <EmptyState
+            icon="tractor-variant"
+            tone="warning"
+            title={t('machines.emptyTitle')}
+            message={t(isAdmin ? 'machines.emptyMessage' : 'machines.addedByAdmin')}
+          />
         )
       }
-      actions={isAdmin && <AddOrImportButtons resource="machines" addAction={{ label: t('machines.add'), onPress: () => navigation.navigate('MachineForm') }} />}
+      actions={
+        isAdmin && (
+          <AddOrImportButtons
+            resource="machines"
+            addAction={{
+              label: t('machines.add'),
+              onPress: () => navigation.navigate('MachineForm'),
+            }}
+          />
+        )
+      }
     />
   );
 }

@@ -13,7 +13,11 @@ import { useToast } from '../../context/ToastContext';
 import { useErrorToast } from '../../hooks/common/useErrorToast';
 import { useForm } from '../../hooks/forms/useForm';
 import { useMeasurementFormat } from '../../hooks/measurements/useMeasurementFormat';
-import { useMeasurementTarget, useMeasurementTargetActions, useMeasurementTargets } from '../../hooks/measurements/useMeasurementTargets';
+import {
+  useMeasurementTarget,
+  useMeasurementTargetActions,
+  useMeasurementTargets,
+} from '../../hooks/measurements/useMeasurementTargets';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { MeasurementType } from '../../types/api';
 import { buildTargetSchema } from '../../utils/measurementForms';
@@ -28,10 +32,17 @@ function TargetForm({ type }: { type: MeasurementType }) {
   const target = useMeasurementTarget(type);
   const { saveTarget, deleteTarget } = useMeasurementTargetActions();
   const form = useForm({
-    initialValues: { minimum: buildInput(target?.minimum, scale), maximum: buildInput(target?.maximum, scale) },
+    initialValues: {
+      minimum: buildInput(target?.minimum, scale),
+      maximum: buildInput(target?.maximum, scale),
+    },
     schema: buildTargetSchema(scale),
     async onSubmit(values) {
-      await saveTarget({ type, minimum: requireInputValue(values.minimum, scale), maximum: requireInputValue(values.maximum, scale) });
+      await saveTarget({
+        type,
+        minimum: requireInputValue(values.minimum, scale),
+        maximum: requireInputValue(values.maximum, scale),
+      });
       showToast({ message: t('measurementTargets.saved') });
     },
   });
@@ -50,7 +61,16 @@ function TargetForm({ type }: { type: MeasurementType }) {
       form={form}
       title={t('measurementTargets.target')}
       subtitle={t(`measurements.types.${type}`)}
-      secondaryAction={target && <Button label={t('common.remove')} variant="danger" flex={1.2} onPress={() => removeTarget().catch(showError)} />}
+      secondaryAction={
+        target && (
+          <Button
+            label={t('common.remove')}
+            variant="danger"
+            flex={1.2}
+            onPress={() => removeTarget().catch(showError)}
+          />
+        )
+      }
     >
       <RejectionBanner recordId={type} />
       <Card>
@@ -70,6 +90,7 @@ function TargetForm({ type }: { type: MeasurementType }) {
 export function MeasurementTargetFormScreen({ route }: StackScreenProps<'MeasurementTargetForm'>) {
   const { t } = useTranslation();
   const query = useMeasurementTargets();
-  if (query.status !== 'ready') return <MissingRecordScreen title={t('measurementTargets.target')} query={query} />;
+  if (query.status !== 'ready')
+    return <MissingRecordScreen title={t('measurementTargets.target')} query={query} />;
   return <TargetForm type={route.params.type} />;
 }

@@ -17,7 +17,10 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { MACHINE_ICONS } from '../../utils/machines';
 import { getTaskTypeLabel } from '../../utils/tasks';
 
-export function MachineLogDetailScreen({ route, navigation }: StackScreenProps<'MachineLogDetail'>) {
+export function MachineLogDetailScreen({
+  route,
+  navigation,
+}: StackScreenProps<'MachineLogDetail'>) {
   const { t } = useTranslation();
   const { formatDuration, formatQuantity, formatRelativeDate } = useFormat();
   const isManager = useIsManager();
@@ -38,14 +41,32 @@ export function MachineLogDetailScreen({ route, navigation }: StackScreenProps<'
       onDelete={(reason) => deleteLog(log, reason)}
     >
       <Card>
-        <RecordFigure record={log} label={t('machineLogs.duration')} valueText={formatDuration(log.minutes)} icon={MACHINE_ICONS[machine?.category ?? 'other']} tone="info" />
+        <RecordFigure
+          record={log}
+          label={t('machineLogs.duration')}
+          valueText={formatDuration(log.minutes)}
+          icon={MACHINE_ICONS[machine?.category ?? 'other']}
+          tone="info"
+        />
         {log.note ? <NoteBox text={log.note} /> : null}
       </Card>
       <RowGroup>
-        {log.meterStart !== null && <DetailRow label={t('machineLogs.meterStart')} value={formatQuantity('meterHours', log.meterStart)} />}
-        {log.meterEnd !== null && <DetailRow label={t('machineLogs.meterEnd')} value={formatQuantity('meterHours', log.meterEnd)} />}
+        {log.meterStart !== null && (
+          <DetailRow
+            label={t('machineLogs.meterStart')}
+            value={formatQuantity('meterHours', log.meterStart)}
+          />
+        )}
+        {log.meterEnd !== null && (
+          <DetailRow
+            label={t('machineLogs.meterEnd')}
+            value={formatQuantity('meterHours', log.meterEnd)}
+          />
+        )}
         <DetailRow label={t('machineLogs.operator')} value={log.userName} />
-        {log.taskType !== null && <DetailRow label={t('machineLogs.task')} value={getTaskTypeLabel(log.taskType)} />}
+        {log.taskType !== null && (
+          <DetailRow label={t('machineLogs.task')} value={getTaskTypeLabel(log.taskType)} />
+        )}
       </RowGroup>
       {isManager && machine && (
         <RowGroup>

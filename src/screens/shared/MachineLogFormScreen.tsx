@@ -21,7 +21,11 @@ import { useMachines } from '../../hooks/machines/useMachines';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { MachineLogRead, MachineRead } from '../../types/api';
 import { isCorrection } from '../../utils/corrections';
-import { buildMachineLogFields, buildMachineLogFormValues, buildMachineLogSchema } from '../../utils/machineLogForm';
+import {
+  buildMachineLogFields,
+  buildMachineLogFormValues,
+  buildMachineLogSchema,
+} from '../../utils/machineLogForm';
 import { formatMeterInput, getMachineStatus, MACHINE_STATUS_STYLES } from '../../utils/machines';
 import { indexById } from '../../utils/records';
 
@@ -29,7 +33,13 @@ function MachineWarning({ machine }: { machine: MachineRead }) {
   const { t } = useTranslation();
   const status = getMachineStatus(machine);
   if (status !== 'outOfService' && status !== 'serviceDue') return null;
-  return <Banner {...MACHINE_STATUS_STYLES[status]} title={t(`machines.statuses.${status}`)} message={t('machineLogs.statusWarning')} />;
+  return (
+    <Banner
+      {...MACHINE_STATUS_STYLES[status]}
+      title={t(`machines.statuses.${status}`)}
+      message={t('machineLogs.statusWarning')}
+    />
+  );
 }
 
 interface MachineLogFormProps {
@@ -48,7 +58,10 @@ function MachineLogForm({ log, machines, machineId = '', taskId }: MachineLogFor
   const { createLog, updateLog } = useMachineLogActions();
   const machinesById = indexById(machines);
   const form = useForm({
-    initialValues: buildMachineLogFormValues(log, { machine: machinesById.get(machineId), date: today }),
+    initialValues: buildMachineLogFormValues(log, {
+      machine: machinesById.get(machineId),
+      date: today,
+    }),
     schema: buildMachineLogSchema(today, isReasonRequired),
     draftName: `machine-log:${log?.id ?? taskId ?? machineId}`,
     async onSubmit(values) {
@@ -66,13 +79,21 @@ function MachineLogForm({ log, machines, machineId = '', taskId }: MachineLogFor
   }
 
   return (
-    <FormScreen form={form} title={t(log ? 'machineLogs.edit' : 'machineLogs.new')} subtitle={log?.userName} submitLabel={t('machineLogs.save')}>
+    <FormScreen
+      form={form}
+      title={t(log ? 'machineLogs.edit' : 'machineLogs.new')}
+      subtitle={log?.userName}
+      submitLabel={t('machineLogs.save')}
+    >
       <RejectionBanner recordId={log?.id} />
       <Card>
         <MachineField
           name="machineId"
           label={t('machines.machine')}
-          hint={machine && t('machineLogs.lastReading', { hours: formatQuantity('meterHours', machine.hourMeter) })}
+          hint={
+            machine &&
+            t('machineLogs.lastReading', { hours: formatQuantity('meterHours', machine.hourMeter) })
+          }
           onChange={prefillMeterStart}
         />
         {machine && !log && <MachineWarning machine={machine} />}
@@ -81,7 +102,13 @@ function MachineLogForm({ log, machines, machineId = '', taskId }: MachineLogFor
       <Card>
         {isReasonRequired && <CorrectionReasonField />}
         <DateField name="date" label={t('machineLogs.date')} />
-        <TextField name="note" label={t('machineLogs.note')} placeholder={t('machineLogs.notePlaceholder')} multiline isOptional />
+        <TextField
+          name="note"
+          label={t('machineLogs.note')}
+          placeholder={t('machineLogs.notePlaceholder')}
+          multiline
+          isOptional
+        />
       </Card>
     </FormScreen>
   );
@@ -92,7 +119,9 @@ export function MachineLogFormScreen({ route }: StackScreenProps<'MachineLogForm
   const { logId, ...defaults } = route.params ?? {};
   const logQuery = useMachineLog(logId);
   const machinesQuery = useMachines();
-  if (logId && !logQuery.data) return <MissingRecordScreen title={t('machineLogs.edit')} query={logQuery} />;
-  if (machinesQuery.status !== 'ready') return <MissingRecordScreen title={t('machineLogs.new')} query={machinesQuery} />;
+  if (logId && !logQuery.data)
+    return <MissingRecordScreen title={t('machineLogs.edit')} query={logQuery} />;
+  if (machinesQuery.status !== 'ready')
+    return <MissingRecordScreen title={t('machineLogs.new')} query={machinesQuery} />;
   return <MachineLogForm {...defaults} log={logQuery.data} machines={machinesQuery.data} />;
 }

@@ -18,7 +18,10 @@ import { BatchSummary } from '../../components/measurements/BatchSummary';
 import { useToast } from '../../context/ToastContext';
 import { useAreas } from '../../hooks/areas/useAreas';
 import { useForm } from '../../hooks/forms/useForm';
-import { listBatchItems, useMeasurementActions } from '../../hooks/measurements/useMeasurementActions';
+import {
+  listBatchItems,
+  useMeasurementActions,
+} from '../../hooks/measurements/useMeasurementActions';
 import { useMeasurementFormat } from '../../hooks/measurements/useMeasurementFormat';
 import { useMeasurementTarget } from '../../hooks/measurements/useMeasurementTargets';
 import { useMeasurementTypeOptions } from '../../hooks/measurements/useMeasurementTypeOptions';
@@ -26,15 +29,23 @@ import { useRejectedWrite } from '../../hooks/sync/useRejectedWrite';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { QueuedWrite } from '../../sync/writes';
 import type { AreaRead } from '../../types/api';
-import { buildBatchFormValues, buildBatchSchema, listBatchAreas, listBatchMeasurements, listDefaultAreaIds, type BatchFormValues } from '../../utils/measurementBatchForm';
+import {
+  buildBatchFormValues,
+  buildBatchSchema,
+  listBatchAreas,
+  listBatchMeasurements,
+  listDefaultAreaIds,
+  type BatchFormValues,
+} from '../../utils/measurementBatchForm';
 
 interface BatchFormProps {
   areas: AreaRead[];
   initialValues: BatchFormValues;
+  draftName: string;
   rejectedWrite: QueuedWrite | undefined;
 }
 
-function BatchForm({ areas, initialValues, rejectedWrite }: BatchFormProps) {
+function BatchForm({ areas, initialValues, draftName, rejectedWrite }: BatchFormProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const typeOptions = useMeasurementTypeOptions();
@@ -43,7 +54,7 @@ function BatchForm({ areas, initialValues, rejectedWrite }: BatchFormProps) {
   const form = useForm({
     initialValues,
     schema: lazy((values: BatchFormValues) => buildBatchSchema(values, getScale(values.type))),
-    draftName: `measurement-batch:${rejectedWrite?.id ?? 'new'}`,
+    draftName,
     async onSubmit(values) {
       const measurements = listBatchMeasurements(values, getScale(values.type));
       await createBatch(values.type, measurements, rejectedWrite);
@@ -69,9 +80,22 @@ function BatchForm({ areas, initialValues, rejectedWrite }: BatchFormProps) {
     <FormScreen
       form={form}
       title={t('measurementBatches.title')}
-      subtitle={t('measurementBatches.progress', { done: measuredValues.length, total: batchAreas.length })}
+      subtitle={t('measurementBatches.progress', {
+        done: measuredValues.length,
+        total: batchAreas.length,
+      })}
       isSubmitDisabled={measuredValues.length === 0 && form.isValid}
-      secondaryAction={nextArea && <Button label={t(focusedAreaId ? 'measurementBatches.next' : 'measurementBatches.start')} icon="arrow-down" variant="accent" flex={3} onPress={focusNextArea} />}
+      secondaryAction={
+        nextArea && (
+          <Button
+            label={t(focusedAreaId ? 'measurementBatches.next' : 'measurementBatches.start')}
+            icon="arrow-down"
+            variant="accent"
+            flex={3}
+            onPress={focusNextArea}
+          />
+        )
+      }
     >
       <RejectionBanner recordId={rejectedWrite?.recordId} />
       <Card>
@@ -79,10 +103,21 @@ function BatchForm({ areas, initialValues, rejectedWrite }: BatchFormProps) {
           <PickerField name="type" label={t('measurements.type')} options={typeOptions} />
           <MultiAreaField name="areaIds" label={t('measurementBatches.areas')} />
         </FieldRow>
-        {batchAreas.length > 0 && <BatchSummary type={scale.type} values={measuredValues} areaCount={batchAreas.length} target={target} />}
+        {batchAreas.length > 0 && (
+          <BatchSummary
+            type={scale.type}
+            values={measuredValues}
+            areaCount={batchAreas.length}
+            target={target}
+          />
+        )}
       </Card>
       {batchAreas.length === 0 ? (
-        <EmptyState icon="golf" title={t('measurementBatches.emptyTitle')} message={t('measurementBatches.emptyMessage')} />
+        <EmptyState
+          icon="golf"
+          title={t('measurementBatches.emptyTitle')}
+          message={t('measurementBatches.emptyMessage')}
+        />
       ) : (
         <RowGroup>
           {batchAreas.map((area) => (
@@ -107,10 +142,20 @@ export function MeasurementBatchScreen({ route }: StackScreenProps<'MeasurementB
   const { getScale } = useMeasurementFormat();
   const query = useAreas();
   const rejectedWrite = useRejectedWrite(route.params?.writeId);
-  if (query.status !== 'ready') return <MissingRecordScreen title={t('measurementBatches.title')} query={query} />;
+  if (query.status !== 'ready')
+    return <MissingRecordScreen title={t('measurementBatches.title')} query={query} />;
 
   const rejectedItems = listBatchItems(rejectedWrite);
   const type = rejectedItems[0]?.type ?? route.params?.type ?? 'greenSpeedFt';
-  const initialValues = rejectedWrite ? buildBatchFormValues(rejectedItems, getScale(type)) : { type, areaIds: listDefaultAreaIds(query.data), entriesByAreaId: {} };
-  return <BatchForm areas={query.data} initialValues={initialValues} draftName={`measurement-batch:${route.params?.writeId ?? 'new'}`} rejectedWrite={rejectedWrite} />;
+  const initialValues = rejectedWrite
+    ? buildBatchFormValues(rejectedItems, getScale(type))
+    : { type, areaIds: listDefaultAreaIds(query.data), entriesByAreaId: {} };
+  return (
+    <BatchForm
+      areas={query.data}
+      initialValues={initialValues}
+      draftName={`measurement-batch:${route.params?.writeId ?? 'new'}`}
+      rejectedWrite={rejectedWrite}
+    />
+  );
 }

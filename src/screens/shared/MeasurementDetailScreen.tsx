@@ -18,7 +18,10 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { joinDetails } from '../../utils/lists';
 import { MEASUREMENT_ICONS } from '../../utils/measurements';
 
-export function MeasurementDetailScreen({ route, navigation }: StackScreenProps<'MeasurementDetail'>) {
+export function MeasurementDetailScreen({
+  route,
+  navigation,
+}: StackScreenProps<'MeasurementDetail'>) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { formatMeasurement } = useMeasurementFormat();
@@ -51,9 +54,22 @@ export function MeasurementDetailScreen({ route, navigation }: StackScreenProps<
       onDelete={(reason) => deleteMeasurement(measurement, reason)}
     >
       <Card>
-        <RecordFigure record={measurement} label={t(`measurements.types.${type}`)} valueText={formatMeasurement(type, value)} icon={MEASUREMENT_ICONS[type]} />
+        <RecordFigure
+          record={measurement}
+          label={t(`measurements.types.${type}`)}
+          valueText={formatMeasurement(type, value)}
+          icon={MEASUREMENT_ICONS[type]}
+        />
         {target && <TargetGauge value={value} target={target} />}
-        {isManager && <Button label={t(target ? 'measurementTargets.edit' : 'measurementTargets.set')} icon="target" variant="outline" isCompact onPress={() => navigation.navigate('MeasurementTargetForm', { type })} />}
+        {isManager && (
+          <Button
+            label={t(target ? 'measurementTargets.edit' : 'measurementTargets.set')}
+            icon="target"
+            variant="outline"
+            isCompact
+            onPress={() => navigation.navigate('MeasurementTargetForm', { type })}
+          />
+        )}
       </Card>
       <RecentMeasurements measurement={measurement} />
     </RecordDetailScreen>

@@ -49,7 +49,9 @@ function MeasurementForm({ measurement, initialType, onStartBatch }: Measurement
       takenAt: measurement?.takenAt ?? openedAt,
       reason: '',
     },
-    schema: lazy(({ type }: MeasurementFormValues) => buildMeasurementSchema(getScale(type), isReasonRequired)),
+    schema: lazy(({ type }: MeasurementFormValues) =>
+      buildMeasurementSchema(getScale(type), isReasonRequired),
+    ),
     draftName: `measurement:${measurement?.id ?? 'new'}`,
     async onSubmit({ input, reason, ...values }) {
       const fields = { ...values, value: requireInputValue(input, getScale(values.type)) };
@@ -62,14 +64,28 @@ function MeasurementForm({ measurement, initialType, onStartBatch }: Measurement
   const target = useMeasurementTarget(scale.type);
 
   return (
-    <FormScreen form={form} title={t(measurement ? 'measurements.edit' : 'measurements.title')} subtitle={measurement?.userName} submitLabel={t('measurements.save')}>
+    <FormScreen
+      form={form}
+      title={t(measurement ? 'measurements.edit' : 'measurements.title')}
+      subtitle={measurement?.userName}
+      submitLabel={t('measurements.save')}
+    >
       <RejectionBanner recordId={measurement?.id} />
-      {!measurement && <Banner tone="success" icon="format-list-numbered" title={t('measurementBatches.invitation')} onPress={() => onStartBatch(scale.type)} />}
+      {!measurement && (
+        <Banner
+          tone="success"
+          icon="format-list-numbered"
+          title={t('measurementBatches.invitation')}
+          onPress={() => onStartBatch(scale.type)}
+        />
+      )}
       <ChipField name="type" label={t('measurements.type')} options={typeOptions} />
       <Card>
         <AreaField name="areaId" label={t('measurements.area')} />
         <MeasurementField name="input" label={t('measurements.reading')} scale={scale} />
-        {target && <TargetGauge value={parseInputValue(form.values.input, scale)} target={target} />}
+        {target && (
+          <TargetGauge value={parseInputValue(form.values.input, scale)} target={target} />
+        )}
       </Card>
       <Card>
         {isReasonRequired && <CorrectionReasonField />}
@@ -83,6 +99,13 @@ export function MeasurementFormScreen({ route, navigation }: StackScreenProps<'M
   const { t } = useTranslation();
   const { measurementId, type = 'greenSpeedFt' } = route.params ?? {};
   const query = useMeasurement(measurementId);
-  if (measurementId && !query.data) return <MissingRecordScreen title={t('measurements.edit')} query={query} />;
-  return <MeasurementForm measurement={query.data} initialType={query.data?.type ?? type} onStartBatch={(batchType) => navigation.replace('MeasurementBatch', { type: batchType })} />;
+  if (measurementId && !query.data)
+    return <MissingRecordScreen title={t('measurements.edit')} query={query} />;
+  return (
+    <MeasurementForm
+      measurement={query.data}
+      initialType={query.data?.type ?? type}
+      onStartBatch={(batchType) => navigation.replace('MeasurementBatch', { type: batchType })}
+    />
+  );
 }
