@@ -1,0 +1,35 @@
+import { randomUUID } from 'expo-crypto';
+
+import { buildApplicationAmendment, buildApplicationDeletion, buildApplicationUpdate, buildTankMixCreation } from '../../services/applications';
+import type { Write } from '../../sync/writes';
+import type { AmendmentCreate, ApplicationRecordRead, ApplicationRecordUpdate, TankMixCreate } from '../../types/api';
+import { useUnsentWrite, useWriteQueue } from '../sync/useQueuedWrites';
+
+interface ApplicationActions {
+  saveTankMix: (tank: TankMixCreate, summary: string) => Promise<void>;
+  updateRecord: (record: ApplicationRecordRead, changes: ApplicationRecordUpdate) => Promise<void>;
+  /** Resolves to the amendment's id. */
+  amendRecord: (record: ApplicationRecordRead, changes: AmendmentCreate) => Promise<string>;
+  deleteRecord: (record: ApplicationRecordRead, reason: string | undefined) => Promise<void>;
+}
+
+/** If the record or tank mix editedId has a rejected write, each action replaces that write. */
+export function useApplicationActions(editedId: string | undefined): ApplicationActions {
+  const queue = useWriteQueue();
+  const unsentWrite = useUnsentWrite(editedId);
+
+  function saveWrite(write: Write): Promise<void> {
+    return unsentWrite?.rejection ? queue.replaceRejectedWrite(unsentWrite.id, write) : queue.enqueueWrite(write);
+  }
+
+  return {
+    saveTankMix: (tank, summary) => saveWrite(buildTankMixCreation(editedId ?? randomUUID(), tank, summary)),
+    updateRecord: (record, changes) => saveWrite(buildApplicationUpdate(record, changes)),
+    async amendRecord(record, changes) {
+      const amendmentId = randomUUID();
+      await saveWrite(buildApplicationAmendment(record, amendmentId, changes));
+      return amendmentId;
+    },
+    deleteRecord: (record, reason) => saveWrite(buildApplicationDeletion(record, reason)),
+  };
+}
