@@ -3,6 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import type {
   ApplicationRecordRead,
   CertificateHolderRead,
+  FungicideStatusRead,
+  RegulatorStatusRead,
   RestrictionRead,
   TankMixCreate,
   TankMixRead,
@@ -28,6 +30,8 @@ const TANK_FIELDS = {
   siteType: 'turf',
   eppoCode: '3AMGC',
 } as const;
+
+const TREATMENT_FIELDS = { memberAreaIds: [], areaNames: ['All greens'], appliedAt: '2027-06-07T09:40:00Z' };
 
 export class ApplicationRecordStore {
   readonly records: ApplicationRecordRead[] = [];
@@ -104,6 +108,14 @@ export class ApplicationRecordStore {
     };
     this.restrictions.push(restriction);
     return restriction;
+  }
+
+  addFungicideStatus(fields: Partial<FungicideStatusRead> = {}): void {
+    this.treatmentStatus.fungicides.push({ ...TREATMENT_FIELDS, tankMixId: randomUUID(), productNames: ['Greens fungicide'], resistanceGroups: [], elapsedDays: 8, ...fields });
+  }
+
+  addRegulatorStatus(fields: Partial<RegulatorStatusRead> = {}): void {
+    this.treatmentStatus.regulators.push({ ...TREATMENT_FIELDS, tankMixId: randomUUID(), productNames: ['Greens regulator'], degreeDays: 164, targetDegreeDays: 200, baseC: 0, dueDate: null, missingDayCount: 0, ...fields });
   }
 
   private addTankRecords(tank: TankMixCreate, userId: string): ApplicationRecordRead[] {

@@ -25,7 +25,12 @@ export function AmendmentNotice({ recordId, isVoiding, isRestoring }: AmendmentN
   return (
     <>
       {!isLate && <RejectionBanner recordId={recordId} />}
-      <Banner tone="info" icon="lock-outline" title={t(`applications.edit.${cause}Title`)} message={t(`applications.edit.${cause}Message`)} />
+      <Banner
+        tone="info"
+        icon="lock-outline"
+        title={t(`applications.edit.${cause}Title`)}
+        message={t(`applications.edit.${cause}Message`)}
+      />
     </>
   );
 }

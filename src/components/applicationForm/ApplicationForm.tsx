@@ -2,7 +2,11 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import type { ScrollViewInstance } from 'react-native';
 
 import type { Form } from '../../hooks/forms/useForm';
-import { readAreaTreated, type ApplicationContext, type ApplicationValues } from '../../utils/applications/formValues';
+import {
+  readAreaTreated,
+  type ApplicationContext,
+  type ApplicationValues,
+} from '../../utils/applications/formValues';
 import { joinAreaNames } from '../../utils/applications/labels';
 import { findRateError } from '../../utils/applications/schema';
 import { joinDetails } from '../../utils/lists';
@@ -15,7 +19,15 @@ import { TimeSection } from './TimeSection';
 import { WarningSection } from './WarningSection';
 import { WeatherSection } from './WeatherSection';
 
-const LEADING_FIELDS = ['reason', 'areaIds', 'areaTreated', 'products', 'waterRate', 'water', 'tankSize'];
+const LEADING_FIELDS = [
+  'reason',
+  'areaIds',
+  'areaTreated',
+  'products',
+  'waterRate',
+  'water',
+  'tankSize',
+];
 
 interface ApplicationFormProps {
   form: Form<ApplicationValues>;
@@ -29,14 +41,20 @@ interface ApplicationFormProps {
 }
 
 /** The form that logs a tank mix, and that edits or amends one record. */
-export function ApplicationForm({ context, isSubmitDisabled, children, ...screenProps }: ApplicationFormProps) {
+export function ApplicationForm({
+  context,
+  isSubmitDisabled,
+  children,
+  ...screenProps
+}: ApplicationFormProps) {
   const { values, errors, submitCount } = screenProps.form;
   const scrollRef = useRef<ScrollViewInstance>(null);
 
   // The form is several screens long, so a refused save moves to the end that has the error.
   const scrollToErrors = useEffectEvent(() => {
     const invalidFields = Object.keys(errors);
-    if (invalidFields.some((name) => LEADING_FIELDS.includes(name))) scrollRef.current?.scrollTo({ y: 0 });
+    if (invalidFields.some((name) => LEADING_FIELDS.includes(name)))
+      scrollRef.current?.scrollTo({ y: 0 });
     else if (invalidFields.length > 0) scrollRef.current?.scrollToEnd();
   });
   useEffect(() => {
@@ -48,7 +66,10 @@ export function ApplicationForm({ context, isSubmitDisabled, children, ...screen
   return (
     <FormScreen
       {...screenProps}
-      subtitle={joinDetails(joinAreaNames(values.areaIds, context), areaM2 > 0 && context.format.formatArea(areaM2))}
+      subtitle={joinDetails(
+        joinAreaNames(values.areaIds, context),
+        areaM2 > 0 && context.format.formatArea(areaM2),
+      )}
       isSubmitDisabled={isSubmitDisabled || isRateBlocked}
       scrollRef={scrollRef}
     >

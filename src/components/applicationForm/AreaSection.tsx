@@ -1,7 +1,12 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { readAreaSize, resetTotals, type ApplicationContext, type ApplicationValues } from '../../utils/applications/formValues';
+import {
+  readAreaSize,
+  resetTotals,
+  type ApplicationContext,
+  type ApplicationValues,
+} from '../../utils/applications/formValues';
 import { AreaField, MultiAreaField } from '../areas/AreaField';
 import { Card } from '../common/Card';
 import { FieldRow } from '../forms/FieldFrame';
@@ -20,9 +25,17 @@ export function AreaSection({ context }: { context: ApplicationContext }) {
     <Card>
       <FieldRow minFieldWidth={130}>
         {record ? (
-          <AreaField name="areaIds.0" label={t('applications.fields.area')} onChange={(areaId) => changeAreas(areaId ? [areaId] : [])} />
+          <AreaField
+            name="areaIds.0"
+            label={t('applications.fields.area')}
+            onChange={(areaId) => changeAreas(areaId ? [areaId] : [])}
+          />
         ) : (
-          <MultiAreaField name="areaIds" label={t('applications.fields.areas')} onChange={changeAreas} />
+          <MultiAreaField
+            name="areaIds"
+            label={t('applications.fields.areas')}
+            onChange={changeAreas}
+          />
         )}
         {values.areaIds.length > 0 && (
           <CalculatedField

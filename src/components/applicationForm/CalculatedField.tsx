@@ -14,7 +14,14 @@ interface CalculatedFieldProps {
 }
 
 /** Shows calculatedText while its value is null. Leaving it empty returns to the calculation. */
-export function CalculatedField({ name, label, accessibilityLabel, unit, calculatedText, onChangeText }: CalculatedFieldProps) {
+export function CalculatedField({
+  name,
+  label,
+  accessibilityLabel,
+  unit,
+  calculatedText,
+  onChangeText,
+}: CalculatedFieldProps) {
   const { value, error, setValue, markTouched } = useFormField<string | null>(name);
   return (
     <FieldFrame label={label} error={error}>

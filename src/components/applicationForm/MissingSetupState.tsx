@@ -9,7 +9,10 @@ export function MissingSetupState({ listName }: { listName: 'Products' | 'Areas'
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAdmin = useCurrentUser().role === 'admin';
-  const action = { label: t(`applications.form.add${listName}`), onPress: () => navigation.navigate(listName) };
+  const action = {
+    label: t(`applications.form.add${listName}`),
+    onPress: () => navigation.navigate(listName),
+  };
   return (
     <EmptyState
       icon={listName === 'Products' ? 'flask-outline' : 'vector-polygon'}

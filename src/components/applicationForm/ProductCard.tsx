@@ -6,8 +6,19 @@ import { StyleSheet } from 'react-native';
 import { useFormField } from '../../hooks/forms/useFormField';
 import { spacing } from '../../theme/metrics';
 import type { ProductRead } from '../../types/api';
-import { AMOUNT_UNITS, formatAmount, formatAmountInput, formatMaximumRate } from '../../utils/applications/amounts';
-import { readAreaTreated, readCalculatedTotal, type ApplicationContext, type ApplicationValues, type ProductValues } from '../../utils/applications/formValues';
+import {
+  AMOUNT_UNITS,
+  formatAmount,
+  formatAmountInput,
+  formatMaximumRate,
+} from '../../utils/applications/amounts';
+import {
+  readAreaTreated,
+  readCalculatedTotal,
+  type ApplicationContext,
+  type ApplicationValues,
+  type ProductValues,
+} from '../../utils/applications/formValues';
 import { findRateError } from '../../utils/applications/schema';
 import { joinDetails } from '../../utils/lists';
 import { PRODUCT_STYLES } from '../../utils/products';
@@ -47,7 +58,8 @@ export function ProductCard({ name, product, context, action }: ProductCardProps
   const rateError = findRateError(entry, context) ?? rateField.error;
   const calculatedTotal = readCalculatedTotal(entry, readAreaTreated(values, context));
   const hasLongSymbol = getRateUnitSymbol(rateUnit).length > MAX_SHORT_SYMBOL_LENGTH;
-  const qualifyLabel = (label: string): string => t('applications.fields.ofProduct', { label, product: product.name });
+  const qualifyLabel = (label: string): string =>
+    t('applications.fields.ofProduct', { label, product: product.name });
 
   return (
     <Card>
@@ -59,8 +71,11 @@ export function ProductCard({ name, product, context, action }: ProductCardProps
           </AppText>
           <AppText variant="secondary">
             {joinDetails(
-              t('applications.form.maximum', { rate: formatMaximumRate(product.maxRatePerHa, rateUnit, format) }),
-              product.reEntryHours > 0 && t('applications.form.reEntry', { hours: product.reEntryHours }),
+              t('applications.form.maximum', {
+                rate: formatMaximumRate(product.maxRatePerHa, rateUnit, format),
+              }),
+              product.reEntryHours > 0 &&
+                t('applications.form.reEntry', { hours: product.reEntryHours }),
             )}
           </AppText>
         </FlexColumn>
@@ -96,12 +111,18 @@ export function ProductCard({ name, product, context, action }: ProductCardProps
       {rateError ? <FieldError message={rateError} /> : null}
       {entry.total !== null && calculatedTotal !== null && (
         <TextLink
-          label={t('applications.form.calculatedTotal', { total: formatAmount(calculatedTotal, rateUnit, format) })}
+          label={t('applications.form.calculatedTotal', {
+            total: formatAmount(calculatedTotal, rateUnit, format),
+          })}
           onPress={() => setEntry({ ...entry, total: null })}
           style={styles.link}
         />
       )}
-      <TargetField name={`${name}.target`} category={product.category} qualifyLabel={qualifyLabel} />
+      <TargetField
+        name={`${name}.target`}
+        category={product.category}
+        qualifyLabel={qualifyLabel}
+      />
     </Card>
   );
 }

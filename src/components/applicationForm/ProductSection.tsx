@@ -7,7 +7,11 @@ import { useCourse } from '../../context/AccountContext';
 import { useRecentTankMixes } from '../../hooks/applications/useTankMixes';
 import { useFormField } from '../../hooks/forms/useFormField';
 import type { ProductRead } from '../../types/api';
-import type { ApplicationContext, ApplicationValues, ProductValues } from '../../utils/applications/formValues';
+import type {
+  ApplicationContext,
+  ApplicationValues,
+  ProductValues,
+} from '../../utils/applications/formValues';
 import { buildProductValues } from '../../utils/applications/initialValues';
 import { listCommonTargets } from '../../utils/applications/labels';
 import { MAX_PRODUCTS_PER_TANK } from '../../utils/applications/schema';
@@ -34,7 +38,9 @@ export function ProductSection({ context }: { context: ApplicationContext }) {
 
   /** A product starts with the rate and target of its latest use. */
   function buildEntry(product: ProductRead): ProductValues {
-    const latestUse = recentTanks.flatMap((tank) => tank.products).find(({ productId }) => productId === product.id);
+    const latestUse = recentTanks
+      .flatMap((tank) => tank.products)
+      .find(({ productId }) => productId === product.id);
     if (latestUse) return buildProductValues(latestUse);
     const [target = ''] = listCommonTargets(product.category, t);
     const rateUnit = getDefaultRateUnit(product, units);
@@ -51,28 +57,42 @@ export function ProductSection({ context }: { context: ApplicationContext }) {
 
   return (
     <>
-          {entries.map((entry, index) => {
-            const product = context.products.get(entry.productId);
-            if (!product) return null;
-            const action = context.record ? (
-              <IconButton icon="swap-horizontal" label={t('applications.form.changeProduct')} color="textSecondary" onPress={() => setIsPickerOpen(true)} />
-            ) : (
-              <IconButton
-                icon="close"
-                label={t('applications.form.removeProduct', { product: product.name })}
-                color="textSecondary"
-                onPress={() => setEntries(entries.filter((other) => other !== entry))}
-              />
-            );
-            return (
-              <Animated.View key={product.id} entering={FadeIn}>
-                <ProductCard name={`products.${index}`} product={product} context={context} action={action} />
-              </Animated.View>
-            );
-          })}
+      {entries.map((entry, index) => {
+        const product = context.products.get(entry.productId);
+        if (!product) return null;
+        const action = context.record ? (
+          <IconButton
+            icon="swap-horizontal"
+            label={t('applications.form.changeProduct')}
+            color="textSecondary"
+            onPress={() => setIsPickerOpen(true)}
+          />
+        ) : (
+          <IconButton
+            icon="close"
+            label={t('applications.form.removeProduct', { product: product.name })}
+            color="textSecondary"
+            onPress={() => setEntries(entries.filter((other) => other !== entry))}
+          />
+        );
+        return (
+          <Animated.View key={product.id} entering={FadeIn}>
+            <ProductCard
+              name={`products.${index}`}
+              product={product}
+              context={context}
+              action={action}
+            />
+          </Animated.View>
+        );
+      })}
       {!context.record && entries.length < MAX_PRODUCTS_PER_TANK && (
         <Button
-          label={t(entries.length === 0 ? 'applications.form.addFirstProduct' : 'applications.form.addProduct')}
+          label={t(
+            entries.length === 0
+              ? 'applications.form.addFirstProduct'
+              : 'applications.form.addProduct',
+          )}
           icon="plus"
           variant="outline"
           isCompact

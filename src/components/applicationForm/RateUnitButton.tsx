@@ -27,7 +27,9 @@ export function RateUnitButton({ label, product, value, onChange }: RateUnitButt
   const options = RATE_UNITS_BY_PRODUCT_UNIT[product.unit].map((rateUnit) => ({
     value: rateUnit,
     label: getRateUnitSymbol(rateUnit),
-    description: t('applications.form.maximum', { rate: formatMaximumRate(product.maxRatePerHa, rateUnit, format) }),
+    description: t('applications.form.maximum', {
+      rate: formatMaximumRate(product.maxRatePerHa, rateUnit, format),
+    }),
   }));
   return (
     <>
@@ -42,7 +44,14 @@ export function RateUnitButton({ label, product, value, onChange }: RateUnitButt
         <AppText variant="secondary">{getRateUnitSymbol(value)}</AppText>
         <Icon name="chevron-down" size={18} color="textSecondary" />
       </Touchable>
-      <PickerSheet isOpen={isOpen} title={t('applications.fields.rateUnit')} options={options} value={value} onSelect={onChange} onClose={() => setIsOpen(false)} />
+      <PickerSheet
+        isOpen={isOpen}
+        title={t('applications.fields.rateUnit')}
+        options={options}
+        value={value}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

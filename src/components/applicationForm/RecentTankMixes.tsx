@@ -32,28 +32,46 @@ export function RecentTankMixes({ context, onSelect }: RecentTankMixesProps) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const actions = listDistinctTanks(useRecentTankMixes().data).map(
-    (tank): SheetAction => ({
-      label: joinProductNames(tank.products, context),
-      description: joinDetails(joinAreaNames(tank.areaIds, context), formatRelativeDate(getLocalDate(tank.startAt, context.timezone))),
-      icon: 'repeat',
-      onPress: () => onSelect(tank),
-    }),
-  );
+  const actions = listDistinctTanks(useRecentTankMixes().data).map((tank): SheetAction => ({
+    label: joinProductNames(tank.products, context),
+    description: joinDetails(
+      joinAreaNames(tank.areaIds, context),
+      formatRelativeDate(getLocalDate(tank.startAt, context.timezone)),
+    ),
+    icon: 'repeat',
+    onPress: () => onSelect(tank),
+  }));
   if (actions.length === 0) return null;
 
   const title = t('applications.form.repeatTitle');
-  const sheetAction = { label: t('applications.form.repeatAll'), onPress: () => setIsSheetOpen(true) };
+  const sheetAction = {
+    label: t('applications.form.repeatAll'),
+    onPress: () => setIsSheetOpen(true),
+  };
   return (
     <>
-      <SectionHeader title={title} action={actions.length > VISIBLE_TANK_COUNT ? sheetAction : undefined} />
+      <SectionHeader
+        title={title}
+        action={actions.length > VISIBLE_TANK_COUNT ? sheetAction : undefined}
+      />
       <RowGroup>
         {actions.slice(0, VISIBLE_TANK_COUNT).map(({ label, description, icon, onPress }) => (
-          <ListRow key={`${label} ${description}`} title={label} subtitle={description} icon={icon} onPress={onPress} />
+          <ListRow
+            key={`${label} ${description}`}
+            title={label}
+            subtitle={description}
+            icon={icon}
+            onPress={onPress}
+          />
         ))}
       </RowGroup>
       <SectionHeader title={t('applications.form.newMix')} />
-      <ActionSheet isOpen={isSheetOpen} title={title} actions={actions} onClose={() => setIsSheetOpen(false)} />
+      <ActionSheet
+        isOpen={isSheetOpen}
+        title={title}
+        actions={actions}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   );
 }

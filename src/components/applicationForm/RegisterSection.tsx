@@ -57,9 +57,15 @@ export function RegisterSection({ context }: { context: ApplicationContext }) {
 }
 
 /** A saved record's supervisor stays an option after losing their certificate or their account. */
-function listSupervisorOptions({ supervisors, record, operator }: ApplicationContext): Option<string>[] {
+function listSupervisorOptions({
+  supervisors,
+  record,
+  operator,
+}: ApplicationContext): Option<string>[] {
   const operatorId = record?.userId ?? operator.id;
-  const options = [...supervisors.values()].filter(({ id }) => id !== operatorId).map(({ id, name }) => ({ value: id, label: name }));
+  const options = [...supervisors.values()]
+    .filter(({ id }) => id !== operatorId)
+    .map(({ id, name }) => ({ value: id, label: name }));
   if (!record?.supervisorId || supervisors.has(record.supervisorId)) return options;
   return [{ value: record.supervisorId, label: record.supervisorName ?? '' }, ...options];
 }
@@ -73,15 +79,34 @@ function RegisterFields({ context }: { context: ApplicationContext }) {
         <PickerField
           name="siteType"
           label={t('applications.fields.siteType')}
-          options={SITE_TYPES.map((value) => ({ value, label: t(`applications.siteTypes.${value}`) }))}
-          onChange={(siteType) => void setFieldValue('eppoCode', DEFAULT_EPPO_CODES[siteType ?? 'other'])}
+          options={SITE_TYPES.map((value) => ({
+            value,
+            label: t(`applications.siteTypes.${value}`),
+          }))}
+          onChange={(siteType) =>
+            void setFieldValue('eppoCode', DEFAULT_EPPO_CODES[siteType ?? 'other'])
+          }
         />
-        <TextField name="eppoCode" label={t('applications.fields.eppoCode')} autoCapitalize="characters" autoCorrect={false} maxLength={MAX_EPPO_CODE_LENGTH} />
+        <TextField
+          name="eppoCode"
+          label={t('applications.fields.eppoCode')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          maxLength={MAX_EPPO_CODE_LENGTH}
+        />
       </FieldRow>
       {context.record && (
         <>
-          <TextField name="regNumber" label={t('applications.fields.regNumber')} autoCorrect={false} />
-          <TextField name="activeIngredient" label={t('applications.fields.activeIngredient')} autoCorrect={false} />
+          <TextField
+            name="regNumber"
+            label={t('applications.fields.regNumber')}
+            autoCorrect={false}
+          />
+          <TextField
+            name="activeIngredient"
+            label={t('applications.fields.activeIngredient')}
+            autoCorrect={false}
+          />
           <TextField name="certNo" label={t('applications.fields.certNo')} autoCorrect={false} />
         </>
       )}
@@ -99,6 +124,11 @@ function RegisterFields({ context }: { context: ApplicationContext }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: touchTargets.minimum, flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  header: {
+    minHeight: touchTargets.minimum,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+  },
   fields: { gap: spacing.gap },
 });

@@ -2,7 +2,13 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import type { ApplicationMethod } from '../../types/api';
-import { readAreaTreated, readQuantity, readWater, type ApplicationContext, type ApplicationValues } from '../../utils/applications/formValues';
+import {
+  readAreaTreated,
+  readQuantity,
+  readWater,
+  type ApplicationContext,
+  type ApplicationValues,
+} from '../../utils/applications/formValues';
 import { formatWaterRateInput } from '../../utils/applications/initialValues';
 import { FieldRow } from '../forms/FieldFrame';
 import { FormSection } from '../forms/FormSection';
@@ -12,7 +18,13 @@ import { MachineField } from '../machines/MachineField';
 import { CalculatedField } from './CalculatedField';
 import { TankLoadTable } from './TankLoadTable';
 
-const METHODS: ApplicationMethod[] = ['boomSprayer', 'knapsack', 'spotTreatment', 'spreader', 'other'];
+const METHODS: ApplicationMethod[] = [
+  'boomSprayer',
+  'knapsack',
+  'spotTreatment',
+  'spreader',
+  'other',
+];
 
 export function SprayerSection({ context }: { context: ApplicationContext }) {
   const { t } = useTranslation();
@@ -26,7 +38,9 @@ export function SprayerSection({ context }: { context: ApplicationContext }) {
   }
 
   return (
-    <FormSection title={t(isSpread ? 'applications.form.equipmentTitle' : 'applications.form.tankTitle')}>
+    <FormSection
+      title={t(isSpread ? 'applications.form.equipmentTitle' : 'applications.form.tankTitle')}
+    >
       <FieldRow minFieldWidth={160}>
         <MachineField
           name="machineId"
@@ -54,7 +68,11 @@ function WaterFields({ context }: { context: ApplicationContext }) {
   const volumeUnit = format.getUnit('volume');
 
   function changeWater(water: string): void {
-    const waterRate = formatWaterRateInput(readQuantity(water, volumeUnit), readAreaTreated(values, context), format);
+    const waterRate = formatWaterRateInput(
+      readQuantity(water, volumeUnit),
+      readAreaTreated(values, context),
+      format,
+    );
     void setValues({ ...values, water, waterRate });
   }
 
@@ -71,13 +89,22 @@ function WaterFields({ context }: { context: ApplicationContext }) {
           name="water"
           label={t('applications.fields.water')}
           unit={volumeUnit.symbol}
-          calculatedText={format.formatQuantityInput('volume', readWater(values, context) || null, 1)}
+          calculatedText={format.formatQuantityInput(
+            'volume',
+            readWater(values, context) || null,
+            1,
+          )}
           onChangeText={changeWater}
         />
       </FieldRow>
       {!record && (
         <>
-          <NumberField name="tankSize" label={t('applications.fields.tankSize')} unit={volumeUnit.symbol} isOptional />
+          <NumberField
+            name="tankSize"
+            label={t('applications.fields.tankSize')}
+            unit={volumeUnit.symbol}
+            isOptional
+          />
           <TankLoadTable context={context} />
         </>
       )}

@@ -5,7 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme/metrics';
 import { formatAmount } from '../../utils/applications/amounts';
-import { readAreaTreated, readQuantity, readTotal, readWater, type ApplicationContext, type ApplicationValues } from '../../utils/applications/formValues';
+import {
+  readAreaTreated,
+  readQuantity,
+  readTotal,
+  readWater,
+  type ApplicationContext,
+  type ApplicationValues,
+} from '../../utils/applications/formValues';
 import { listTankLoads } from '../../utils/applications/tankLoads';
 import { AppText } from '../common/AppText';
 import { FlexColumn, Row } from '../common/Row';
@@ -19,23 +26,34 @@ export function TankLoadTable({ context }: { context: ApplicationContext }) {
   const areaM2 = readAreaTreated(values, context);
   const tankSizeL = readQuantity(values.tankSize, format.getUnit('volume')) ?? 0;
   const loads = listTankLoads(readWater(values, context), tankSizeL);
-  if (loads.length === 0) return <AppText variant="secondary">{t('applications.form.tankHint')}</AppText>;
+  if (loads.length === 0)
+    return <AppText variant="secondary">{t('applications.form.tankHint')}</AppText>;
 
   return loads.map(({ isFull, count, volumeL, share }) => (
     <View key={String(isFull)} style={[styles.load, { backgroundColor: colors.background }]}>
       <Row accessible gap={spacing.gap}>
         <TankGauge fraction={volumeL / tankSizeL} />
         <FlexColumn>
-          <AppText variant="strong">{isFull ? t('applications.form.fullTanks', { count }) : t('applications.form.partTank')}</AppText>
-          <AppText variant="secondary">{t('applications.form.fillTo', { volume: format.formatQuantity('volume', volumeL, 1) })}</AppText>
+          <AppText variant="strong">
+            {isFull ? t('applications.form.fullTanks', { count }) : t('applications.form.partTank')}
+          </AppText>
+          <AppText variant="secondary">
+            {t('applications.form.fillTo', { volume: format.formatQuantity('volume', volumeL, 1) })}
+          </AppText>
         </FlexColumn>
       </Row>
       {values.products.map((entry) => (
-        <Row key={entry.productId} accessible style={[styles.product, { borderColor: colors.border }]}>
+        <Row
+          key={entry.productId}
+          accessible
+          style={[styles.product, { borderColor: colors.border }]}
+        >
           <FlexColumn>
             <AppText>{products.get(entry.productId)?.name}</AppText>
           </FlexColumn>
-          <AppText variant="strong">{formatAmount(readTotal(entry, areaM2) * share, entry.rateUnit, format)}</AppText>
+          <AppText variant="strong">
+            {formatAmount(readTotal(entry, areaM2) * share, entry.rateUnit, format)}
+          </AppText>
         </Row>
       ))}
     </View>
@@ -60,6 +78,13 @@ const styles = StyleSheet.create({
   product: { paddingTop: spacing.small, borderTopWidth: 1 },
   gauge: { alignItems: 'center' },
   lid: { width: 14, height: 4, borderTopLeftRadius: 2, borderTopRightRadius: 2 },
-  tank: { width: 38, height: 32, justifyContent: 'flex-end', padding: 2, borderWidth: 2, borderRadius: 9 },
+  tank: {
+    width: 38,
+    height: 32,
+    justifyContent: 'flex-end',
+    padding: 2,
+    borderWidth: 2,
+    borderRadius: 9,
+  },
   level: { minHeight: 3, borderRadius: 5 },
 });

@@ -28,7 +28,14 @@ export function TargetField({ name, category, qualifyLabel }: TargetFieldProps) 
         label={t('applications.fields.target')}
         aria-label={qualifyLabel(t('applications.fields.target'))}
         selectTextOnFocus
-        trailing={<IconButton icon="menu-down" label={qualifyLabel(listTitle)} color="textSecondary" onPress={() => setIsOpen(true)} />}
+        trailing={
+          <IconButton
+            icon="menu-down"
+            label={qualifyLabel(listTitle)}
+            color="textSecondary"
+            onPress={() => setIsOpen(true)}
+          />
+        }
       />
       <PickerSheet
         isOpen={isOpen}

@@ -5,7 +5,13 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useNow } from '../../hooks/common/useNow';
 import { spacing } from '../../theme/metrics';
-import { endsOnNextDay, readReEntryHours, readTimeRange, type ApplicationContext, type ApplicationValues } from '../../utils/applications/formValues';
+import {
+  endsOnNextDay,
+  readReEntryHours,
+  readTimeRange,
+  type ApplicationContext,
+  type ApplicationValues,
+} from '../../utils/applications/formValues';
 import { countMinutesBetween, getLocalDate, getLocalTime } from '../../utils/dates';
 import { calculateRestrictionEnd } from '../../utils/restrictions';
 import { NoteBox } from '../common/NoteBox';
@@ -25,14 +31,21 @@ export function TimeSection({ context }: { context: ApplicationContext }) {
   const { timezone, record } = context;
   const { endAt } = readTimeRange(values, timezone);
   const reEntryHours = readReEntryHours(values, context);
-  const isEndStale = !record && values.date === getLocalDate(nowMs, timezone) && countMinutesBetween(endAt, nowMs) >= STALE_END_MINUTES;
+  const isEndStale =
+    !record &&
+    values.date === getLocalDate(nowMs, timezone) &&
+    countMinutesBetween(endAt, nowMs) >= STALE_END_MINUTES;
 
   return (
     <FormSection title={t('applications.form.timeTitle')}>
       <DateField name="date" label={t('applications.fields.date')} />
       <FieldRow>
         <TimeField name="startTime" label={t('applications.fields.start')} />
-        <TimeField name="endTime" label={t('applications.fields.end')} hint={endsOnNextDay(values) ? t('applications.form.endsNextDay') : undefined} />
+        <TimeField
+          name="endTime"
+          label={t('applications.fields.end')}
+          hint={endsOnNextDay(values) ? t('applications.form.endsNextDay') : undefined}
+        />
       </FieldRow>
       {isEndStale && (
         <TextLink
@@ -42,7 +55,11 @@ export function TimeSection({ context }: { context: ApplicationContext }) {
         />
       )}
       {reEntryHours > 0 && !errors.endTime && (
-        <NoteBox text={t('applications.form.closedUntil', { time: formatShortDateTime(calculateRestrictionEnd(endAt, reEntryHours)) })} />
+        <NoteBox
+          text={t('applications.form.closedUntil', {
+            time: formatShortDateTime(calculateRestrictionEnd(endAt, reEntryHours)),
+          })}
+        />
       )}
     </FormSection>
   );

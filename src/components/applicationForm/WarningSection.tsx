@@ -20,7 +20,11 @@ import { Touchable } from '../common/Touchable';
 export function WarningSection({ context }: { context: ApplicationContext }) {
   const { values } = useFormikContext<ApplicationValues>();
   return listWarnings(values, context).map((warning) =>
-    requiresAcknowledgement(warning) ? <WarningCheckbox key={warning} warning={warning} /> : <WarningBanner key={warning} warning={warning} />,
+    requiresAcknowledgement(warning) ? (
+      <WarningCheckbox key={warning} warning={warning} />
+    ) : (
+      <WarningBanner key={warning} warning={warning} />
+    ),
   );
 }
 
@@ -32,7 +36,9 @@ function WarningCheckbox({ warning }: { warning: ApplicationWarning }) {
   const isChecked = value.includes(warning);
   const isInvalid = error !== undefined && !isChecked;
   const tone = isInvalid ? 'danger' : 'warning';
-  const hint = t(isInvalid ? 'applications.warnings.confirmToSave' : 'applications.warnings.confirm');
+  const hint = t(
+    isInvalid ? 'applications.warnings.confirmToSave' : 'applications.warnings.confirm',
+  );
   return (
     <Touchable
       role="checkbox"
@@ -42,7 +48,11 @@ function WarningCheckbox({ warning }: { warning: ApplicationWarning }) {
       onPress={() => setValue(toggleValue(value, warning))}
       style={[styles.checkbox, { backgroundColor: tones[tone].background }]}
     >
-      <Icon name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'} size={28} color={tone} />
+      <Icon
+        name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        size={28}
+        color={tone}
+      />
       <FlexColumn>
         <AppText variant="label" color={tone}>
           {title}
@@ -56,5 +66,11 @@ function WarningCheckbox({ warning }: { warning: ApplicationWarning }) {
 }
 
 const styles = StyleSheet.create({
-  checkbox: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: spacing.gap, borderRadius: radii.card },
+  checkbox: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: spacing.gap,
+    borderRadius: radii.card,
+  },
 });

@@ -29,41 +29,64 @@ export function AmendmentCard({ amendment, originalId, onOpenOriginal }: Amendme
   return (
     <Card>
       <Row gap={spacing.gap}>
-        {voided ? <IconTile icon="cancel" tone="danger" /> : <IconTile icon="file-edit-outline" tone="info" />}
+        {voided ? (
+          <IconTile icon="cancel" tone="danger" />
+        ) : (
+          <IconTile icon="file-edit-outline" tone="info" />
+        )}
         <FlexColumn>
-          <AppText variant="strong">{t(voided ? 'applications.detail.voidedBy' : 'applications.detail.amendedBy', { name })}</AppText>
+          <AppText variant="strong">
+            {t(voided ? 'applications.detail.voidedBy' : 'applications.detail.amendedBy', { name })}
+          </AppText>
           <AppText variant="secondary">{formatDateTime(amendment.createdAt)}</AppText>
         </FlexColumn>
       </Row>
       <NoteBox text={amendment.amendmentReason ?? ''} />
       {original && <ChangeList original={original} amendment={amendment} />}
-      <Button label={t('applications.detail.viewOriginal')} variant="outline" isCompact onPress={onOpenOriginal} />
+      <Button
+        label={t('applications.detail.viewOriginal')}
+        variant="outline"
+        isCompact
+        onPress={onOpenOriginal}
+      />
     </Card>
   );
 }
 
-function ChangeList({ original, amendment }: Record<'original' | 'amendment', ApplicationRecordRead>) {
+function ChangeList({
+  original,
+  amendment,
+}: Record<'original' | 'amendment', ApplicationRecordRead>) {
   const { t } = useTranslation();
   const format = useFormat();
   const previousDetails = formatRecordDetails(original, t, format);
   const currentDetails = formatRecordDetails(amendment, t, format);
-  return DETAIL_NAMES.filter((name) => previousDetails[name] !== currentDetails[name]).map((name) => {
-    const label = t(`applications.fields.${name}`);
-    const previous = previousDetails[name] || t('applications.detail.missing');
-    const current = currentDetails[name] || t('applications.detail.missing');
-    return (
-      <Row key={name} accessible aria-label={t('applications.detail.change', { label, previous, current })} isSpread isWrapping style={styles.change}>
-        <AppText variant="secondary">{label}</AppText>
-        <Row gap={6} isWrapping style={styles.values}>
-          <AppText color="textSecondary" style={styles.previous}>
-            {previous}
-          </AppText>
-          <Icon name="arrow-right" size={16} color="textSecondary" />
-          <AppText variant="strong">{current}</AppText>
+  return DETAIL_NAMES.filter((name) => previousDetails[name] !== currentDetails[name]).map(
+    (name) => {
+      const label = t(`applications.fields.${name}`);
+      const previous = previousDetails[name] || t('applications.detail.missing');
+      const current = currentDetails[name] || t('applications.detail.missing');
+      return (
+        <Row
+          key={name}
+          accessible
+          aria-label={t('applications.detail.change', { label, previous, current })}
+          isSpread
+          isWrapping
+          style={styles.change}
+        >
+          <AppText variant="secondary">{label}</AppText>
+          <Row gap={6} isWrapping style={styles.values}>
+            <AppText color="textSecondary" style={styles.previous}>
+              {previous}
+            </AppText>
+            <Icon name="arrow-right" size={16} color="textSecondary" />
+            <AppText variant="strong">{current}</AppText>
+          </Row>
         </Row>
-      </Row>
-    );
-  });
+      );
+    },
+  );
 }
 
 const styles = StyleSheet.create({

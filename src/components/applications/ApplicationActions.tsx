@@ -22,7 +22,14 @@ export function ApplicationActions({ record, isTankRejected }: ApplicationAction
   const { id: recordId, tankMixId, voided } = record;
 
   if (isTankRejected) {
-    return <Button label={editLabel} icon="pencil-outline" flex={1} onPress={() => navigation.navigate('ApplicationForm', { rejectedTankMixId: tankMixId })} />;
+    return (
+      <Button
+        label={editLabel}
+        icon="pencil-outline"
+        flex={1}
+        onPress={() => navigation.navigate('ApplicationForm', { rejectedTankMixId: tankMixId })}
+      />
+    );
   }
   return (
     <>

@@ -15,8 +15,32 @@ export function ApplicationDetails({ record }: { record: ApplicationRecordRead }
   const { t } = useTranslation();
   const details = formatRecordDetails(record, t, useFormat());
   const sections: { title: string; names: DetailName[] }[] = [
-    { title: t('applications.detail.workTitle'), names: ['time', 'reEntry', 'target', 'method', 'machine', 'water', 'wind', 'temperature', 'note'] },
-    { title: t('applications.form.registerTitle'), names: ['operator', 'certNo', 'supervisor', 'regNumber', 'activeIngredient', 'resistanceGroups', 'siteType'] },
+    {
+      title: t('applications.detail.workTitle'),
+      names: [
+        'time',
+        'reEntry',
+        'target',
+        'method',
+        'machine',
+        'water',
+        'wind',
+        'temperature',
+        'note',
+      ],
+    },
+    {
+      title: t('applications.form.registerTitle'),
+      names: [
+        'operator',
+        'certNo',
+        'supervisor',
+        'regNumber',
+        'activeIngredient',
+        'resistanceGroups',
+        'siteType',
+      ],
+    },
   ];
   return sections.map(({ title, names }) => (
     <Fragment key={title}>
@@ -25,7 +49,11 @@ export function ApplicationDetails({ record }: { record: ApplicationRecordRead }
         {names
           .filter((name) => details[name] || !OPTIONAL_NAMES.includes(name))
           .map((name) => (
-            <DetailRow key={name} label={t(`applications.fields.${name}`)} value={details[name] || t('applications.detail.missing')} />
+            <DetailRow
+              key={name}
+              label={t(`applications.fields.${name}`)}
+              value={details[name] || t('applications.detail.missing')}
+            />
           ))}
       </RowGroup>
     </Fragment>

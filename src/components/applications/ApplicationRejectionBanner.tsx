@@ -13,7 +13,14 @@ export function ApplicationRejectionBanner({ recordId }: { recordId: string }) {
   if (write?.rejection?.code !== 'record_locked') return <RejectionBanner recordId={recordId} />;
 
   if (write.route === 'DELETE /application-records/{id}') {
-    return <Banner tone="danger" icon="lock-clock" title={t('applications.edit.lateDeletionTitle')} message={t('applications.edit.lateDeletionMessage')} />;
+    return (
+      <Banner
+        tone="danger"
+        icon="lock-clock"
+        title={t('applications.edit.lateDeletionTitle')}
+        message={t('applications.edit.lateDeletionMessage')}
+      />
+    );
   }
   return (
     <Banner
@@ -21,7 +28,10 @@ export function ApplicationRejectionBanner({ recordId }: { recordId: string }) {
       icon="lock-clock"
       title={t('applications.edit.lateTitle')}
       message={t('applications.edit.lateMessage')}
-      action={{ label: t('applications.edit.lateAction'), onPress: () => navigation.navigate('ApplicationEdit', { recordId }) }}
+      action={{
+        label: t('applications.edit.lateAction'),
+        onPress: () => navigation.navigate('ApplicationEdit', { recordId }),
+      }}
     />
   );
 }

@@ -34,12 +34,18 @@ export function ApplicationSummary({ record }: { record: ApplicationRecordRead }
           <AppText role="heading" variant="cardTitle">
             {record.productName}
           </AppText>
-          <AppText variant="secondary">{joinDetails(t(`products.categories.${record.productCategory}`), record.manufacturer)}</AppText>
+          <AppText variant="secondary">
+            {joinDetails(t(`products.categories.${record.productCategory}`), record.manufacturer)}
+          </AppText>
         </FlexColumn>
       </Row>
       <Row isWrapping>
         {FIGURE_NAMES.map((name) => (
-          <View key={name} accessible style={[styles.figure, { backgroundColor: colors.background }]}>
+          <View
+            key={name}
+            accessible
+            style={[styles.figure, { backgroundColor: colors.background }]}
+          >
             <AppText variant="secondary">{t(`applications.fields.${name}`)}</AppText>
             <AppText variant="header" style={record.voided && styles.voided}>
               {details[name]}
@@ -49,7 +55,11 @@ export function ApplicationSummary({ record }: { record: ApplicationRecordRead }
       </Row>
       <Row gap={spacing.tight} isWrapping>
         <LockBadge record={record} />
-        {record.amendsId ? <AmendmentBadge isVoided={record.voided} /> : <CorrectedBadge correctedAt={record.correctedAt} />}
+        {record.amendsId ? (
+          <AmendmentBadge isVoided={record.voided} />
+        ) : (
+          <CorrectedBadge correctedAt={record.correctedAt} />
+        )}
         <SyncBadge recordId={record.id} />
       </Row>
     </Card>
@@ -63,7 +73,9 @@ function LockBadge({ record }: { record: ApplicationRecordRead }) {
   // The 24 hours start when the server receives the write that creates the record.
   const isUnsent = useUnsentWrite(record.id)?.includedIds?.includes(record.id);
   if (isLocked) return <Badge label={t('applications.detail.locked')} icon="lock" tone="neutral" />;
-  const label = isUnsent ? t('applications.detail.editable') : t('applications.detail.editableUntil', { time: formatShortDateTime(record.locksAt) });
+  const label = isUnsent
+    ? t('applications.detail.editable')
+    : t('applications.detail.editableUntil', { time: formatShortDateTime(record.locksAt) });
   return <Badge label={label} icon="lock-open-variant-outline" tone="success" />;
 }
 

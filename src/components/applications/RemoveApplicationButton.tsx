@@ -7,6 +7,7 @@ import { useApplicationActions } from '../../hooks/applications/useApplicationAc
 import { useIsRecordLocked } from '../../hooks/applications/useIsRecordLocked';
 import { useErrorToast } from '../../hooks/common/useErrorToast';
 import type { ApplicationRecordRead } from '../../types/api';
+import { isCorrection } from '../../utils/corrections';
 import { Button } from '../common/Button';
 import { DeleteRecordSheet } from '../corrections/DeleteRecordSheet';
 
@@ -17,7 +18,11 @@ interface RemoveApplicationButtonProps {
 }
 
 /** Deletes an unlocked record, and voids any other. Deleting an amendment would revive its original. */
-export function RemoveApplicationButton({ record, onDeleted, onVoided }: RemoveApplicationButtonProps) {
+export function RemoveApplicationButton({
+  record,
+  onDeleted,
+  onVoided,
+}: RemoveApplicationButtonProps) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const showToast = useToast();
@@ -48,7 +53,10 @@ export function RemoveApplicationButton({ record, onDeleted, onVoided }: RemoveA
       <DeleteRecordSheet
         isOpen={isOpen}
         title={t(`applications.edit.${action}Title`)}
-        message={t(`applications.edit.${action}Message`, { product: record.productName, area: record.areaName })}
+        message={t(`applications.edit.${action}Message`, {
+          product: record.productName,
+          area: record.areaName,
+        })}
         confirmLabel={t(`applications.edit.${action}Confirm`)}
         reasonLabel={t('applications.edit.reason')}
         isReasonRequired={action === 'void' || isCorrection(user, record)}

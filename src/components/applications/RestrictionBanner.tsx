@@ -4,6 +4,7 @@ import { useRestrictions } from '../../hooks/applications/useRestrictions';
 import { useFormat } from '../../hooks/common/useFormat';
 import type { Instant } from '../../utils/dates';
 import { groupItems } from '../../utils/lists';
+import { matchesFilterValue } from '../../utils/recordFilters';
 import { listActiveRestrictions, type Restriction } from '../../utils/restrictions';
 import { Banner } from '../common/Banner';
 
@@ -12,14 +13,18 @@ interface RestrictionBannerProps {
   areaId?: string | null;
   /** The start of the work. A restriction that ends by then is not shown. */
   at?: Instant;
+  /** Shows only the restriction that this tank mix causes. */
+  tankMixId?: string;
 }
 
 /** Shows one banner per tank mix whose areas are still closed. */
-export function RestrictionBanner({ areaId, at = 0 }: RestrictionBannerProps) {
-  const restrictions = listActiveRestrictions(useRestrictions().data, at).filter(
-    ({ restrictedAreaIds }) =>
-      areaId === undefined || restrictedAreaIds.some((id) => id === areaId),
-  );
+export function RestrictionBanner({ areaId, at = 0, tankMixId }: RestrictionBannerProps) {
+  const restrictions = listActiveRestrictions(useRestrictions().data, at)
+    .filter((item) => matchesFilterValue(item.tankMixId, tankMixId))
+    .filter(
+      ({ restrictedAreaIds }) =>
+        areaId === undefined || restrictedAreaIds.some((id) => id === areaId),
+    );
   const groups = groupItems(restrictions, (item) => `${item.tankMixId} ${item.restrictedUntil}`);
   return [...groups].map(([key, group]) => <TankBanner key={key} restrictions={group} />);
 }

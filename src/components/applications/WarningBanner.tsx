@@ -5,7 +5,13 @@ import type { ApplicationWarning } from '../../types/api';
 import { describeWarning } from '../../utils/applications/labels';
 import { Banner } from '../common/Banner';
 
-export function WarningBanner({ warning, isAcknowledged }: { warning: ApplicationWarning; isAcknowledged?: boolean }) {
+export function WarningBanner({
+  warning,
+  isAcknowledged,
+}: {
+  warning: ApplicationWarning;
+  isAcknowledged?: boolean;
+}) {
   const { t } = useTranslation();
   const title = describeWarning(warning, t, useFormat());
   const advice: Partial<Record<ApplicationWarning, string>> = {

@@ -28,7 +28,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
       <View style={styles.rows}>
         {actions.map(({ label, description, icon, tone, onPress }) => (
           <ListRow
-            key={label}
+            key={`${label} ${description}`}
             title={label}
             subtitle={description}
             icon={icon}

@@ -10,6 +10,12 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 // The decimal keypad has no minus key.
 export const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
+export const NUMBER_INPUT_PROPS = {
+  keyboardType: 'decimal-pad',
+  selectTextOnFocus: true,
+  maxLength: 16,
+} satisfies InputProps;
+
 type TextFieldProps = FieldProps & Omit<InputProps, 'value' | 'onBlur' | 'isInvalid'>;
 
 export function TextField({
@@ -42,9 +48,8 @@ export function TextField({
 export function NumberField({ isSigned, ...fieldProps }: TextFieldProps & { isSigned?: boolean }) {
   return (
     <TextField
-      keyboardType={isSigned ? SIGNED_KEYBOARD : 'decimal-pad'}
-      selectTextOnFocus
-      maxLength={16}
+      {...NUMBER_INPUT_PROPS}
+      {...(isSigned && { keyboardType: SIGNED_KEYBOARD })}
       {...fieldProps}
     />
   );

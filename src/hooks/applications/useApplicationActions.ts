@@ -1,8 +1,18 @@
 import { randomUUID } from 'expo-crypto';
 
-import { buildApplicationAmendment, buildApplicationDeletion, buildApplicationUpdate, buildTankMixCreation } from '../../services/applications';
+import {
+  buildApplicationAmendment,
+  buildApplicationDeletion,
+  buildApplicationUpdate,
+  buildTankMixCreation,
+} from '../../services/applications';
 import type { Write } from '../../sync/writes';
-import type { AmendmentCreate, ApplicationRecordRead, ApplicationRecordUpdate, TankMixCreate } from '../../types/api';
+import type {
+  AmendmentCreate,
+  ApplicationRecordRead,
+  ApplicationRecordUpdate,
+  TankMixCreate,
+} from '../../types/api';
 import { useUnsentWrite, useWriteQueue } from '../sync/useQueuedWrites';
 
 interface ApplicationActions {
@@ -19,11 +29,16 @@ export function useApplicationActions(editedId: string | undefined): Application
   const unsentWrite = useUnsentWrite(editedId);
 
   function saveWrite(write: Write): Promise<void> {
-    return unsentWrite?.rejection ? queue.replaceRejectedWrite(unsentWrite.id, write) : queue.enqueueWrite(write);
+    // A rejected write that only creates the record, such as its tank mix, must stay queued.
+    const isReplacement = unsentWrite?.rejection && unsentWrite.recordId === editedId;
+    return isReplacement
+      ? queue.replaceRejectedWrite(unsentWrite.id, write)
+      : queue.enqueueWrite(write);
   }
 
   return {
-    saveTankMix: (tank, summary) => saveWrite(buildTankMixCreation(editedId ?? randomUUID(), tank, summary)),
+    saveTankMix: (tank, summary) =>
+      saveWrite(buildTankMixCreation(editedId ?? randomUUID(), tank, summary)),
     updateRecord: (record, changes) => saveWrite(buildApplicationUpdate(record, changes)),
     async amendRecord(record, changes) {
       const amendmentId = randomUUID();

@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../context/ToastContext';
 import type { QueuedWrite } from '../../sync/writes';
 import type { ApplicationRecordRead, ApplicationRecordUpdate } from '../../types/api';
-import { parseRecordChanges, type ApplicationContext, type ApplicationValues } from '../../utils/applications/formValues';
+import {
+  parseRecordChanges,
+  type ApplicationContext,
+  type ApplicationValues,
+} from '../../utils/applications/formValues';
 import { buildRecordValues } from '../../utils/applications/initialValues';
 import { applyRecordChanges } from '../../utils/applications/recordChanges';
 import { buildApplicationSchema } from '../../utils/applications/schema';
@@ -33,7 +37,9 @@ interface ApplicationEditForm {
 }
 
 function readRejectedChanges(write: QueuedWrite | undefined): RejectedChanges | undefined {
-  const isEdit = write?.route === 'PATCH /application-records/{id}' || write?.route === 'POST /application-records/{id}/amendments';
+  const isEdit =
+    write?.route === 'PATCH /application-records/{id}' ||
+    write?.route === 'POST /application-records/{id}/amendments';
   return isEdit && write.rejection ? write.body : undefined;
 }
 
@@ -41,7 +47,10 @@ function readRejectedChanges(write: QueuedWrite | undefined): RejectedChanges | 
  * record is the latest copy of the record openedId. If an edit of openedId was rejected, the form
  * opens with that edit applied, and saving replaces it in the queue.
  */
-export function useApplicationEditForm(record: ApplicationRecordRead, openedId: string): ApplicationEditForm {
+export function useApplicationEditForm(
+  record: ApplicationRecordRead,
+  openedId: string,
+): ApplicationEditForm {
   const { t } = useTranslation();
   const showToast = useToast();
   const context = useApplicationContext(record);
@@ -63,15 +72,23 @@ export function useApplicationEditForm(record: ApplicationRecordRead, openedId: 
     schema: buildApplicationSchema(context, { isReasonRequired }),
     draftName: `applicationRecord:${record.id}`,
     async onSubmit(values) {
-      const changes = parseRecordChanges(savedValues, dropStaleAcknowledgements(values, context), context);
+      const changes = parseRecordChanges(
+        savedValues,
+        dropStaleAcknowledgements(values, context),
+        context,
+      );
       const reason = values.reason?.trim() ?? '';
-      if (isAmendment) setAmendmentId(await amendRecord(record, { ...changes, reason, voided: isVoiding }));
+      if (isAmendment)
+        setAmendmentId(await amendRecord(record, { ...changes, reason, voided: isVoiding }));
       else await updateRecord(record, { ...changes, ...(reason && { reason }) });
       showToast({ message: t(isAmendment ? 'applications.edit.amendmentSaved' : 'common.saved') });
     },
   });
 
   const changedNames = Object.keys(pickChangedFields(savedValues, form.values));
-  const hasChanges = changedNames.some((name) => name !== 'reason') || rejectedChanges !== undefined || record.voided;
+  const hasChanges =
+    changedNames.some((name) => name !== 'reason') ||
+    rejectedChanges !== undefined ||
+    record.voided;
   return { form, context, isAmendment, isVoiding, isReasonRequired, hasChanges, amendmentId };
 }

@@ -2,7 +2,11 @@ import { useState } from 'react';
 
 import type { ApplicationFormParams } from '../../navigation/groups/sprays';
 import type { ApplicationValues } from '../../utils/applications/formValues';
-import { buildNewValues, buildTankValues, repeatTankMix } from '../../utils/applications/initialValues';
+import {
+  buildNewValues,
+  buildTankValues,
+  repeatTankMix,
+} from '../../utils/applications/initialValues';
 import { getFreshConditions } from '../../utils/weather';
 import { useAreas } from '../areas/useAreas';
 import { useNow } from '../common/useNow';
@@ -15,7 +19,9 @@ import { useApplicationContext } from './useApplicationContext';
 import { useRecentTankMixes, useTankMix } from './useTankMixes';
 
 /** data is set once, when its sources have loaded, so that no refetch can reset the open form. */
-export function useInitialApplicationValues(params: ApplicationFormParams): SyncedQuery<ApplicationValues | undefined> {
+export function useInitialApplicationValues(
+  params: ApplicationFormParams,
+): SyncedQuery<ApplicationValues | undefined> {
   const context = useApplicationContext();
   const nowMs = useNow();
   const weather = useWeather();
@@ -26,16 +32,23 @@ export function useInitialApplicationValues(params: ApplicationFormParams): Sync
   const [values, setValues] = useState<ApplicationValues>();
 
   function buildValues(): ApplicationValues {
-    if (rejectedWrite?.route === 'POST /tank-mixes') return buildTankValues(rejectedWrite.body, context);
+    if (rejectedWrite?.route === 'POST /tank-mixes')
+      return buildTankValues(rejectedWrite.body, context);
     const conditions = getFreshConditions(weather.data, nowMs);
-    const newValues = buildNewValues({ task: params, conditions, recentTanks: recentTanks.data }, context);
+    const newValues = buildNewValues(
+      { task: params, conditions, recentTanks: recentTanks.data },
+      context,
+    );
     const tank = repeatedTank.data;
     return tank ? repeatTankMix(newValues, { tank, task: params }, context) : newValues;
   }
 
-  const state = params.repeatedTankMixId ? combineQueryStates(referenceState, repeatedTank) : referenceState;
+  const state = params.repeatedTankMixId
+    ? combineQueryStates(referenceState, repeatedTank)
+    : referenceState;
   // The form also opens without the weather and the recent tank mixes, once their fetch has failed.
-  const status = weather.status === 'loading' || recentTanks.status === 'loading' ? 'loading' : state.status;
+  const status =
+    weather.status === 'loading' || recentTanks.status === 'loading' ? 'loading' : state.status;
   if (!values && status === 'ready') setValues(buildValues());
   return { ...state, status, data: values };
 }

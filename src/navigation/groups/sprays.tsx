@@ -1,11 +1,10 @@
-import type { ScreenGroups } from '../stack';
+import { ApplicationDetailScreen } from '../../screens/shared/ApplicationDetailScreen';
+import { ApplicationEditScreen } from '../../screens/shared/ApplicationEditScreen';
+import { ApplicationFormScreen } from '../../screens/shared/ApplicationFormScreen';
+import type { TaskDefaults } from '../../utils/applications/initialValues';
+import { Stack, type ScreenGroups } from '../stack';
 
-export interface ApplicationFormParams {
-  taskId?: string;
-  areaId?: string;
-  machineId?: string;
-  /** When the task was started. */
-  startedAt?: string | null;
+export interface ApplicationFormParams extends TaskDefaults {
   /** An earlier tank mix to start from. */
   repeatedTankMixId?: string;
   /** A queued tank mix that the server rejected, to correct and send again. */
@@ -18,4 +17,12 @@ export type SpraysRoutes = {
   ApplicationEdit: { recordId: string };
 };
 
-export const spraysScreens: ScreenGroups = {};
+export const spraysScreens: ScreenGroups = {
+  shared: (
+    <>
+      <Stack.Screen name="ApplicationForm" component={ApplicationFormScreen} />
+      <Stack.Screen name="ApplicationDetail" component={ApplicationDetailScreen} />
+      <Stack.Screen name="ApplicationEdit" component={ApplicationEditScreen} />
+    </>
+  ),
+};

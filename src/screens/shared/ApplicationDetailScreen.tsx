@@ -21,7 +21,10 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { canChangeRecord } from '../../utils/corrections';
 import { joinDetails } from '../../utils/lists';
 
-export function ApplicationDetailScreen({ route, navigation }: StackScreenProps<'ApplicationDetail'>) {
+export function ApplicationDetailScreen({
+  route,
+  navigation,
+}: StackScreenProps<'ApplicationDetail'>) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const user = useCurrentUser();
@@ -41,7 +44,8 @@ export function ApplicationDetailScreen({ route, navigation }: StackScreenProps<
   const { amendsId, amendedById } = record;
   const isEffective = !amendedById && !record.voided;
   const isChangeable = canChangeRecord(user, record);
-  const isTankRejected = unsentWrite?.route === 'POST /tank-mixes' && unsentWrite.rejection !== null;
+  const isTankRejected =
+    unsentWrite?.route === 'POST /tank-mixes' && unsentWrite.rejection !== null;
   const openRecord = (id: string): void => navigation.push('ApplicationDetail', { recordId: id });
   return (
     <ScrollScreen
@@ -49,7 +53,9 @@ export function ApplicationDetailScreen({ route, navigation }: StackScreenProps<
       title={title}
       subtitle={joinDetails(record.areaName, formatDateTime(record.startAt))}
       query={query}
-      actions={!amendedById && <ApplicationActions record={record} isTankRejected={isTankRejected} />}
+      actions={
+        !amendedById && <ApplicationActions record={record} isTankRejected={isTankRejected} />
+      }
     >
       <ApplicationRejectionBanner recordId={recordId} />
       {amendedById !== null && (
@@ -57,15 +63,34 @@ export function ApplicationDetailScreen({ route, navigation }: StackScreenProps<
           tone="info"
           icon="file-replace-outline"
           title={t('applications.detail.replacedTitle')}
-          action={{ label: t('applications.detail.viewAmendment'), onPress: () => openRecord(amendedById) }}
+          action={{
+            label: t('applications.detail.viewAmendment'),
+            onPress: () => openRecord(amendedById),
+          }}
         />
       )}
       {isEffective && <RestrictionBanner areaId={record.areaId} tankMixId={record.tankMixId} />}
-      {!isChangeable && !amendedById && <Banner tone="neutral" icon="account-lock-outline" title={t('applications.detail.managersOnly')} />}
+      {!isChangeable && !amendedById && (
+        <Banner
+          tone="neutral"
+          icon="account-lock-outline"
+          title={t('applications.detail.managersOnly')}
+        />
+      )}
       <ApplicationSummary record={record} />
-      {amendsId !== null && <AmendmentCard amendment={record} originalId={amendsId} onOpenOriginal={() => openRecord(amendsId)} />}
+      {amendsId !== null && (
+        <AmendmentCard
+          amendment={record}
+          originalId={amendsId}
+          onOpenOriginal={() => openRecord(amendsId)}
+        />
+      )}
       {record.warnings.map((warning) => (
-        <WarningBanner key={warning} warning={warning} isAcknowledged={record.acknowledgedWarnings.includes(warning)} />
+        <WarningBanner
+          key={warning}
+          warning={warning}
+          isAcknowledged={record.acknowledgedWarnings.includes(warning)}
+        />
       ))}
       <TreatedAreaCard record={record} />
       <ApplicationDetails record={record} />

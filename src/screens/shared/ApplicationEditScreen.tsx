@@ -21,18 +21,27 @@ export function ApplicationEditScreen(screenProps: ScreenProps) {
   const { t } = useTranslation();
   const recordQuery = useEditedRecord(screenProps.route.params.recordId);
   const referenceState = combineQueryStates(useProducts(), useAreas());
-  if (recordQuery.data && referenceState.status === 'ready') return <RecordForm {...screenProps} record={recordQuery.data} />;
+  if (recordQuery.data && referenceState.status === 'ready')
+    return <RecordForm {...screenProps} record={recordQuery.data} />;
   return (
-    <ScrollScreen title={t('applications.edit.title')} query={combineQueryStates(recordQuery, referenceState)}>
+    <ScrollScreen
+      title={t('applications.edit.title')}
+      query={combineQueryStates(recordQuery, referenceState)}
+    >
       <EmptyState icon="file-remove-outline" tone="neutral" title={t('errors.not_found')} />
     </ScrollScreen>
   );
 }
 
-function RecordForm({ record, route, navigation }: ScreenProps & { record: ApplicationRecordRead }) {
+function RecordForm({
+  record,
+  route,
+  navigation,
+}: ScreenProps & { record: ApplicationRecordRead }) {
   const { t } = useTranslation();
   const openedId = route.params.recordId;
-  const { form, context, isAmendment, isVoiding, isReasonRequired, hasChanges, amendmentId } = useApplicationEditForm(record, openedId);
+  const { form, context, isAmendment, isVoiding, isReasonRequired, hasChanges, amendmentId } =
+    useApplicationEditForm(record, openedId);
   return (
     <ApplicationForm
       form={form}
@@ -40,7 +49,11 @@ function RecordForm({ record, route, navigation }: ScreenProps & { record: Appli
       title={t(isAmendment ? 'applications.edit.amendTitle' : 'applications.edit.title')}
       submitLabel={t(isAmendment ? 'applications.edit.saveAmendment' : 'applications.edit.save')}
       isSubmitDisabled={!hasChanges}
-      onSaved={amendmentId ? () => navigation.popTo('ApplicationDetail', { recordId: amendmentId }) : undefined}
+      onSaved={
+        amendmentId
+          ? () => navigation.popTo('ApplicationDetail', { recordId: amendmentId })
+          : undefined
+      }
     >
       {isAmendment ? (
         <AmendmentNotice recordId={openedId} isVoiding={isVoiding} isRestoring={record.voided} />

@@ -13,7 +13,12 @@ import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useForm } from '../../hooks/forms/useForm';
 import type { ApplicationFormParams } from '../../navigation/groups/sprays';
 import type { StackScreenProps } from '../../navigation/routes';
-import { parseTankMix, readReEntryHours, type ApplicationContext, type ApplicationValues } from '../../utils/applications/formValues';
+import {
+  parseTankMix,
+  readReEntryHours,
+  type ApplicationContext,
+  type ApplicationValues,
+} from '../../utils/applications/formValues';
 import { repeatTankMix } from '../../utils/applications/initialValues';
 import { joinAreaNames, joinProductNames } from '../../utils/applications/labels';
 import { buildApplicationSchema } from '../../utils/applications/schema';
@@ -54,7 +59,10 @@ function TankMixForm({ params, initialValues, context }: TankMixFormProps) {
     draftName: `tankMix:${rejectedTankMixId ?? repeatedTankMixId ?? taskId ?? 'new'}`,
     async onSubmit(values) {
       const tank = parseTankMix(dropStaleAcknowledgements(values, context), context);
-      const summary = joinDetails(joinProductNames(tank.products, context), joinAreaNames(tank.areaIds, context));
+      const summary = joinDetails(
+        joinProductNames(tank.products, context),
+        joinAreaNames(tank.areaIds, context),
+      );
       await saveTankMix(tank, summary);
       const isRestrictionUnsent = !isOnline && readReEntryHours(values, context) > 0;
       showToast(
@@ -66,12 +74,19 @@ function TankMixForm({ params, initialValues, context }: TankMixFormProps) {
   });
 
   return (
-    <ApplicationForm form={form} context={context} title={t('applications.form.title')} submitLabel={t('applications.form.save')}>
+    <ApplicationForm
+      form={form}
+      context={context}
+      title={t('applications.form.title')}
+      submitLabel={t('applications.form.save')}
+    >
       <RejectionBanner recordId={rejectedTankMixId} />
       {form.values.products.length === 0 && (
         <RecentTankMixes
           context={context}
-          onSelect={(tank) => void form.setValues(repeatTankMix(form.values, { tank, task: params }, context))}
+          onSelect={(tank) =>
+            void form.setValues(repeatTankMix(form.values, { tank, task: params }, context))
+          }
         />
       )}
     </ApplicationForm>

@@ -34,6 +34,7 @@ export interface ProductValues {
 
 /** A number is held as the text that was typed, in display units. */
 export interface ApplicationValues {
+  taskId: string | null;
   areaIds: string[];
   areaTreated: Override;
   products: ProductValues[];
@@ -81,7 +82,10 @@ export function readAreaSize(values: ApplicationValues, context: ApplicationCont
 }
 
 export function readAreaTreated(values: ApplicationValues, context: ApplicationContext): number {
-  return readQuantity(values.areaTreated, context.format.getUnit('area')) ?? readAreaSize(values, context);
+  return (
+    readQuantity(values.areaTreated, context.format.getUnit('area')) ??
+    readAreaSize(values, context)
+  );
 }
 
 /** Returns rate × area, or null until both are known. */
@@ -91,7 +95,11 @@ export function readCalculatedTotal(product: ProductValues, areaM2: number): num
 }
 
 export function readTotal(product: ProductValues, areaM2: number): number {
-  return readQuantity(product.total, AMOUNT_UNITS[product.rateUnit]) ?? readCalculatedTotal(product, areaM2) ?? 0;
+  return (
+    readQuantity(product.total, AMOUNT_UNITS[product.rateUnit]) ??
+    readCalculatedTotal(product, areaM2) ??
+    0
+  );
 }
 
 export function readWater(values: ApplicationValues, context: ApplicationContext): number {
@@ -106,7 +114,10 @@ export function endsOnNextDay({ startTime, endTime }: ApplicationValues): boolea
   return endTime < startTime;
 }
 
-export function readTimeRange(values: ApplicationValues, timezone: string): Pick<TankMixCreate, 'startAt' | 'endAt'> {
+export function readTimeRange(
+  values: ApplicationValues,
+  timezone: string,
+): Pick<TankMixCreate, 'startAt' | 'endAt'> {
   const endDate = endsOnNextDay(values) ? addLocalDays(values.date, 1) : values.date;
   return {
     startAt: combineLocalTime(values.date, values.startTime, timezone),
@@ -115,8 +126,14 @@ export function readTimeRange(values: ApplicationValues, timezone: string): Pick
 }
 
 /** The longest re-entry interval in the tank applies. */
-export function readReEntryHours(values: ApplicationValues, { products }: ApplicationContext): number {
-  return Math.max(0, ...values.products.map(({ productId }) => products.get(productId)?.reEntryHours ?? 0));
+export function readReEntryHours(
+  values: ApplicationValues,
+  { products }: ApplicationContext,
+): number {
+  return Math.max(
+    0,
+    ...values.products.map(({ productId }) => products.get(productId)?.reEntryHours ?? 0),
+  );
 }
 
 /** Drops the typed totals, which described the previous area. */
@@ -130,7 +147,20 @@ export function resetTotals(values: ApplicationValues): ApplicationValues {
 
 type TankFields = Pick<
   ApplicationRecordRead,
-  'startAt' | 'endAt' | 'areaTreatedM2' | 'waterL' | 'machineId' | 'method' | 'windKph' | 'windDir' | 'tempC' | 'siteType' | 'eppoCode' | 'supervisorId' | 'note' | 'acknowledgedWarnings'
+  | 'startAt'
+  | 'endAt'
+  | 'areaTreatedM2'
+  | 'waterL'
+  | 'machineId'
+  | 'method'
+  | 'windKph'
+  | 'windDir'
+  | 'tempC'
+  | 'siteType'
+  | 'eppoCode'
+  | 'supervisorId'
+  | 'note'
+  | 'acknowledgedWarnings'
 >;
 
 function parseTankFields(values: ApplicationValues, context: ApplicationContext): TankFields {
@@ -152,7 +182,10 @@ function parseTankFields(values: ApplicationValues, context: ApplicationContext)
   };
 }
 
-function parseProducts(values: ApplicationValues, context: ApplicationContext): (TankProduct & { totalQty: number })[] {
+function parseProducts(
+  values: ApplicationValues,
+  context: ApplicationContext,
+): (TankProduct & { totalQty: number })[] {
   return values.products.map((product) => ({
     productId: product.productId,
     rate: requireDecimal(product.rate),
@@ -163,17 +196,25 @@ function parseProducts(values: ApplicationValues, context: ApplicationContext): 
 }
 
 /** For values that the form's schema has validated. */
-export function parseTankMix(values: ApplicationValues, context: ApplicationContext): TankMixCreate {
+export function parseTankMix(
+  values: ApplicationValues,
+  context: ApplicationContext,
+): TankMixCreate {
   const fields = parseTankFields(values, context);
   return {
     ...fields,
+    taskId: values.taskId,
     areaIds: values.areaIds,
     products: parseProducts(values, context),
-    tankSizeL: fields.waterL > 0 ? readQuantity(values.tankSize, context.format.getUnit('volume')) : null,
+    tankSizeL:
+      fields.waterL > 0 ? readQuantity(values.tankSize, context.format.getUnit('volume')) : null,
   };
 }
 
-function parseRecord(values: ApplicationValues, context: ApplicationContext): ApplicationRecordUpdate {
+function parseRecord(
+  values: ApplicationValues,
+  context: ApplicationContext,
+): ApplicationRecordUpdate {
   return {
     ...parseTankFields(values, context),
     ...parseProducts(values, context)[0],

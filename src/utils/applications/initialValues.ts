@@ -1,6 +1,12 @@
 /** The values with which the application form opens. */
 
-import type { ApplicationRecordRead, ConditionsRead, SiteType, TankMixCreate, TankProduct } from '../../types/api';
+import type {
+  ApplicationRecordRead,
+  ConditionsRead,
+  SiteType,
+  TankMixCreate,
+  TankProduct,
+} from '../../types/api';
 import { getLocalDate, getLocalTime, MS_PER_HOUR, type Instant } from '../dates';
 import { formatInputNumber } from '../numbers';
 import type { QuantityFormatter } from '../quantityFormatter';
@@ -27,6 +33,7 @@ export type RecentTank = Omit<TankMixCreate, 'windKph' | 'tempC'> & { id: string
 
 /** The details of the task from which the form was opened. */
 export interface TaskDefaults {
+  taskId?: string;
   areaId?: string;
   machineId?: string;
   startedAt?: string | null;
@@ -34,16 +41,27 @@ export interface TaskDefaults {
 
 type TimeValues = Pick<ApplicationValues, 'date' | 'startTime' | 'endTime'>;
 
-type EquipmentValues = Pick<ApplicationValues, 'machineId' | 'method' | 'waterRate' | 'water' | 'tankSize'>;
+type EquipmentValues = Pick<
+  ApplicationValues,
+  'machineId' | 'method' | 'waterRate' | 'water' | 'tankSize'
+>;
 
 function isSameNumber(first: number, second: number): boolean {
   return formatInputNumber(first) === formatInputNumber(second);
 }
 
-export function formatWaterRateInput(waterL: number | null, areaM2: number, format: QuantityFormatter): string {
+export function formatWaterRateInput(
+  waterL: number | null,
+  areaM2: number,
+  format: QuantityFormatter,
+): string {
   if (!waterL || !areaM2) return '';
   const litresPerHa = (waterL / areaM2) * M2_PER_HECTARE;
-  return format.formatQuantityInput('waterRate', litresPerHa, format.getUnit('waterRate').fractionDigits);
+  return format.formatQuantityInput(
+    'waterRate',
+    litresPerHa,
+    format.getUnit('waterRate').fractionDigits,
+  );
 }
 
 function buildTimeValues(start: Instant, end: Instant, timezone: string): TimeValues {
@@ -55,14 +73,21 @@ function buildTimeValues(start: Instant, end: Instant, timezone: string): TimeVa
 }
 
 /** The work ends now. It began when its task was started, or else durationMs ago. */
-function buildRecentTimeValues(task: TaskDefaults, durationMs: number, timezone: string): TimeValues {
+function buildRecentTimeValues(
+  task: TaskDefaults,
+  durationMs: number,
+  timezone: string,
+): TimeValues {
   const nowMs = Date.now();
   const taskDurationMs = task.startedAt ? nowMs - Date.parse(task.startedAt) : Infinity;
   const startMs = nowMs - (taskDurationMs < MAX_TASK_DURATION_MS ? taskDurationMs : durationMs);
   return buildTimeValues(startMs, nowMs, timezone);
 }
 
-function buildEquipmentValues(tank: Partial<TankMixCreate>, format: QuantityFormatter): EquipmentValues {
+function buildEquipmentValues(
+  tank: Partial<TankMixCreate>,
+  format: QuantityFormatter,
+): EquipmentValues {
   return {
     machineId: tank.machineId ?? null,
     method: tank.method ?? 'boomSprayer',
@@ -72,7 +97,12 @@ function buildEquipmentValues(tank: Partial<TankMixCreate>, format: QuantityForm
   };
 }
 
-export function buildProductValues({ productId, rate, rateUnit, target = '' }: TankProduct): ProductValues {
+export function buildProductValues({
+  productId,
+  rate,
+  rateUnit,
+  target = '',
+}: TankProduct): ProductValues {
   return { productId, rate: formatInputNumber(rate), rateUnit, total: null, target };
 }
 
@@ -90,6 +120,7 @@ export function buildNewValues(
   const latestTank = recentTanks.find(({ siteType, waterL }) => siteType === 'turf' && waterL);
   const taskMachine = machines.get(task.machineId ?? '');
   return {
+    taskId: task.taskId ?? null,
     areaIds: task.areaId ? [task.areaId] : [],
     areaTreated: null,
     products: [],
@@ -129,16 +160,26 @@ export function repeatTankMix(
 }
 
 /** The inverse of parseTankMix. A figure that differs from its calculation becomes an override. */
-export function buildTankValues(tank: TankMixCreate, { areas, format, timezone }: ApplicationContext): ApplicationValues {
+export function buildTankValues(
+  tank: TankMixCreate,
+  { areas, format, timezone }: ApplicationContext,
+): ApplicationValues {
   const sizeM2 = sumAreaSizes(listByIds(areas, tank.areaIds));
   const areaM2 = tank.areaTreatedM2 ?? sizeM2;
   return {
+    taskId: tank.taskId ?? null,
     areaIds: tank.areaIds,
-    areaTreated: isSameNumber(areaM2, sizeM2) ? null : format.formatQuantityInput('area', areaM2, 1),
+    areaTreated: isSameNumber(areaM2, sizeM2)
+      ? null
+      : format.formatQuantityInput('area', areaM2, 1),
     products: tank.products.map((product) => {
       const { rate, rateUnit, totalQty } = product;
-      const isCalculated = !totalQty || isSameNumber(totalQty, calculateTotalQuantity(rate, rateUnit, areaM2));
-      return { ...buildProductValues(product), total: isCalculated ? null : formatAmountInput(totalQty, rateUnit) };
+      const isCalculated =
+        !totalQty || isSameNumber(totalQty, calculateTotalQuantity(rate, rateUnit, areaM2));
+      return {
+        ...buildProductValues(product),
+        total: isCalculated ? null : formatAmountInput(totalQty, rateUnit),
+      };
     }),
     ...buildEquipmentValues(tank, format),
     water: format.formatQuantityInput('volume', tank.waterL || null, 1),
@@ -156,7 +197,10 @@ export function buildTankValues(tank: TankMixCreate, { areas, format, timezone }
 }
 
 /** A record is edited as a tank of one product on one area. */
-export function buildRecordValues(record: ApplicationRecordRead, context: ApplicationContext): ApplicationValues {
+export function buildRecordValues(
+  record: ApplicationRecordRead,
+  context: ApplicationContext,
+): ApplicationValues {
   return {
     ...buildTankValues({ ...record, areaIds: [record.areaId], products: [record] }, context),
     certNo: record.certNo,

@@ -6,7 +6,15 @@ import { listByIds, type ApplicationReferences } from './recordChanges';
 import { HIGH_WIND_KPH } from './rules';
 
 const TARGET_KEYS = {
-  fungicide: ['diseaseControl', 'dollarSpot', 'microdochium', 'anthracnose', 'brownPatch', 'pythium', 'fairyRing'],
+  fungicide: [
+    'diseaseControl',
+    'dollarSpot',
+    'microdochium',
+    'anthracnose',
+    'brownPatch',
+    'pythium',
+    'fairyRing',
+  ],
   herbicide: ['weedControl', 'broadleafWeeds', 'grassWeeds', 'moss'],
   insecticide: ['insectControl', 'grubs', 'leatherjackets', 'cutworms'],
   growthRegulator: ['growthRegulation', 'seedheads'],
@@ -25,15 +33,24 @@ export function formatWindDirection(direction: WindDirection, t: TFunction): str
   return direction.replaceAll('W', t('weather.compass.W'));
 }
 
-export function describeWarning(warning: ApplicationWarning, t: TFunction, format: QuantityFormatter): string {
+export function describeWarning(
+  warning: ApplicationWarning,
+  t: TFunction,
+  format: QuantityFormatter,
+): string {
   const windLimit = format.formatQuantity('speed', HIGH_WIND_KPH, 1);
   return t(`applications.warnings.${warning}`, { windLimit });
 }
 
 export function joinAreaNames(areaIds: string[], { areas }: ApplicationReferences): string {
-  return listByIds(areas, areaIds).map(({ name }) => name).join(', ');
+  return listByIds(areas, areaIds)
+    .map(({ name }) => name)
+    .join(', ');
 }
 
-export function joinProductNames(tankProducts: { productId: string }[], { products }: ApplicationReferences): string {
+export function joinProductNames(
+  tankProducts: { productId: string }[],
+  { products }: ApplicationReferences,
+): string {
   return tankProducts.flatMap(({ productId }) => products.get(productId)?.name ?? []).join(' + ');
 }

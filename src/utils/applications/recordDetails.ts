@@ -9,8 +9,27 @@ import { formatWindDirection } from './labels';
 
 /** Each name is also the key of its label under applications.fields. */
 export const DETAIL_NAMES = [
-  'product', 'rate', 'total', 'areaTreated', 'area', 'time', 'reEntry', 'target', 'method', 'machine', 'water', 'wind', 'temperature',
-  'operator', 'certNo', 'supervisor', 'regNumber', 'activeIngredient', 'resistanceGroups', 'siteType', 'note',
+  'product',
+  'rate',
+  'total',
+  'areaTreated',
+  'area',
+  'time',
+  'reEntry',
+  'target',
+  'method',
+  'machine',
+  'water',
+  'wind',
+  'temperature',
+  'operator',
+  'certNo',
+  'supervisor',
+  'regNumber',
+  'activeIngredient',
+  'resistanceGroups',
+  'siteType',
+  'note',
 ] as const;
 
 export type DetailName = (typeof DETAIL_NAMES)[number];
@@ -33,7 +52,10 @@ export function formatRecordDetails(
     method: t(`applications.methods.${record.method}`),
     machine: record.machineName ?? '',
     water: record.waterL > 0 ? format.formatQuantity('volume', record.waterL, 1) : '',
-    wind: joinDetails(format.formatQuantity('speed', record.windKph, 1), record.windDir && formatWindDirection(record.windDir, t)),
+    wind: joinDetails(
+      format.formatQuantity('speed', record.windKph, 1),
+      record.windDir && formatWindDirection(record.windDir, t),
+    ),
     temperature: format.formatQuantity('temperature', record.tempC, 1),
     operator: record.userName,
     certNo: record.certNo,

@@ -79,8 +79,3 @@ export function repeatsResistanceGroup(current: FungicideUse, previous: Fungicid
     current.resistanceGroups.some((group) => previous.resistanceGroups.includes(group))
   );
 }
-
-/** A cached record can have locked since it was fetched. */
-export function isRecordLocked(record: ApplicationRecordRead, nowMs: number): boolean {
-  return record.locked || Date.parse(record.locksAt) <= nowMs;
-}

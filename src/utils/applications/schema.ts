@@ -8,7 +8,14 @@ import { parseDecimal } from '../numbers';
 import { getProductUnit } from '../rateUnits';
 import { buildDecimalSchema, MAX_LENGTHS } from '../validation';
 import { formatMaximumRate } from './amounts';
-import { endsOnNextDay, readQuantity, readTimeRange, type ApplicationContext, type ApplicationValues, type ProductValues } from './formValues';
+import {
+  endsOnNextDay,
+  readQuantity,
+  readTimeRange,
+  type ApplicationContext,
+  type ApplicationValues,
+  type ProductValues,
+} from './formValues';
 import { listByIds } from './recordChanges';
 import { isRateAboveMaximum } from './rules';
 import { listWarnings, requiresAcknowledgement } from './warnings';
@@ -31,7 +38,8 @@ export function findRateError(
 ): string | null {
   const product = products.get(productId);
   const rate = rateText ? parseDecimal(rateText) : null;
-  const isSavedRate = record?.productId === productId && record.rate === rate && record.rateUnit === rateUnit;
+  const isSavedRate =
+    record?.productId === productId && record.rate === rate && record.rateUnit === rateUnit;
   if (!product || rate === null || isSavedRate) return null;
   if (getProductUnit(rateUnit) !== product.unit) return i18n.t('errors.rate_unit_mismatch');
   if (!isRateAboveMaximum(rate, rateUnit, product.maxRatePerHa)) return null;
@@ -51,16 +59,22 @@ function findAreaError({ areaIds }: ApplicationValues, context: ApplicationConte
 }
 
 function findDateError({ date }: ApplicationValues, timezone: string): string | null {
-  return date > getLocalDate(Date.now(), timezone) ? i18n.t('applications.validation.futureDate') : null;
+  return date > getLocalDate(Date.now(), timezone)
+    ? i18n.t('applications.validation.futureDate')
+    : null;
 }
 
 function findEndTimeError(values: ApplicationValues, timezone: string): string | null {
   const { startAt, endAt } = readTimeRange(values, timezone);
-  const isReversed = endsOnNextDay(values) && countMinutesBetween(startAt, endAt) > MAX_OVERNIGHT_MINUTES;
+  const isReversed =
+    endsOnNextDay(values) && countMinutesBetween(startAt, endAt) > MAX_OVERNIGHT_MINUTES;
   return isReversed ? i18n.t('errors.invalid_time_range') : null;
 }
 
-function findAcknowledgementError(values: ApplicationValues, context: ApplicationContext): string | null {
+function findAcknowledgementError(
+  values: ApplicationValues,
+  context: ApplicationContext,
+): string | null {
   const isComplete = listWarnings(values, context)
     .filter(requiresAcknowledgement)
     .every((warning) => values.acknowledgedWarnings.includes(warning));
@@ -72,7 +86,10 @@ function addError(schema: Schema, message: string | null): Schema {
   return message === null ? schema : schema.test('rule', message, () => false);
 }
 
-export function buildApplicationSchema(context: ApplicationContext, { isReasonRequired = false } = {}): Lazy<unknown> {
+export function buildApplicationSchema(
+  context: ApplicationContext,
+  { isReasonRequired = false } = {},
+): Lazy<unknown> {
   const { getUnit } = context.format;
   const positiveNumber = buildDecimalSchema({ maximum: MAX_QUANTITY, isPositive: true });
   const shortText = string().trim().max(MAX_LENGTHS.shortText);
@@ -91,7 +108,8 @@ export function buildApplicationSchema(context: ApplicationContext, { isReasonRe
 
   return lazy((values: ApplicationValues) => {
     // Calm air has no direction, and a record that was saved without one can still be corrected.
-    const isDirectionOptional = !readQuantity(values.wind, getUnit('speed')) || context.record?.windDir === null;
+    const isDirectionOptional =
+      !readQuantity(values.wind, getUnit('speed')) || context.record?.windDir === null;
     return object({
       areaIds: addError(array(), findAreaError(values, context)),
       areaTreated: positiveNumber.nullable(),
@@ -101,7 +119,10 @@ export function buildApplicationSchema(context: ApplicationContext, { isReasonRe
       endTime: addError(string(), findEndTimeError(values, context.timezone)),
       wind: buildDecimalSchema({ maximum: MAX_WIND_KPH, unit: getUnit('speed') }).required(),
       windDir: isDirectionOptional ? string().nullable() : string().required(),
-      temperature: buildDecimalSchema({ ...TEMPERATURE_LIMITS_C, unit: getUnit('temperature') }).required(),
+      temperature: buildDecimalSchema({
+        ...TEMPERATURE_LIMITS_C,
+        unit: getUnit('temperature'),
+      }).required(),
       eppoCode: string().trim().matches(/^\w*$/, i18n.t('applications.validation.eppoCode')),
       note: string().trim().max(MAX_LENGTHS.longText),
       acknowledgedWarnings: addError(array(), findAcknowledgementError(values, context)),

@@ -1,6 +1,13 @@
 import type { ApplicationWarning } from '../../types/api';
 import { listMemberIds } from '../areas';
-import { readAreaTreated, readQuantity, readTimeRange, readTotal, type ApplicationContext, type ApplicationValues } from './formValues';
+import {
+  readAreaTreated,
+  readQuantity,
+  readTimeRange,
+  readTotal,
+  type ApplicationContext,
+  type ApplicationValues,
+} from './formValues';
 import { listByIds } from './recordChanges';
 import { isTotalAboveMaximum, listOperatingWarnings, repeatsResistanceGroup } from './rules';
 
@@ -28,7 +35,10 @@ function hasTotalAboveMaximum(values: ApplicationValues, context: ApplicationCon
   });
 }
 
-function hasRepeatedResistanceGroup(values: ApplicationValues, context: ApplicationContext): boolean {
+function hasRepeatedResistanceGroup(
+  values: ApplicationValues,
+  context: ApplicationContext,
+): boolean {
   const productIds = values.products.map(({ productId }) => productId);
   const fungicideUse = {
     memberAreaIds: listByIds(context.areas, values.areaIds).flatMap(listMemberIds),
@@ -45,7 +55,10 @@ function hasRepeatedResistanceGroup(values: ApplicationValues, context: Applicat
   );
 }
 
-export function listWarnings(values: ApplicationValues, context: ApplicationContext): ApplicationWarning[] {
+export function listWarnings(
+  values: ApplicationValues,
+  context: ApplicationContext,
+): ApplicationWarning[] {
   const warnings = listOperatingWarnings({
     ...readCertificate(values, context),
     applicationDate: values.date,
@@ -57,8 +70,13 @@ export function listWarnings(values: ApplicationValues, context: ApplicationCont
 }
 
 /** Removes the acknowledgement of a warning whose cause the user has since corrected. */
-export function dropStaleAcknowledgements(values: ApplicationValues, context: ApplicationContext): ApplicationValues {
+export function dropStaleAcknowledgements(
+  values: ApplicationValues,
+  context: ApplicationContext,
+): ApplicationValues {
   const warnings = listWarnings(values, context);
-  const acknowledgedWarnings = values.acknowledgedWarnings.filter((warning) => warnings.includes(warning));
+  const acknowledgedWarnings = values.acknowledgedWarnings.filter((warning) =>
+    warnings.includes(warning),
+  );
   return { ...values, acknowledgedWarnings };
 }

@@ -1,0 +1,23 @@
+import { createQuantityFormatter } from '../quantityFormatter';
+import { formatAmount, formatMaximumRate } from './amounts';
+
+const format = createQuantityFormatter('en', 'metric');
+
+test.each([
+  [13.008, 'L/ha', '13.01 L'],
+  [0.004, 'L/ha', '0.004 L'],
+  [0.4336, 'mL/ha', '433.6 mL'],
+  [3.785411784, 'floz/acre', '128 fl oz'],
+  [12.5, 'g/m2', '12.5 kg'],
+])('shows an amount of %d for a rate in %s as %s', (amount, rateUnit, expected) => {
+  expect(formatAmount(amount, rateUnit, format)).toBe(expected);
+});
+
+test('rounds a converted maximum down', () => {
+  expect(formatMaximumRate(10, 'floz/acre', format)).toBe('136.8 fl oz/acre');
+  expect(formatMaximumRate(1.2, 'floz/1000ft2', format)).toBe('0.376 fl oz/1000 ft²');
+});
+
+test('shows a maximum that converts exactly without rounding it down', () => {
+  expect(formatMaximumRate(0.7, 'mL/ha', format)).toBe('700 mL/ha');
+});
