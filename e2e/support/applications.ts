@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { callApi, createCourse } from './accounts';
+import { callApi } from './accounts';
 import { getButton, waitUntilSheetCloses } from './app';
+import { createCourseWithWeather } from './weather';
 
 const MS_PER_HOUR = 3_600_000;
 const COURSE_POSITION = { lat: 41.3243, lon: -73.8921 };
@@ -42,9 +43,8 @@ function buildGreen(holeNumber: number) {
 
 /** A course with weather, 5,000 m² of greens, three products and a certified crew member. */
 export async function createSprayCourse() {
-  const accounts = await createCourse();
+  const accounts = await createCourseWithWeather({ t_min: 12, t_max: 22, humidity: 60 });
   const { admin, crew } = accounts;
-  await callApi(admin, 'PATCH /course', COURSE_POSITION);
   await callApi(admin, `PATCH /users/${crew.user.id}`, { sprayCertNo: 'C3-881204' });
   const greens = await Promise.all(
     [1, 10].map((holeNumber) => callApi(admin, 'POST /areas', buildGreen(holeNumber))),
