@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 
+import { StagedUpdatesProvider, useStagedUpdates } from '../context/StagedUpdatesContext';
 import { DashboardScreen } from '../screens/manager/DashboardScreen';
 import { PlanEditorScreen } from '../screens/manager/PlanEditorScreen';
 import { RecordsScreen } from '../screens/manager/RecordsScreen';
@@ -10,10 +11,15 @@ import { managerScreens, sharedScreens } from './stackScreens';
 import { Tab, TabNavigator } from './TabNavigator';
 
 function ManagerTabs() {
+  const stagedDayCount = Object.keys(useStagedUpdates().updatesByDate).length;
   return (
     <TabNavigator>
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
-      <Tab.Screen name="Plan" component={PlanEditorScreen} />
+      <Tab.Screen
+        name="Plan"
+        component={PlanEditorScreen}
+        options={{ tabBarBadge: stagedDayCount || undefined }}
+      />
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Records" component={RecordsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
@@ -24,11 +30,13 @@ function ManagerTabs() {
 /** children are further Stack.Screen elements. */
 export function ManagerNavigator({ children }: PropsWithChildren) {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={ManagerTabs} />
-      {sharedScreens}
-      {managerScreens}
-      {children}
-    </Stack.Navigator>
+    <StagedUpdatesProvider>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={ManagerTabs} />
+        {sharedScreens}
+        {managerScreens}
+        {children}
+      </Stack.Navigator>
+    </StagedUpdatesProvider>
   );
 }

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PlanScope } from '../types/api';
 import type { AuthRoutes } from './AuthNavigator';
 import type { AccountsRoutes } from './groups/accounts';
 import type { CourseRoutes } from './groups/course';
@@ -17,7 +18,7 @@ export type TabRoutes = {
   Today: undefined;
   MyLogs: undefined;
   Dashboard: undefined;
-  Plan: { date: string } | undefined;
+  Plan: { date?: string; scope?: PlanScope } | undefined;
   Records: { tab: 'hours' | 'machines' | 'sprays' | 'turf' } | undefined;
   Map: { issueId: string } | undefined;
   More: undefined;

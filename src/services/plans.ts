@@ -1,5 +1,6 @@
 import type { Write } from '../sync/writes';
-import type { PlanRead, TaskRead, TaskStatusUpdate } from '../types/api';
+import type { PlanRead, PlanUpdate, TaskRead, TaskStatusUpdate } from '../types/api';
+import { listUpdatedTaskIds } from '../utils/stagedUpdates';
 import type { ApiClient } from './apiClient';
 
 export async function fetchDayPlans(
@@ -8,6 +9,21 @@ export async function fetchDayPlans(
   endDate: string,
 ): Promise<PlanRead[]> {
   return (await api.sendRequest('GET /plans', { query: { date: startDate, to: endDate } })).items;
+}
+
+export function buildPlanCreation({ id, date, scope, days }: PlanRead, summary: string): Write {
+  const includedIds = days.map((day) => day.id);
+  return { route: 'POST /plans', recordId: id, includedIds, body: { date, scope }, summary };
+}
+
+export function buildPlanUpdate(plan: PlanRead, update: PlanUpdate, summary: string): Write {
+  const includedIds = listUpdatedTaskIds(update);
+  return { route: 'PATCH /plans/{id}', recordId: plan.id, includedIds, body: update, summary };
+}
+
+export function buildPlanPublication({ id, days }: PlanRead, summary: string): Write {
+  const includedIds = days.map((day) => day.id);
+  return { route: 'POST /plans/{id}/publish', recordId: id, includedIds, summary };
 }
 
 export function buildTaskStatusUpdate(

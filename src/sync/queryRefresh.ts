@@ -11,6 +11,7 @@ const REFRESH_DELAY_MS = 150;
  * A query key starts with its resource name. Any write refreshes the queries not listed here.
  */
 const REFERENCE_DATA_SOURCES: Record<string, string[]> = {
+  ai: [],
   me: ['me', 'users'],
   course: ['course', 'areas'],
   areas: ['areas'],

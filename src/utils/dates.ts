@@ -12,6 +12,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 export const DAYS_PER_WEEK = 7;
 export const HOURS_PER_DAY = 24;
 export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = MINUTES_PER_HOUR * MS_PER_MINUTE;
 export const MS_PER_DAY = HOURS_PER_DAY * MS_PER_HOUR;
@@ -108,6 +109,11 @@ export function getMinuteOfDay(localTime: string): number {
 /** The inverse of getMinuteOfDay. It wraps at midnight. */
 export function buildLocalTime(minuteOfDay: number): string {
   return lightFormat(new UTCDate(minuteOfDay * MS_PER_MINUTE), 'HH:mm');
+}
+
+/** Stops at 23:59 instead of wrapping into the next day. */
+export function addMinutesWithinDay(localTime: string, minuteCount: number): string {
+  return buildLocalTime(Math.min(getMinuteOfDay(localTime) + minuteCount, MINUTES_PER_DAY - 1));
 }
 
 /** Rounded to the nearest minute. */

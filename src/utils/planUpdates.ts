@@ -3,6 +3,7 @@
 import type {
   PlanRead,
   PlanScope,
+  SuggestionRead,
   TaskRead,
   TaskStatusUpdate,
   TaskUpsert,
@@ -11,6 +12,18 @@ import type {
 import { DAYS_PER_WEEK, listLocalDates } from './dates';
 import { derivePlanId } from './planIds';
 import { indexById } from './records';
+
+export const UNSTARTED_TASK_FIELDS = {
+  status: 'todo',
+  blockedReason: null,
+  startedAt: null,
+  finishedAt: null,
+} as const;
+
+/** A task that is about to be saved. Saving links it to its issueId. */
+export type NewTask = TaskRead & Pick<TaskUpsert, 'issueId'>;
+
+type NewTaskFields = TaskUpsert & Pick<TaskRead, 'id' | 'type' | 'start' | 'durationMin'>;
 
 export function listCoveredDates(scope: PlanScope, firstDate: string): string[] {
   return listLocalDates(firstDate, scope === 'week' ? DAYS_PER_WEEK : 1);
@@ -31,10 +44,8 @@ export function buildEmptyPlan(courseId: string, scope: PlanScope, date: string)
   };
 }
 
-/** Returns null for the partial upsert of a task that no longer exists. */
-function buildNewTask(planId: string, upsert: TaskUpsert): TaskRead | null {
-  const { id, type, start, durationMin } = upsert;
-  if (!id || !type || !start || !durationMin) return null;
+/** Returns the task that the server stores for a new task's fields. */
+export function buildTask(planId: string, fields: NewTaskFields): NewTask {
   return {
     areaId: null,
     assigneeId: null,
@@ -45,17 +56,24 @@ function buildNewTask(planId: string, upsert: TaskUpsert): TaskRead | null {
     cleanupPass: null,
     aiSuggested: false,
     originalTaskId: null,
-    ...upsert,
-    id,
+    ...fields,
+    ...UNSTARTED_TASK_FIELDS,
     planId,
-    type,
-    start,
-    durationMin,
-    status: 'todo',
-    blockedReason: null,
-    startedAt: null,
-    finishedAt: null,
   };
+}
+
+export function buildSuggestedTask({ planId, date, reason, ...fields }: SuggestionRead): NewTask {
+  return buildTask(planId, fields);
+}
+
+/** Leaves out the task's progress, which a plan edit never changes. */
+export function buildTaskUpsert(task: NewTask): TaskUpsert {
+  const { planId, status, blockedReason, startedAt, finishedAt, ...plannedFields } = task;
+  return plannedFields;
+}
+
+function isNewTask(upsert: TaskUpsert): upsert is NewTaskFields {
+  return Boolean(upsert.id && upsert.type && upsert.start && upsert.durationMin);
 }
 
 /** The tasks of the result are sorted by start time. */
@@ -63,8 +81,8 @@ export function applyPlanUpdate(plan: PlanRead, update: PlanUpdate): PlanRead {
   const tasksById = indexById(plan.tasks);
   for (const upsert of update.upsertTasks ?? []) {
     const storedTask = tasksById.get(upsert.id ?? '');
-    const task = storedTask ? { ...storedTask, ...upsert } : buildNewTask(plan.id, upsert);
-    if (task) tasksById.set(task.id, task);
+    if (storedTask) tasksById.set(storedTask.id, { ...storedTask, ...upsert });
+    else if (isNewTask(upsert)) tasksById.set(upsert.id, buildTask(plan.id, upsert));
   }
   update.removeTaskIds?.forEach((taskId) => tasksById.delete(taskId));
   const tasks = [...tasksById.values()].sort((first, second) =>

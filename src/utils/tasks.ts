@@ -2,7 +2,8 @@ import type { IconName } from '../components/common/Icon';
 import { i18n } from '../i18n';
 import { en } from '../i18n/en';
 import type { Tone } from '../theme/colors';
-import type { TaskIcon, TaskTemplateRead } from '../types/api';
+import type { TaskIcon, TaskRead, TaskTemplateRead } from '../types/api';
+import { sortByName } from './search';
 
 /** The opposite end of a line of cut is this many hours further round the clock face. */
 export const CUT_DIRECTION_COUNT = 6;
@@ -40,11 +41,26 @@ export function getTaskTypeLabel(type: string): string {
   return isStarterName(type) ? i18n.t(`starterTaskTypes.${type}`) : type;
 }
 
+type Job = Pick<TaskRead, 'type' | 'areaId'>;
+
+export function isSameJob(first: Job, second: Job): boolean {
+  return first.type === second.type && first.areaId === second.areaId;
+}
+
 export function findTaskTemplate(
   type: string,
   templates: TaskTemplateRead[],
 ): TaskTemplateRead | undefined {
   return templates.find((template) => template.name === type);
+}
+
+/** Returns a copy sorted by the names that the user reads. */
+export function sortTemplates(templates: TaskTemplateRead[]): TaskTemplateRead[] {
+  const entries = templates.map((template) => ({
+    template,
+    name: getTaskTypeLabel(template.name),
+  }));
+  return sortByName(entries).map(({ template }) => template);
 }
 
 export function getTaskAppearance(type: string, templates: TaskTemplateRead[]): TaskAppearance {

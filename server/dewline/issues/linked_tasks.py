@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dewline.clock import get_current_time
 from dewline.errors import ConflictError
 from dewline.issues.models import Issue, IssueEventKind, IssueStatus
+from dewline.issues.queries import lock_issue
 from dewline.issues.status import EVENT_KIND_BY_STATUS, add_issue_event, set_status
 from dewline.users.models import User
 
@@ -33,6 +34,15 @@ def link_task(session: AsyncSession, *, user: User, issue: Issue, task_id: UUID)
     issue.task_id = task_id
     kind = IssueEventKind.TASK_CREATED
     add_issue_event(session, issue=issue, kind=kind, user=user, at=get_current_time())
+
+
+async def link_task_if_convertible(
+    session: AsyncSession, *, user: User, issue_id: UUID, task_id: UUID
+) -> None:
+    """Link task_id, unless the issue was resolved or given a task since it was suggested."""
+    issue = await lock_issue(session, course_id=user.course_id, issue_id=issue_id)
+    if issue.status != IssueStatus.RESOLVED and issue.task_id is None:
+        link_task(session, user=user, issue=issue, task_id=task_id)
 
 
 async def follow_task_status(

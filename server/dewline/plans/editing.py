@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dewline.areas.models import Area
 from dewline.clock import get_current_time
 from dewline.errors import InvalidInputError
-from dewline.issues.linked_tasks import unlink_tasks
+from dewline.issues.linked_tasks import link_task_if_convertible, unlink_tasks
 from dewline.machines.models import Machine
 from dewline.notifications.payloads import PlanChangedPayload
 from dewline.notifications.service import notify
@@ -80,6 +80,15 @@ async def remove_tasks(session: AsyncSession, *, tasks: list[Task]) -> None:
     await unlink_tasks(session, task_ids=[task.id for task in tasks])
 
 
+async def link_issues(session: AsyncSession, *, manager: User, upserts: list[TaskUpsert]) -> None:
+    for upsert in upserts:
+        if upsert.issue_id:
+            await session.flush()
+            await link_task_if_convertible(
+                session, user=manager, issue_id=upsert.issue_id, task_id=upsert.id
+            )
+
+
 def validate_task_ids(changes: PlanUpdate) -> None:
     task_ids = [*(upsert.id for upsert in changes.upsert_tasks), *set(changes.remove_task_ids)]
     if len(set(task_ids)) < len(task_ids):
@@ -87,9 +96,10 @@ def validate_task_ids(changes: PlanUpdate) -> None:
 
 
 async def update_plan(
-    session: AsyncSession, *, course_id: UUID, plan_id: UUID, changes: PlanUpdate
+    session: AsyncSession, *, manager: User, plan_id: UUID, changes: PlanUpdate
 ) -> Plan:
     """Apply changes. On a published plan, they make one revision and notify whom they affect."""
+    course_id = manager.course_id
     plan = await get_course_record(
         session, Plan, course_id=course_id, record_id=plan_id, for_update=True
     )
@@ -108,6 +118,7 @@ async def update_plan(
             tasks_by_id[upsert.id] = build_task(plan, upsert)
             session.add(tasks_by_id[upsert.id])
             affected_ids.add(upsert.assignee_id)
+    await link_issues(session, manager=manager, upserts=changes.upsert_tasks)
 
     current_tasks = [task for task in tasks_by_id.values() if task.removed_at is None]
     remove_task_ids = set(changes.remove_task_ids)

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dewline.clock import get_current_date
 from dewline.errors import NotFoundError
-from dewline.issues.linked_tasks import link_task, require_convertible
+from dewline.issues.linked_tasks import require_convertible
 from dewline.issues.queries import get_issue, lock_issue
 from dewline.plans.editing import update_plan
 from dewline.plans.models import Plan, PlanScope, PlanStatus, Task, TaskStatus
@@ -55,12 +55,15 @@ async def convert_issue(
             session, course_id=course_id, scope=PlanScope.DAY, plan_date=plan_date
         )
         plan_id = plan.id
-    defaults = {"id": body.id, "areaId": issue.area_id, "notes": issue.description}
+    defaults = {
+        "id": body.id,
+        "areaId": issue.area_id,
+        "notes": issue.description,
+        "issueId": issue.id,
+    }
     upsert = TaskUpsert.model_validate(defaults | body.model_dump(exclude_unset=True))
     changes = PlanUpdate(upsert_tasks=[upsert])
-    await update_plan(session, course_id=course_id, plan_id=plan_id, changes=changes)
-    await session.flush()
-    link_task(session, user=manager, issue=issue, task_id=body.id)
+    await update_plan(session, manager=manager, plan_id=plan_id, changes=changes)
 
 
 async def read_issue_task(session: AsyncSession, *, task_id: UUID) -> IssueTaskRead:

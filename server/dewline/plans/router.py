@@ -41,7 +41,7 @@ async def create_plan(
 async def update_plan(
     session: DatabaseSession, manager: CurrentManager, id: UUID, body: PlanUpdate
 ) -> PlanRead:
-    plan = await editing.update_plan(session, course_id=manager.course_id, plan_id=id, changes=body)
+    plan = await editing.update_plan(session, manager=manager, plan_id=id, changes=body)
     return await queries.read_plan(session, user=manager, plan=plan)
 
 

@@ -54,6 +54,9 @@ class TaskUpsert(ApiModel):
     cleanup_pass: CleanupPass | None = None
     ai_suggested: bool = OMITTED
     original_task_id: UUID | None = None
+    issue_id: UUID | None = Field(
+        default=None, exclude=True, description="An open issue to link, unless it has a task by now"
+    )
 
 
 class PlanUpdate(ApiModel):

@@ -2,6 +2,7 @@ import { Children, Fragment, isValidElement, type PropsWithChildren } from 'reac
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { Card } from './Card';
 
@@ -10,10 +11,10 @@ export function Divider() {
 }
 
 /** A card of rows with a divider between each two. */
-export function RowGroup({ children }: PropsWithChildren) {
+export function RowGroup({ children, outlineTone }: PropsWithChildren<{ outlineTone?: Tone }>) {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <Card isFlush>
+    <Card isFlush outlineTone={outlineTone}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}

@@ -8,7 +8,16 @@ import { FlexColumn, Row } from '../common/Row';
 import { FieldFrame, FieldRow, type FieldProps } from './FieldFrame';
 import { LocalPickerButton } from './LocalPicker';
 
-function LocalValueField({ name, mode, ...frameProps }: FieldProps & { mode: 'date' | 'time' }) {
+interface LocalFieldProps extends FieldProps {
+  onChange?: (value: string) => void;
+}
+
+function LocalValueField({
+  name,
+  mode,
+  onChange,
+  ...frameProps
+}: LocalFieldProps & { mode: 'date' | 'time' }) {
   const { t } = useTranslation();
   const { value, error, setValue } = useFormField<string | null>(name);
   const { label, isOptional } = frameProps;
@@ -21,7 +30,10 @@ function LocalValueField({ name, mode, ...frameProps }: FieldProps & { mode: 'da
             mode={mode}
             value={value}
             isInvalid={Boolean(error)}
-            onChange={setValue}
+            onChange={(pickedValue) => {
+              setValue(pickedValue);
+              onChange?.(pickedValue);
+            }}
           />
         </FlexColumn>
         {isOptional && value !== null && (
@@ -38,7 +50,7 @@ function LocalValueField({ name, mode, ...frameProps }: FieldProps & { mode: 'da
 }
 
 /** Holds a local date or null. */
-export function DateField(props: FieldProps) {
+export function DateField(props: LocalFieldProps) {
   return <LocalValueField {...props} mode="date" />;
 }
 

@@ -1,5 +1,5 @@
 import { listChangedIds, type QueuedWrite } from '../../sync/writes';
-import type { PlanCreate, PlanRead, TaskStatusUpdate } from '../../types/api';
+import type { IssueTaskCreate, PlanCreate, PlanRead, TaskStatusUpdate } from '../../types/api';
 import {
   applyPlanUpdate,
   applyTaskStatus,
@@ -23,6 +23,14 @@ function addMissingDays(
     if (plan) return [plan];
     return createdDates.includes(weekDate) ? [buildEmptyPlan(courseId, 'day', weekDate)] : [];
   });
+}
+
+function addIssueTask(plans: PlanRead[], body: IssueTaskCreate, week: PlanWeek): PlanRead[] {
+  const { date, planId, ...upsert } = body;
+  if (!date) return plans;
+  return addMissingDays(plans, { date }, week).map((plan) =>
+    plan.date === date ? applyPlanUpdate(plan, { upsertTasks: [upsert] }) : plan,
+  );
 }
 
 function setTaskStatus(plan: PlanRead, taskId: string, update: TaskStatusUpdate): PlanRead {
@@ -50,6 +58,8 @@ export function applyPlanWrite(plans: PlanRead[], write: QueuedWrite, week: Plan
           ? { ...plan, status: 'published', revision: 1, publishedAt: write.createdAt }
           : plan,
       );
+    case 'POST /issues/{id}/task':
+      return addIssueTask(plans, write.body, week);
     case 'PATCH /tasks/{id}':
       return plans.map((plan) => setTaskStatus(plan, write.recordId, write.body));
     default:

@@ -1,8 +1,150 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, type ScrollViewInstance } from 'react-native';
 
+import { IconButton } from '../../components/common/IconButton';
+import { Row } from '../../components/common/Row';
+import { DraftReview } from '../../components/drafting/DraftReview';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { CarryOverSheet } from '../../components/plans/CarryOverSheet';
+import { CopySheet } from '../../components/plans/CopySheet';
+import { DayPlanView } from '../../components/plans/DayPlanView';
+import { DayStrip } from '../../components/plans/DayStrip';
+import { DelaySheet } from '../../components/plans/DelaySheet';
+import { PlanActionButtons } from '../../components/plans/PlanActionButtons';
+import { PlanMenu, type PlanSheetName } from '../../components/plans/PlanMenu';
+import { ScopeToggle } from '../../components/plans/ScopeToggle';
+import { StagedChangesBanners } from '../../components/plans/StagedChangesBanners';
+import { WeekNavigator } from '../../components/plans/WeekNavigator';
+import { WeekPlanView } from '../../components/plans/WeekPlanView';
+import { useCourse } from '../../context/AccountContext';
+import { useToday } from '../../hooks/common/useNow';
+import { useDraft } from '../../hooks/drafting/useDraft';
+import { useEditablePlan, useEditablePlans } from '../../hooks/plans/useEditablePlans';
+import { usePlanningData } from '../../hooks/plans/usePlanningData';
+import { combineQueryStates } from '../../hooks/sync/queryState';
+import type { TabRoutes } from '../../navigation/routes';
+import { spacing } from '../../theme/metrics';
+import { getWeekStart } from '../../utils/dates';
+import { joinDetails } from '../../utils/lists';
+import type { PlanRange } from '../../utils/stagedUpdates';
 
-export function PlanEditorScreen() {
+/** How often today's task statuses are refreshed while the editor is in front. */
+const LIVE_STATUS_INTERVAL_MS = 15_000;
+
+export function PlanEditorScreen({ navigation, route }: BottomTabScreenProps<TabRoutes, 'Plan'>) {
   const { t } = useTranslation();
-  return <ScrollScreen title={t('tabs.plan')} />;
+  const today = useToday();
+  const { date = today, scope = 'day' } = route.params ?? {};
+  const weekStart = getWeekStart(date, useCourse().firstDayOfWeek);
+  const scrollRef = useRef<ScrollViewInstance>(null);
+  const [openSheet, setOpenSheet] = useState<PlanSheetName | null>(null);
+
+  const isLive = useIsFocused() && date === today;
+  const plan = useEditablePlan(date, { refetchInterval: isLive && LIVE_STATUS_INTERVAL_MS }).data;
+  const week = useEditablePlans(weekStart);
+  const dataQuery = usePlanningData();
+  const { data } = dataQuery;
+  const query = { ...combineQueryStates(week, dataQuery), updatedAtMs: week.updatedAtMs };
+  const isReady = query.status === 'ready';
+  const range: PlanRange =
+    scope === 'day'
+      ? { scope, startDate: date, plans: [plan] }
+      : { scope, startDate: weekStart, plans: week.data };
+  const draft = useDraft(range);
+
+  const taskCount = range.plans.flatMap(({ tasks }) => tasks).length;
+  const subtitle = joinDetails(
+    scope === 'day' && t(`plans.states.${plan.status}`),
+    t('plans.taskCount', { count: taskCount }),
+  );
+  const closeSheet = (): void => setOpenSheet(null);
+  const selectDate = (selectedDate: string): void => navigation.setParams({ date: selectedDate });
+  const scrollToTop = (): void => scrollRef.current?.scrollTo({ y: 0 });
+
+  function openDay(selectedDate: string): void {
+    navigation.setParams({ date: selectedDate, scope: 'day' });
+    scrollToTop();
+  }
+
+  return (
+    <ScrollScreen
+      title={t('tabs.plan')}
+      subtitle={isReady ? subtitle : undefined}
+      query={query}
+      scrollRef={scrollRef}
+      headerAction={
+        <Row gap={0} style={styles.headerActions}>
+          <ScopeToggle
+            scope={scope}
+            onChange={(selectedScope) => navigation.setParams({ scope: selectedScope })}
+          />
+          <IconButton
+            icon="dots-vertical"
+            label={t('common.moreActions')}
+            isDisabled={!isReady}
+            onPress={() => setOpenSheet('menu')}
+          />
+        </Row>
+      }
+      controls={
+        <>
+          <WeekNavigator date={date} onChange={selectDate} />
+          {scope === 'day' && (
+            <DayStrip
+              plans={week.data}
+              isLoaded={isReady}
+              selectedDate={date}
+              onSelect={selectDate}
+            />
+          )}
+        </>
+      }
+      actions={
+        isReady && (
+          <PlanActionButtons
+            range={range}
+            data={data}
+            draft={draft}
+            onDraftStart={scrollToTop}
+            onOpenDay={openDay}
+          />
+        )
+      }
+    >
+      <StagedChangesBanners openDate={scope === 'day' ? date : null} onOpenDay={openDay} />
+      <DraftReview draft={draft} scope={scope} data={data} />
+      {scope === 'day' ? (
+        <DayPlanView key={date} plan={plan} data={data} onOpenSheet={setOpenSheet} />
+      ) : (
+        <WeekPlanView
+          plans={week.data}
+          data={data}
+          onOpenDay={openDay}
+          onCopy={() => setOpenSheet('copy')}
+        />
+      )}
+      <PlanMenu
+        isOpen={openSheet === 'menu'}
+        scope={scope}
+        date={date}
+        onOpenSheet={setOpenSheet}
+        onClose={closeSheet}
+      />
+      <CopySheet {...range} isOpen={openSheet === 'copy'} data={data} onClose={closeSheet} />
+      <CarryOverSheet
+        isOpen={openSheet === 'carryOver'}
+        plan={plan}
+        data={data}
+        onClose={closeSheet}
+      />
+      <DelaySheet isOpen={openSheet === 'delay'} plan={plan} onClose={closeSheet} />
+    </ScrollScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  headerActions: { marginRight: -spacing.card },
+});

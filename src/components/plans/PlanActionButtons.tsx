@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useToday } from '../../hooks/common/useNow';
+import type { Draft } from '../../hooks/drafting/useDraft';
+import type { PlanningData } from '../../utils/daySchedule';
+import { getPlanState, type PlanRange } from '../../utils/stagedUpdates';
+import { Button } from '../common/Button';
+import { DraftButton } from '../drafting/DraftButton';
+import { DiscardChangesButton } from './DiscardChangesButton';
+import { PublishButton } from './PublishButton';
+
+interface PlanActionButtonsProps {
+  range: PlanRange;
+  data: PlanningData;
+  draft: Draft;
+  onDraftStart: () => void;
+  onOpenDay: (date: string) => void;
+}
+
+export function PlanActionButtons({
+  range,
+  data,
+  draft,
+  onDraftStart,
+  onOpenDay,
+}: PlanActionButtonsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const [dayState] = range.scope === 'day' ? range.plans.map(getPlanState) : [];
+  const hasDaysLeft = range.plans.some(({ date }) => date >= today);
+  return (
+    <>
+      {dayState === 'changed' && <DiscardChangesButton date={range.startDate} />}
+      {dayState !== 'changed' && hasDaysLeft && (
+        <DraftButton draft={draft} onStart={onDraftStart} />
+      )}
+      {dayState === 'published' ? (
+        <Button
+          label={t('plans.addTask')}
+          flex={1}
+          onPress={() => navigation.navigate('TaskForm', { date: range.startDate })}
+        />
+      ) : (
+        <PublishButton range={range} data={data} onUnassigned={onOpenDay} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormat } from '../../hooks/common/useFormat';
+import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
+import { spacing } from '../../theme/metrics';
+import type { TaskRead } from '../../types/api';
+import { getTaskNames, type PlanningData } from '../../utils/daySchedule';
+import { joinDetails } from '../../utils/lists';
+import type { PlanWarning } from '../../utils/planWarnings';
+import { listUpdatedTaskIds, type EditablePlan } from '../../utils/stagedUpdates';
+import { getTaskTypeLabel } from '../../utils/tasks';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { Icon } from '../common/Icon';
+import { FlexColumn, Row } from '../common/Row';
+import { SyncBadge } from '../common/SyncBadge';
+import { Touchable } from '../common/Touchable';
+import { TaskStatusBadge } from '../tasks/TaskStatusBadge';
+import { TaskTile } from '../tasks/TaskTile';
+import { PLAN_STATE_APPEARANCES } from './PlanStateBadge';
+import { WarningBadges } from './WarningBadges';
+
+const TIME_COLUMN_WIDTH = 44;
+
+interface PlanTaskRowProps {
+  plan: EditablePlan;
+  task: TaskRead;
+  warnings?: PlanWarning[];
+  data: PlanningData;
+}
+
+export function PlanTaskRow({ plan, task, warnings = [], data }: PlanTaskRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatLocalTime, formatDuration } = useFormat();
+  const { areaName, machineName } = getTaskNames(task, data);
+  const isUnsent = useUnsentWrite(task.id) !== undefined;
+  const isStaged = listUpdatedTaskIds(plan.stagedUpdate).includes(task.id);
+  const hasBadges = task.status !== 'todo' || warnings.length > 0 || isStaged || isUnsent;
+
+  return (
+    <Touchable
+      accessibilityHint={task.aiSuggested ? t('plans.aiSuggested') : undefined}
+      onPress={() => navigation.navigate('TaskForm', { date: plan.date, taskId: task.id })}
+      style={styles.row}
+    >
+      <Row>
+        <AppText variant="label" style={styles.time}>
+          {formatLocalTime(task.start).replace(' ', '\n')}
+        </AppText>
+        <FlexColumn>
+          <Row gap={spacing.tight}>
+            <AppText variant="strong">{getTaskTypeLabel(task.type)}</AppText>
+            {task.aiSuggested && <Icon name="creation" size={16} color="suggestion" />}
+          </Row>
+          <AppText variant="secondary">
+            {joinDetails(areaName, machineName, formatDuration(task.durationMin))}
+          </AppText>
+          {task.notes ? (
+            <AppText variant="caption" numberOfLines={2}>
+              {task.notes}
+            </AppText>
+          ) : null}
+          {task.blockedReason ? (
+            <AppText variant="secondary" color="danger">
+              {task.blockedReason}
+            </AppText>
+          ) : null}
+        </FlexColumn>
+        <TaskTile task={task} size={36} />
+      </Row>
+      {hasBadges && (
+        <Row gap={spacing.tight} isWrapping style={styles.badges}>
+          {task.status !== 'todo' && <TaskStatusBadge status={task.status} />}
+          {isStaged && <Badge {...PLAN_STATE_APPEARANCES.changed} label={t('plans.notSent')} />}
+          <SyncBadge recordId={task.id} />
+          <WarningBadges warnings={warnings} />
+        </Row>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 6, paddingHorizontal: spacing.card, paddingVertical: 10 },
+  time: { minWidth: TIME_COLUMN_WIDTH, flexShrink: 0 },
+  badges: { marginLeft: TIME_COLUMN_WIDTH + spacing.small },
+});

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../context/ToastContext';
+import { useErrorToast } from '../../hooks/common/useErrorToast';
+import { usePlanActions } from '../../hooks/plans/usePlanActions';
+import { usePublishedToast } from '../../hooks/plans/usePublishedToast';
+import { indexWarnings, type PlanningData } from '../../utils/daySchedule';
+import { isPublishable, type PlanRange } from '../../utils/stagedUpdates';
+import { listUnassignedTasks } from '../../utils/workload';
+import { Button } from '../common/Button';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+
+interface PublishButtonProps {
+  range: PlanRange;
+  data: PlanningData;
+  /** Called instead of publishing, with the first date that has an unassigned task. */
+  onUnassigned: (date: string) => void;
+}
+
+/** Publishes in one tap, unless a task has no assignee or has a warning. */
+export function PublishButton({ range, data, onUnassigned }: PublishButtonProps) {
+  const { t } = useTranslation();
+  const { publishPlans } = usePlanActions();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const showPublishedToast = usePublishedToast();
+  const [confirmation, setConfirmation] = useState({ isOpen: false, title: '', message: '' });
+  const plans = range.plans.filter(isPublishable);
+  const isRevision = plans.length > 0 && plans.every((plan) => plan.status === 'published');
+  const kind = isRevision ? 'revision' : range.scope;
+
+  function publishRange(): void {
+    publishPlans(range).then(() => showPublishedToast(t(`plans.published.${kind}`)), showError);
+  }
+
+  function checkAndPublish(): void {
+    const incompletePlan = plans.find((plan) => listUnassignedTasks(plan).length > 0);
+    if (incompletePlan) {
+      const count = plans.flatMap(listUnassignedTasks).length;
+      showToast({ tone: 'danger', message: t('plans.assignFirst', { count }) });
+      return onUnassigned(incompletePlan.date);
+    }
+    const taskWarnings = plans.flatMap((plan) => [...indexWarnings(plan, data).values()]);
+    if (taskWarnings.length === 0) return publishRange();
+    setConfirmation({
+      isOpen: true,
+      title: t('plans.warningsTitle', { count: taskWarnings.length }),
+      message: [...new Set(taskWarnings.flat())]
+        .map((code) => `• ${t(`planWarnings.${code}`)}`)
+        .join('\n'),
+    });
+  }
+
+  return (
+    <>
+      <Button
+        label={t(`plans.publish.${kind}`)}
+        flex={1}
+        isDisabled={plans.length === 0}
+        onPress={checkAndPublish}
+      />
+      <ConfirmSheet
+        {...confirmation}
+        confirmLabel={t('plans.publishAnyway')}
+        cancelLabel={t('form.keepEditing')}
+        onConfirm={publishRange}
+        onClose={() => setConfirmation({ ...confirmation, isOpen: false })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { onlineManager, useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useApi } from '../../context/SessionContext';
+import { useToast } from '../../context/ToastContext';
+import { fetchDraft, fetchDraftCapabilities } from '../../services/drafts';
+import type { SuggestionRead, UnscheduledRead } from '../../types/api';
+import { buildSuggestedTask } from '../../utils/planUpdates';
+import type { PlanRange } from '../../utils/stagedUpdates';
+import { useErrorToast } from '../common/useErrorToast';
+import { useTaskAddition } from '../plans/useTaskAddition';
+
+/** The latest AI draft, as far as it concerns the days on screen. */
+export interface Draft {
+  isLoading: boolean;
+  acceptsInstructions: boolean;
+  hasIgnoredInstructions: boolean;
+  /** Those not yet accepted or discarded. */
+  suggestions: SuggestionRead[];
+  suggestionCount: number;
+  unscheduled: UnscheduledRead[];
+  requestDraft: (instructions?: string) => void;
+  acceptSuggestions: (suggestions: SuggestionRead[]) => void;
+  discardSuggestions: (suggestions: SuggestionRead[]) => void;
+}
+
+export function useDraft({ scope, startDate, plans }: PlanRange): Draft {
+  const { t } = useTranslation();
+  const api = useApi();
+  const addTasks = useTaskAddition();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const [reviewedIds, setReviewedIds] = useState<ReadonlySet<string>>(new Set());
+  const capabilities = useQuery({
+    queryKey: ['ai', 'capabilities'],
+    queryFn: () => fetchDraftCapabilities(api),
+  });
+  const request = useMutation({
+    mutationFn: (instructions: string) => fetchDraft(api, { scope, date: startDate }, instructions),
+    onError: showError,
+    onSuccess({ items }) {
+      setReviewedIds(new Set());
+      if (items.length === 0) showToast({ tone: 'info', message: t('drafting.nothingToAdd') });
+    },
+  });
+
+  const isOnScreen = (item: { date: string }): boolean =>
+    plans.some(({ date }) => date === item.date);
+  const items = request.data?.items.filter(isOnScreen) ?? [];
+  const suggestions = items.filter(({ id }) => !reviewedIds.has(id));
+
+  function markReviewed(reviewed: SuggestionRead[]): void {
+    setReviewedIds(new Set([...reviewedIds, ...reviewed.map(({ id }) => id)]));
+  }
+
+  // A suggestion is accepted once a plan has its id, whether from here or from the task form.
+  const plannedIds = new Set(plans.flatMap((plan) => plan.tasks.map(({ id }) => id)));
+  const acceptedSuggestions = suggestions.filter(({ id }) => plannedIds.has(id));
+  if (acceptedSuggestions.length > 0) markReviewed(acceptedSuggestions);
+
+  return {
+    isLoading: request.isPending,
+    acceptsInstructions: capabilities.data?.acceptsInstructions ?? false,
+    hasIgnoredInstructions:
+      Boolean(request.variables) && request.data?.instructionsApplied === false,
+    suggestions,
+    suggestionCount: items.length,
+    unscheduled: request.data?.unscheduled.filter(isOnScreen) ?? [],
+    requestDraft(instructions = '') {
+      if (onlineManager.isOnline()) request.mutate(instructions.trim());
+      else showToast({ tone: 'danger', message: t('errors.offline') });
+    },
+    acceptSuggestions: (accepted) =>
+      addTasks(
+        plans.map((plan) => ({
+          plan,
+          tasks: accepted.filter(({ date }) => date === plan.date).map(buildSuggestedTask),
+        })),
+      ),
+    discardSuggestions: markReviewed,
+  };
+}
