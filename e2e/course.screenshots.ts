@@ -148,7 +148,6 @@ test('areas and groups', async ({ page }) => {
 
 test('a new area, offline and then rejected', async ({ page, context }) => {
   const longName = 'Practice green behind the members’ pavilion and halfway house';
-  await stubError(page, 'POST /areas', 422, 'invalid_outline');
   await openDemoCourse(page, 'Areas');
   await getField(page, 'Search').fill('pavilion');
   await getButton(page, 'New area').click();
@@ -167,6 +166,7 @@ test('a new area, offline and then rejected', async ({ page, context }) => {
   await context.setOffline(true);
   await getButton(page, 'Save').click();
   await captureWithText(page, 'pending sync', 'areas-offline-pending');
+  await stubError(page, 'POST /areas', 422, 'invalid_outline');
   await context.setOffline(false);
   await getText(page, longName).click();
   await captureWithText(page, 'This wasn’t accepted', 'area-detail-rejected');

@@ -1,6 +1,6 @@
 import { i18n } from '../i18n';
 import type { AreaKind, AreaRead } from '../types/api';
-import { isGroup, sortAreas } from './areas';
+import { isGroup, NO_HOLE_ORDER, sortAreas } from './areas';
 import { matchesSearch } from './search';
 
 export type AreaFilter = AreaKind | 'all' | 'groups' | 'inactive';
@@ -26,12 +26,9 @@ function matchesAreaSearch({ name, kind, holeNumber }: AreaRead, searchText: str
 
 /** Returns the matching areas in playing order. Areas without a hole come last. */
 export function filterAreas(areas: AreaRead[], filter: AreaFilter, searchText: string): AreaRead[] {
-  const getHoleOrder = (area: AreaRead): number => area.holeNumber ?? Number.MAX_SAFE_INTEGER;
-  return sortAreas(
-    areas.filter(
-      (area) =>
-        matchesAreaFilter(area, filter) &&
-        (searchText === '' || matchesAreaSearch(area, searchText)),
-    ),
-  ).sort((first, second) => getHoleOrder(first) - getHoleOrder(second));
+  const getHoleOrder = (area: AreaRead): number => area.holeNumber ?? NO_HOLE_ORDER;
+  return sortAreas(areas)
+    .filter((area) => matchesAreaFilter(area, filter))
+    .filter((area) => searchText === '' || matchesAreaSearch(area, searchText))
+    .sort((first, second) => getHoleOrder(first) - getHoleOrder(second));
 }

@@ -1,9 +1,13 @@
 import type { AreaKind, AreaRead } from '../types/api';
 import { sumValues } from './numbers';
+import { indexById } from './records';
 import { sortByName } from './search';
 
 /** In the order in which every list shows them. */
 export const AREA_KINDS: AreaKind[] = ['green', 'tee', 'fairway', 'rough', 'bunker', 'other'];
+
+/** Sorts an area without a hole after every hole. */
+export const NO_HOLE_ORDER = Number.MAX_SAFE_INTEGER;
 
 export function isGroup(area: AreaRead): boolean {
   return area.polygon === null;
@@ -22,12 +26,19 @@ export function hasSharedMember(
   return listMemberIds(area).some((id) => memberIds.includes(id));
 }
 
-/** Returns a copy with groups first, then by kind. The largest group of a kind leads it. */
+/** Returns a copy with groups first, by kind and then by first hole. Areas follow by kind and name. */
 export function sortAreas(areas: AreaRead[]): AreaRead[] {
+  const areasById = indexById(areas);
+  const getFirstHole = ({ memberIds }: AreaRead): number =>
+    Math.min(
+      NO_HOLE_ORDER,
+      ...memberIds.map((id) => areasById.get(id)?.holeNumber ?? NO_HOLE_ORDER),
+    );
   return sortByName(areas).sort(
     (first, second) =>
       Number(isGroup(second)) - Number(isGroup(first)) ||
       AREA_KINDS.indexOf(first.kind) - AREA_KINDS.indexOf(second.kind) ||
+      getFirstHole(first) - getFirstHole(second) ||
       second.memberIds.length - first.memberIds.length,
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../hooks/common/useFormat';
 import { spacing } from '../../theme/metrics';
@@ -13,9 +13,9 @@ export function KindTotals({ totals }: { totals: AreaKindTotal[] }) {
   const { t } = useTranslation();
   const { formatArea } = useFormat();
   return (
-    <Row isWrapping gap={0} style={styles.grid}>
+    <View style={styles.grid}>
       {totals.map(({ kind, count, sizeM2 }) => (
-        <Row key={kind} accessible style={styles.cell}>
+        <Row key={kind} accessible gap={spacing.gap} style={styles.cell}>
           <IconTile {...AREA_KIND_APPEARANCES[kind]} />
           <FlexColumn>
             <AppText variant="strong">{t(`courseImport.kindCounts.${kind}`, { count })}</AppText>
@@ -23,11 +23,11 @@ export function KindTotals({ totals }: { totals: AreaKindTotal[] }) {
           </FlexColumn>
         </Row>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { padding: spacing.card, rowGap: spacing.gap },
-  cell: { flexGrow: 1, minWidth: 150, width: '50%', gap: spacing.gap },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.card, rowGap: spacing.gap },
+  cell: { flexGrow: 1, minWidth: 150, width: '50%' },
 });

@@ -7,10 +7,10 @@ import type { OutlineEditor } from '../../hooks/outlines/useOutlineEditor';
 import { typography } from '../../theme/typography';
 import { MAX_VERTEX_COUNT } from '../../utils/outlineEditing';
 import { AppText } from '../common/AppText';
-import { IconButton } from '../common/IconButton';
 import { FlexColumn, Row } from '../common/Row';
 import { FieldError } from '../forms/FieldFrame';
 import { MapPanel } from './MapPanel';
+import { ToolButton } from './ToolButton';
 
 type HintName = 'append' | 'nearestEdge' | 'selected' | 'tooDetailed';
 
@@ -26,7 +26,7 @@ export function OutlineControls({ editor }: { editor: OutlineEditor }) {
   const vertexCount = draft.vertices.length;
   return (
     <MapPanel>
-      <Row>
+      <Row gap={0}>
         <FlexColumn aria-live="polite">
           <AppText variant="header" color={geometry && !problem ? 'text' : 'textSecondary'}>
             {problem === 'selfCrossing'
@@ -35,24 +35,23 @@ export function OutlineControls({ editor }: { editor: OutlineEditor }) {
           </AppText>
           <AppText variant="secondary">{t('outline.vertexCount', { count: vertexCount })}</AppText>
         </FlexColumn>
-        <IconButton
+        <ToolButton
           icon="undo"
           label={t('common.undo')}
-          variant="tinted"
           isDisabled={!editor.canUndo}
           onPress={editor.undoEdit}
         />
-        <IconButton
+        <ToolButton
           icon="map-marker-minus-outline"
           label={t('outline.deleteVertex')}
-          variant="tinted"
+          caption={t('common.delete')}
           isDisabled={editor.selectedIndex === null}
           onPress={editor.deleteSelectedVertex}
         />
-        <IconButton
+        <ToolButton
           icon="eraser"
           label={t('outline.clear')}
-          variant="tinted"
+          caption={t('outline.clearCaption')}
           isDisabled={vertexCount === 0}
           onPress={editor.clearOutline}
         />

@@ -5,9 +5,7 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { useApi } from '../../context/SessionContext';
 import { importCourseFile } from '../../services/areas';
 import type { BoundaryAction, CourseImportResult } from '../../types/api';
-import { ApiError } from '../../utils/apiError';
-
-const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
+import { validateImportSize } from '../../utils/importFiles';
 
 interface ImportRequest {
   file: PickedDocument;
@@ -36,10 +34,7 @@ export function useCourseImport(): CourseImport {
     { file, ...query }: ImportRequest,
     { dryRun }: { dryRun: boolean },
   ): Promise<CourseImportResult> {
-    if ((file.sizeBytes ?? 0) > MAX_IMPORT_BYTES) {
-      const message = `sizeBytes ${file.sizeBytes} exceeds ${MAX_IMPORT_BYTES}`;
-      throw new ApiError(413, { code: 'file_too_large', message, fieldErrors: {} });
-    }
+    validateImportSize(file);
     return importCourseFile(api, await files.createFormData(file), { ...query, dryRun });
   }
 

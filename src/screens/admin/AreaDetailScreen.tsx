@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { AreaActivationButton } from '../../components/areas/AreaActivationButton';
 import { AreaRow } from '../../components/areas/AreaRow';
 import { AreaSummaryCard } from '../../components/areas/AreaSummaryCard';
-import { MissingAreaScreen } from '../../components/areas/MissingAreaScreen';
 import { Button } from '../../components/common/Button';
 import { RejectionBanner } from '../../components/common/RejectionBanner';
 import { ListScreen } from '../../components/layout/ListScreen';
+import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { useAreas } from '../../hooks/areas/useAreas';
 import type { StackScreenProps } from '../../navigation/routes';
 import { isGroup, listRelatedAreas } from '../../utils/areas';
@@ -16,7 +16,7 @@ export function AreaDetailScreen({ navigation, route }: StackScreenProps<'AreaDe
   const { t } = useTranslation();
   const areas = useAreas();
   const area = areas.data.find(({ id }) => id === route.params.areaId);
-  if (!area) return <MissingAreaScreen query={areas} />;
+  if (!area) return <MissingRecordScreen title={t('areas.title')} query={areas} />;
 
   const subtitle = isGroup(area)
     ? joinDetails(t('areas.group'), t('areas.count', { count: area.memberIds.length }))

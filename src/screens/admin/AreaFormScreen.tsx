@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AreaForm } from '../../components/areas/AreaForm';
 import { AreaGroupForm } from '../../components/areas/AreaGroupForm';
-import { MissingAreaScreen } from '../../components/areas/MissingAreaScreen';
+import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { useToast } from '../../context/ToastContext';
 import { useAreaActions, type AreaFields } from '../../hooks/areas/useAreaActions';
 import { useAreas } from '../../hooks/areas/useAreas';
@@ -16,7 +16,7 @@ export function AreaFormScreen({ route: { params } }: StackScreenProps<'AreaForm
   const { createArea, updateArea } = useAreaActions();
   const areas = useAreas();
   const area = areas.data.find(({ id }) => id === params.areaId);
-  if (params.areaId && !area) return <MissingAreaScreen query={areas} />;
+  if (params.areaId && !area) return <MissingRecordScreen title={t('areas.title')} query={areas} />;
 
   async function saveArea(fields: AreaFields): Promise<void> {
     await (area ? updateArea(area, fields) : createArea(fields));

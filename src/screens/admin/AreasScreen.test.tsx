@@ -40,7 +40,7 @@ test('does not find hole 17 in a search for hole 7', async () => {
 });
 
 test('filters by kind', async () => {
-  await pressControl('radio', 'Tees 1');
+  await pressControl('radio', 'Tees · 1');
 
   expect(listAreaNames()).toEqual(['Tee 7']);
 });
@@ -56,7 +56,7 @@ test('lists the members of a group', async () => {
 test('lists a deactivated area under Inactive', async () => {
   await deactivateArea(/Tee 7/);
 
-  await pressControl('radio', 'Inactive 1');
+  await pressControl('tab', 'Inactive');
 
   expect(listAreaNames()).toEqual(['Tee 7']);
 });

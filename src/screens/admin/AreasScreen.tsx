@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AreaFilterChips } from '../../components/areas/AreaFilterChips';
+import { AreaListControls } from '../../components/areas/AreaListControls';
 import { AreaRow } from '../../components/areas/AreaRow';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import { SearchInput } from '../../components/common/SearchInput';
-import { Segments } from '../../components/common/Segments';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { useAreas } from '../../hooks/areas/useAreas';
 import { useFormat } from '../../hooks/common/useFormat';
@@ -25,10 +23,13 @@ export function AreasScreen({ navigation }: StackScreenProps<'Areas'>) {
   const listedAreas = filterAreas(areas.data, filter, searchText);
   const hasAreas = areas.data.length > 0;
   const isGroupList = filter === 'groups';
-  const count = listedAreas.length;
-  const summary = isGroupList
-    ? t('areas.groupCount', { count })
-    : joinDetails(t('areas.count', { count }), formatArea(sumSizesM2(listedAreas)));
+
+  function summarizeList(): string | undefined {
+    const count = listedAreas.length;
+    if (!hasAreas || filter === 'inactive') return undefined;
+    if (isGroupList) return t('areas.groupCount', { count });
+    return joinDetails(t('areas.count', { count }), formatArea(sumSizesM2(listedAreas)));
+  }
 
   function getHoleTitle({ holeNumber }: AreaRead): string {
     return holeNumber === null ? t('areas.noHole') : t('areas.holeTitle', { number: holeNumber });
@@ -71,7 +72,7 @@ export function AreasScreen({ navigation }: StackScreenProps<'Areas'>) {
   return (
     <ListScreen
       title={t('areas.title')}
-      subtitle={hasAreas ? summary : undefined}
+      subtitle={summarizeList()}
       query={areas}
       items={listedAreas}
       renderRow={(area) => <AreaRow area={area} />}
@@ -79,24 +80,13 @@ export function AreasScreen({ navigation }: StackScreenProps<'Areas'>) {
       emptyState={renderEmptyState()}
       controls={
         hasAreas && (
-          <>
-            <Segments<AreaFilter>
-              options={[
-                { value: 'all', label: t('areas.title') },
-                { value: 'groups', label: t('areas.groups') },
-              ]}
-              value={isGroupList ? 'groups' : 'all'}
-              onChange={setFilter}
-            />
-            <SearchInput
-              value={searchText}
-              onChange={setSearchText}
-              placeholder={isGroupList ? undefined : t('areas.searchPlaceholder')}
-            />
-            {!isGroupList && (
-              <AreaFilterChips areas={areas.data} filter={filter} onChange={setFilter} />
-            )}
-          </>
+          <AreaListControls
+            areas={areas.data}
+            filter={filter}
+            searchText={searchText}
+            onFilterChange={setFilter}
+            onSearchChange={setSearchText}
+          />
         )
       }
       actions={

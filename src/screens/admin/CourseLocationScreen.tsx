@@ -17,9 +17,8 @@ import { useForm } from '../../hooks/forms/useForm';
 import { useCourseMap } from '../../hooks/map/useCourseMap';
 import { formatCoordinates, parseCoordinates } from '../../utils/coordinateText';
 import { getCourseLocation, locationSchema } from '../../utils/courseForms';
-import { getBoundsAround, type Bounds } from '../../utils/geometry';
+import { getBoundsAround, WORLD_BOUNDS } from '../../utils/geometry';
 
-const WORLD_BOUNDS: Bounds = { south: -40, west: -125, north: 65, east: 45 };
 const PIN_VIEW_RADIUS_M = 600;
 
 export function CourseLocationScreen() {
