@@ -18,7 +18,7 @@ test('sends only the changed settings', async () => {
   await fillField('Course name', ' Club de Campo ');
   await chooseOption('Timezone', 'Madrid, Europe');
   await pressControl('radio', 'Warm season');
-  await chooseOption('First day of the week', 'Sunday');
+  await pressControl('radio', 'Sun');
 
   await pressButton('Save');
 

@@ -4,19 +4,16 @@ import { RejectionBanner } from '../../components/common/RejectionBanner';
 import { SyncBadge } from '../../components/common/SyncBadge';
 import { CourseMapCard } from '../../components/course/CourseMapCard';
 import { TimezoneField } from '../../components/course/TimezoneField';
-import { SegmentField } from '../../components/forms/ChoiceField';
+import { ChipField, SegmentField } from '../../components/forms/ChoiceField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormSection } from '../../components/forms/FormSection';
-import { PickerField } from '../../components/forms/PickerField';
 import { TextField } from '../../components/forms/TextField';
 import { useCourse } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
-import { useFormat } from '../../hooks/common/useFormat';
-import { useToday } from '../../hooks/common/useNow';
 import { useCourseActions } from '../../hooks/course/useCourseActions';
 import { useForm } from '../../hooks/forms/useForm';
+import { useWeekdayOptions } from '../../hooks/users/useWeekdayOptions';
 import { courseSchema } from '../../utils/courseForms';
-import { DAYS_PER_WEEK, getIsoWeekday, getWeekStart, listLocalDates } from '../../utils/dates';
 import { joinDetails } from '../../utils/lists';
 import { pickChangedFields } from '../../utils/records';
 import { getDisplayUnit } from '../../utils/units';
@@ -24,13 +21,11 @@ import { getDisplayUnit } from '../../utils/units';
 const GRASS_TYPES = ['cool', 'warm'] as const;
 const UNIT_SYSTEMS = ['metric', 'us'] as const;
 const EXAMPLE_QUANTITY_KINDS = ['area', 'largeArea', 'volume', 'speed', 'temperature'] as const;
-const ISO_MONDAY = 1;
 
 export function CourseFormScreen() {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { formatDate } = useFormat();
-  const weekDates = listLocalDates(getWeekStart(useToday(), ISO_MONDAY), DAYS_PER_WEEK);
+  const weekdayOptions = useWeekdayOptions();
   const course = useCourse();
   const { updateCourse } = useCourseActions();
   const { name, address, timezone, grassType, firmnessUnit, units, firstDayOfWeek } = course;
@@ -87,13 +82,10 @@ export function CourseFormScreen() {
             label: t(`course.unitSystems.${value}`),
           }))}
         />
-        <PickerField
+        <ChipField
           name="firstDayOfWeek"
           label={t('course.firstDayOfWeek')}
-          options={weekDates.map((date) => ({
-            value: getIsoWeekday(date),
-            label: formatDate(date, 'weekday'),
-          }))}
+          options={weekdayOptions}
         />
       </FormSection>
     </FormScreen>
