@@ -13,7 +13,13 @@ export function Row({ gap = spacing.small, isSpread, isWrapping, style, ...viewP
   return (
     <View
       {...viewProps}
-      style={[styles.row, { gap }, isSpread && styles.spread, isWrapping && styles.wrapping, style]}
+      style={[
+        styles.row,
+        { rowGap: gap, columnGap: gap },
+        isSpread && styles.spread,
+        isWrapping && styles.wrapping,
+        style,
+      ]}
     />
   );
 }
