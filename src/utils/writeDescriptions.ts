@@ -32,7 +32,6 @@ const SUBJECTS_BY_RESOURCE: Record<string, WriteSubject> = {
 
 /** The routes that their resource's subject would not describe. */
 const SUBJECTS_BY_ROUTE: Partial<Record<WriteRoute, WriteSubject>> = {
-  'POST /time-entries': { name: 'clockIn', icon: 'clock-in' },
   'POST /time-entries/{id}/clock-out': { name: 'clockOut', icon: 'clock-out' },
   'POST /plans/{id}/publish': { name: 'planPublication', icon: 'send-outline' },
   'POST /machines/{id}/services': { name: 'machineService', icon: 'wrench-outline' },
@@ -41,12 +40,23 @@ const SUBJECTS_BY_ROUTE: Partial<Record<WriteRoute, WriteSubject>> = {
   'POST /users': { name: 'invitation', icon: 'account-plus-outline' },
 };
 
+const CLOCK_IN_SUBJECT: WriteSubject = { name: 'clockIn', icon: 'clock-in' };
 const FALLBACK_SUBJECT: WriteSubject = { name: 'other', icon: 'cloud-upload-outline' };
 
+function getSubject(write: Write): WriteSubject {
+  // A manager adds a missed shift on the same route, with a reason.
+  if (write.route === 'POST /time-entries' && !write.body.reason) return CLOCK_IN_SUBJECT;
+  return (
+    SUBJECTS_BY_ROUTE[write.route] ??
+    SUBJECTS_BY_RESOURCE[getResourceName(write.route)] ??
+    FALLBACK_SUBJECT
+  );
+}
+
 /** Returns what kind of entry write is, in the user's words. */
-export function describeWrite({ route }: Write): { title: string; icon: IconName } {
-  const { name, icon } =
-    SUBJECTS_BY_ROUTE[route] ?? SUBJECTS_BY_RESOURCE[getResourceName(route)] ?? FALLBACK_SUBJECT;
+export function describeWrite(write: Write): { title: string; icon: IconName } {
+  const { route } = write;
+  const { name, icon } = getSubject(write);
   const subject = i18n.t(`pendingWrites.subjects.${name}`);
   if (route.startsWith('PATCH'))
     return { icon, title: i18n.t('pendingWrites.change', { subject }) };

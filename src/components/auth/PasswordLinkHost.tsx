@@ -20,20 +20,24 @@ export function PasswordLinkHost() {
   const { links } = useAdapters();
   const { session, signOut } = useAuthentication();
   const [unconfirmedToken, setUnconfirmedToken] = useState<string | null>(null);
-  const confirmedTokenRef = useRef<string | null>(null);
+  /** The token to open as soon as the current session ends. */
+  const deferredTokenRef = useRef<string | null>(null);
+  if (!session && unconfirmedToken) setUnconfirmedToken(null);
 
   const handleUrl = useEffectEvent((url: string) => {
     const token = parsePasswordLink(url);
     if (!token) return;
-    if (session) setUnconfirmedToken(token);
-    else openPasswordForm(token);
+    if (!session) return openPasswordForm(token);
+    deferredTokenRef.current = token;
+    setUnconfirmedToken(token);
   });
   useEffect(() => links.subscribe((url) => handleUrl(url)), [links]);
 
   // The form's route exists only once the sign-out has rendered.
   useEffect(() => {
-    if (!session && confirmedTokenRef.current) openPasswordForm(confirmedTokenRef.current);
-    confirmedTokenRef.current = null;
+    if (session || !deferredTokenRef.current) return;
+    openPasswordForm(deferredTokenRef.current);
+    deferredTokenRef.current = null;
   }, [session]);
 
   if (!session) return null;
@@ -44,10 +48,13 @@ export function PasswordLinkHost() {
       message={t('auth.linkSignOutMessage', { name: session.account.user.name })}
       confirmLabel={t('auth.signOut')}
       onConfirm={() => {
-        confirmedTokenRef.current = unconfirmedToken;
+        deferredTokenRef.current = unconfirmedToken;
         void signOut();
       }}
-      onClose={() => setUnconfirmedToken(null)}
+      onClose={() => {
+        deferredTokenRef.current = null;
+        setUnconfirmedToken(null);
+      }}
     />
   );
 }

@@ -20,6 +20,8 @@ export function RejectedWriteActions({ write }: { write: QueuedWrite }) {
   const queue = useWriteQueue();
   const showError = useErrorToast();
   const editorRoute = findEditorRoute(write, useCourse().id, useToday());
+  // A demoted user no longer has the form.
+  const canEdit = editorRoute && navigation.getState()?.routeNames.includes(editorRoute.name);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Row gap={spacing.gap}>
@@ -30,7 +32,7 @@ export function RejectedWriteActions({ write }: { write: QueuedWrite }) {
         flex={1}
         onPress={() => setIsConfirming(true)}
       />
-      {editorRoute ? (
+      {canEdit ? (
         <Button
           label={t('common.edit')}
           isCompact
