@@ -120,8 +120,13 @@ describe('signing out', () => {
     expect(adapters.push.isPollingInBackground).toBe(false);
   });
 
-  test('leaves no cached data in storage', async () => {
-    await signOut();
+  test('leaves no cached data in storage, even from a fetch just before', async () => {
+    await openScreen('Tabs', { screen: 'More' });
+    await pressButton('Sign out');
+    await advanceTime(5000);
+    await act(async () => server.notifications.addNotification(server.accounts.crew));
+
+    await pressButton('Yes, sign out');
     await advanceTime(5000);
 
     expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).toBeNull();

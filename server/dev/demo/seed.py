@@ -13,6 +13,7 @@ from dev.demo.issues import seed_issues
 from dev.demo.machine_logs import seed_machine_logs
 from dev.demo.machines import seed_machines
 from dev.demo.measurements import seed_measurements
+from dev.demo.notifications import seed_notifications
 from dev.demo.plans import seed_plans
 from dev.demo.products import seed_products
 from dev.demo.time_entries import seed_time_entries
@@ -48,6 +49,7 @@ async def create_demo_course(
     await seed_application_records(session, course=course)
     await seed_measurements(session, course=course)
     await seed_issues(session, course=course, media_directory=media_directory)
+    await seed_notifications(session, course=course)
     return course
 
 

@@ -15,7 +15,7 @@ async function saveCertificateNumber() {
 }
 
 async function submitPasswordChange() {
-  await pressButton('Change password');
+  await pressButton(/Change password/);
   await fillField('Current password', 'old-password');
   await fillField('New password', 'first-light-27');
   await pressButton('Save');
@@ -74,7 +74,7 @@ test('reports an incorrect current password', async () => {
 test('states each category of collected data', async () => {
   await openMore();
 
-  await pressButton('Your data');
+  await pressButton(/Your data/);
 
   expect(
     screen.getAllByText(/^(Location|Contact details|What you record|Identifiers)$/),
