@@ -401,6 +401,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
     )
     op.create_index(
+        op.f("ix_audit_entries_course_id_at_id"),
+        "audit_entries",
+        ["course_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_audit_entries_record_id"), "audit_entries", ["record_id"], unique=False
     )
     op.create_table(
@@ -1184,6 +1190,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_audit_entries_record_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_course_id_at_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_index(op.f("ix_absences_course_id_end_date"), table_name="absences")
     op.drop_table("absences")
