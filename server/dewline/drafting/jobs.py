@@ -14,8 +14,6 @@ from dewline.plans.schemas import MINUTES_PER_DAY
 SLOT_MINUTES = 15
 DEFAULT_DURATION_MIN = 60
 MIN_TIMED_TASK_COUNT = 3
-# Outside this ratio to the planned time, Start or Done was tapped at the wrong moment.
-MAX_WORKED_TIME_RATIO = 3
 
 
 class Priority(IntEnum):
@@ -62,14 +60,7 @@ def list_category_machine_ids(
 
 
 def learn_duration(tasks: Sequence[DatedTask]) -> int:
-    worked_minutes = [
-        task.worked_minutes
-        for task in tasks
-        if task.worked_minutes
-        and 1 / MAX_WORKED_TIME_RATIO
-        <= task.worked_minutes / task.duration_min
-        <= MAX_WORKED_TIME_RATIO
-    ]
+    worked_minutes = [task.worked_minutes for task in tasks if task.worked_minutes]
     if len(worked_minutes) >= MIN_TIMED_TASK_COUNT:
         return round_to_slot(median(worked_minutes))
     return median_low(task.duration_min for task in tasks)

@@ -6,7 +6,7 @@ from math import ceil
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Double, Integer, extract, or_, select
+from sqlalchemy import Integer, extract, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
@@ -25,6 +25,7 @@ from dewline.plans.plan_ids import derive_plan_id
 from dewline.plans.queries import list_covered_dates
 from dewline.plans.schemas import MINUTES_PER_DAY
 from dewline.plans.warnings import DayConditions, Worker, get_minute_of_day
+from dewline.plans.worked_time import SECONDS_PER_MINUTE, WORKED_MINUTES
 from dewline.scoping import get_course_record
 from dewline.settings import Settings
 from dewline.task_templates.service import find_default_area_id, list_templates
@@ -32,7 +33,6 @@ from dewline.users.models import User
 from dewline.weather.queries import read_days, read_hours
 
 HISTORY_PERIOD = timedelta(weeks=6)
-SECONDS_PER_MINUTE = 60
 
 
 def build_worker(user: User, absences: Sequence[Absence], day: date) -> Worker:
@@ -103,7 +103,6 @@ async def load_tasks(
 ) -> list[DatedTask]:
     """Return the published history, and every task planned from current_date or in dates."""
     history_end = min(current_date, dates[0])
-    worked_seconds = extract("epoch", Task.finished_at - Task.started_at)
     rows = await session.execute(
         select(
             Task.id,
@@ -115,7 +114,7 @@ async def load_tasks(
             Task.assignee_id,
             Task.machine_id,
             Task.status,
-            (worked_seconds / SECONDS_PER_MINUTE).cast(Double).label("worked_minutes"),
+            WORKED_MINUTES.label("worked_minutes"),
             Task.notes,
             Task.cut_direction,
             Task.cut_height_mm,

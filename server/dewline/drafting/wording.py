@@ -7,10 +7,9 @@ from pathlib import Path
 from babel.dates import format_date
 from babel.numbers import format_decimal
 
-from dewline.courses.models import UnitSystem
 from dewline.drafting.context import DraftContext
+from dewline.units import get_display_unit
 
-MM_PER_INCH = 25.4
 TEXTS: dict[str, dict[str, str]] = json.loads(Path(__file__).with_name("texts.json").read_bytes())
 
 
@@ -29,9 +28,9 @@ def format_weekday(context: DraftContext, day: date) -> str:
 
 
 def format_depth(context: DraftContext, depth_mm: float) -> str:
-    if context.units == UnitSystem.US:
-        return f"{format_decimal(depth_mm / MM_PER_INCH, '0.0#', locale=context.language)} in"
-    return f"{depth_mm:.0f} mm"
+    unit = get_display_unit("rainfall", context.units)
+    depth = round(unit.convert_value(depth_mm), unit.fraction_digits)
+    return f"{format_decimal(depth, locale=context.language)} {unit.symbol}"
 
 
 def format_short_date(context: DraftContext, day: date) -> str:
