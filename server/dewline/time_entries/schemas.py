@@ -6,13 +6,13 @@ from pydantic import Field, model_validator
 
 from dewline.clock import get_current_time
 from dewline.pagination import RecordQuery
-from dewline.schemas import OMITTED, ApiModel, Latitude, Longitude, ShortText, Timestamp
+from dewline.schemas import OMITTED, ApiModel, Latitude, Longitude, LongText, Timestamp
 from dewline.time_entries.models import TimeEntryFlag
 
 MAX_ACCURACY_M = 20_000_000  # half the Earth's circumference
 
 AccuracyMeters = Annotated[float, Field(ge=0, le=MAX_ACCURACY_M)]
-Reason = Annotated[ShortText, Field(min_length=1)]
+Reason = Annotated[LongText, Field(min_length=1)]
 
 
 class TimeEntryQuery(RecordQuery):

@@ -9,7 +9,7 @@ import { ListRow } from '../common/ListRow';
 import { SyncBadge } from '../common/SyncBadge';
 import { CorrectedBadge } from '../corrections/CorrectedBadge';
 import { ShiftDuration } from './ShiftDuration';
-import { TimeEntryFlagBadges } from './TimeEntryFlagBadges';
+import { TimeEntryFlagBadges } from './TimeEntryFlags';
 
 interface TimeEntryRowProps {
   entry: TimeEntryRead;

@@ -1,8 +1,56 @@
-import { useTranslation } from 'react-i18next';
 
-import { ScrollScreen } from '../../components/layout/ScrollScreen';
 
+import { RestrictionBanner } from '../../components/applications/RestrictionBanner';
+import { QueryBoundary } from '../../components/common/QueryBoundary';
+import { GradientScreen } from '../../components/layout/GradientScreen';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { ClockBanners } from '../../components/today/ClockBanners';
+import { ClockPanel } from '../../components/today/ClockPanel';
+import { DayNotice } from '../../components/today/DayNotice';
+import { QuickActions } from '../../components/today/QuickActions';
+import { TaskList } from '../../components/today/TaskList';
+import { UpcomingDays } from '../../components/today/UpcomingDays';
+import { CurrentConditions } from '../../components/weather/CurrentConditions';
+import { useFormat } from '../../hooks/common/useFormat';
+import { useGreeting } from '../../hooks/common/useGreeting';
+import { useLocationPermission } from '../../hooks/common/useLocationPermission';
+import { useToday } from '../../hooks/common/useNow';
+import { useSevenDayPlans } from '../../hooks/plans/useSevenDayPlans';
+import { useRefetchActiveQueries } from '../../hooks/sync/useRefetchActiveQueries';
+import { useOwnDay } from '../../hooks/tasks/useOwnDay';
+import { addLocalDays } from '../../utils/dates';
+
+/** The crew's first tab, and a manager's MyDay. */
 export function TodayScreen() {
-  const { t } = useTranslation();
-  return <ScrollScreen title={t('tabs.today')} />;
+  
+  const { formatDate } = useFormat();
+  const greeting = useGreeting();
+  const today = useToday();
+  const day = useOwnDay(today);
+  const upcomingPlans = useSevenDayPlans(addLocalDays(today, 1)).data;
+  const { status: permissionStatus, requestPermission } = useLocationPermission();
+  const refetch = useRefetchActiveQueries();
+  return (
+    <GradientScreen
+      overline={formatDate(today, 'long')}
+      title={greeting}
+      headerAction={<NotificationBell />}
+      headerContent={
+        <>
+          <CurrentConditions />
+          <ClockPanel permissionStatus={permissionStatus} requestPermission={requestPermission} />
+        </>
+      }
+      query={{ ...day, refetch }}
+    >
+      <RestrictionBanner />
+      <ClockBanners isLocationDenied={permissionStatus === 'denied'} />
+      <DayNotice notice={day.notice} />
+      <QuickActions />
+      <QueryBoundary query={day}>
+        <TaskList day={day} />
+      </QueryBoundary>
+      <UpcomingDays plans={upcomingPlans} />
+    </GradientScreen>
+  );
 }

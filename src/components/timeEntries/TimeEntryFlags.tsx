@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TimeEntryFlag, TimeEntryRead } from '../../types/api';
 import { Badge, type BadgeProps } from '../common/Badge';
+import { Banner } from '../common/Banner';
 import type { IconName } from '../common/Icon';
 
 /** autoOpen also marks a shift that was closed after 23:59, which users know as overnight. */
@@ -20,7 +21,7 @@ interface FlagAppearance extends Omit<BadgeProps, 'label'> {
   name: FlagName;
 }
 
-export function getFlagAppearance(entry: TimeEntryRead, flag: TimeEntryFlag): FlagAppearance {
+function getFlagAppearance(entry: TimeEntryRead, flag: TimeEntryFlag): FlagAppearance {
   const name = flag === 'autoOpen' && entry.clockOut !== null ? 'overnight' : flag;
   const icon = FLAG_ICONS[name];
   if (name === 'autoOpen') return { name, icon, tone: 'danger' };
@@ -32,5 +33,15 @@ export function TimeEntryFlagBadges({ entry }: { entry: TimeEntryRead }) {
   return entry.flags.map((flag) => {
     const { name, ...appearance } = getFlagAppearance(entry, flag);
     return <Badge key={flag} label={t(`timeEntries.flags.${name}`)} {...appearance} />;
+  });
+}
+
+export function TimeEntryFlagBanners({ entry }: { entry: TimeEntryRead }) {
+  const { t } = useTranslation();
+  return entry.flags.map((flag) => {
+    const { name, ...appearance } = getFlagAppearance(entry, flag);
+    return (
+      <Banner key={flag} title={t(`timeEntries.flags.${name}`)} message={t(`timeEntries.flagExplanations.${name}`)} {...appearance} />
+    );
   });
 }

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '../../components/common/Chip';
+import { RejectionBanner } from '../../components/common/RejectionBanner';
+import { Row } from '../../components/common/Row';
+import { CorrectionReasonField } from '../../components/corrections/CorrectionReasonField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { FormSection } from '../../components/forms/FormSection';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { ShiftTimesSection } from '../../components/timeEntries/ShiftTimesSection';
+import { useCourse } from '../../context/AccountContext';
+import { useToast } from '../../context/ToastContext';
+import { useToday } from '../../hooks/common/useNow';
+import { useForm } from '../../hooks/forms/useForm';
+import { useTimeEntry } from '../../hooks/timeEntries/useTimeEntries';
+import { useTimeEntryActions } from '../../hooks/timeEntries/useTimeEntryActions';
+import type { StackScreenProps } from '../../navigation/routes';
+import type { TimeEntryRead } from '../../types/api';
+import { buildCorrectionValues, buildTimeEntrySchema, type TimeEntryFormValues } from '../../utils/timeEntryForm';
+
+const REASON_NAMES = ['forgotClockIn', 'forgotClockOut', 'phone'] as const;
+
+function TimeEntryForm({ entry, userId = null }: { entry?: TimeEntryRead; userId?: string | null }) {
+  const { t } = useTranslation();
+  const { timezone } = useCourse();
+  const today = useToday();
+  const showToast = useToast();
+  const { addShift, correctEntry } = useTimeEntryActions();
+  // Changes are relative to the entry as it was opened, so a later refetch does not become one.
+  const [originalEntry] = useState(entry);
+  const form = useForm<TimeEntryFormValues>({
+    initialValues: originalEntry
+      ? buildCorrectionValues(originalEntry, timezone)
+      : { userId, date: today, startTime: null, endTime: null, reason: '' },
+    schema: buildTimeEntrySchema(timezone, originalEntry),
+    draftName: `time-entry:${entry?.id ?? userId ?? 'new'}`,
+    async onSubmit(values) {
+      await (originalEntry ? correctEntry(originalEntry, values) : addShift(values));
+      showToast({ message: t(entry ? 'timeEntries.form.corrected' : 'timeEntries.form.added') });
+    },
+  });
+  return (
+    <FormScreen form={form} title={t(entry ? 'timeEntries.form.editTitle' : 'timeEntries.form.addTitle')} subtitle={entry?.userName}>
+      <RejectionBanner recordId={entry?.id} />
+      <ShiftTimesSection entry={originalEntry} />
+      <FormSection title={t('timeEntries.form.why')}>
+        <Row isWrapping>
+          {REASON_NAMES.map((name) => {
+            const reason = t(`timeEntries.form.reasons.${name}`);
+            return (
+              <Chip key={name} label={reason} isSelected={form.values.reason === reason} onPress={() => form.setFieldValue('reason', reason)} />
+            );
+          })}
+        </Row>
+        <CorrectionReasonField />
+      </FormSection>
+    </FormScreen>
+  );
+}
+
+export function TimeEntryFormScreen({ route }: StackScreenProps<'TimeEntryForm'>) {
+  const { entryId, userId } = route.params ?? {};
+  const { t } = useTranslation();
+  const query = useTimeEntry(entryId);
+  if (entryId && !query.data) return <ScrollScreen title={t('timeEntries.form.editTitle')} query={query} />;
+  return <TimeEntryForm key={entryId} entry={query.data} userId={userId} />;
+}
