@@ -25,13 +25,22 @@ function sortByUserName(entries: TimeEntryRead[]): TimeEntryRead[] {
   return [...entries].sort((first, second) => first.userName.localeCompare(second.userName));
 }
 
-export function summarizeAttendance({ date, users, absences, openEntries, dayEntries }: AttendanceRecords): CrewAttendance {
+export function summarizeAttendance({
+  date,
+  users,
+  absences,
+  openEntries,
+  dayEntries,
+}: AttendanceRecords): CrewAttendance {
   const absentIds = absences
     .filter(({ startDate, endDate }) => startDate <= date && date <= endDate)
     .map(({ userId }) => userId);
   const scheduledUsers = users.filter(
     ({ id, active, role, workingDays }) =>
-      active && role === 'crew' && workingDays.includes(getIsoWeekday(date)) && !absentIds.includes(id),
+      active &&
+      role === 'crew' &&
+      workingDays.includes(getIsoWeekday(date)) &&
+      !absentIds.includes(id),
   );
   const presentIds = openEntries.map(({ userId }) => userId);
   const arrivedIds = new Set([...presentIds, ...dayEntries.map(({ userId }) => userId)]);

@@ -5,7 +5,14 @@ import { en } from '../i18n/en';
 
 export type BlockedReasonName = keyof typeof en.taskDetail.blockedReasons;
 
-export const BLOCKED_REASON_NAMES: BlockedReasonName[] = ['machine', 'wet', 'frost', 'golfers', 'materials', 'closed'];
+export const BLOCKED_REASON_NAMES: BlockedReasonName[] = [
+  'machine',
+  'wet',
+  'frost',
+  'golfers',
+  'materials',
+  'closed',
+];
 
 export function getStoredBlockedReason(name: BlockedReasonName): string {
   return en.taskDetail.blockedReasons[name];
@@ -13,6 +20,8 @@ export function getStoredBlockedReason(name: BlockedReasonName): string {
 
 /** Returns a preset in the user's language, and any other reason as it was typed. */
 export function getBlockedReasonLabel(storedReason: string): string {
-  const name = BLOCKED_REASON_NAMES.find((preset) => getStoredBlockedReason(preset) === storedReason);
+  const name = BLOCKED_REASON_NAMES.find(
+    (preset) => getStoredBlockedReason(preset) === storedReason,
+  );
   return name ? i18n.t(`taskDetail.blockedReasons.${name}`) : storedReason;
 }

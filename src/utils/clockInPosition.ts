@@ -5,7 +5,10 @@ const GPS_TIMEOUT_MS = 10_000;
 const PERMISSION_TIMEOUT_MS = 30_000;
 
 /** Resolves with null when promise has not settled within timeoutMs. */
-async function resolveWithin<Value>(promise: Promise<Value>, timeoutMs: number): Promise<Value | null> {
+async function resolveWithin<Value>(
+  promise: Promise<Value>,
+  timeoutMs: number,
+): Promise<Value | null> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<null>((resolve) => {
     timer = setTimeout(() => resolve(null), timeoutMs);

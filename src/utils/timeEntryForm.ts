@@ -42,7 +42,9 @@ export function readShiftTimes(
 ): EnteredTimes {
   function buildTimestamp(date: string, time: string, recorded: string | null | undefined): string {
     const isUnchanged =
-      recorded && getLocalDate(recorded, timezone) === date && getLocalTime(recorded, timezone) === time;
+      recorded &&
+      getLocalDate(recorded, timezone) === date &&
+      getLocalTime(recorded, timezone) === time;
     return isUnchanged ? recorded : combineLocalTime(date, time, timezone);
   }
 
@@ -59,7 +61,11 @@ function isFuture(timestamp: string | undefined): boolean {
 }
 
 /** Only a shift that is still in progress may be saved without an end. */
-export function canStayOpen(values: TimeEntryFormValues, timezone: string, entry?: TimeEntryRead): boolean {
+export function canStayOpen(
+  values: TimeEntryFormValues,
+  timezone: string,
+  entry?: TimeEntryRead,
+): boolean {
   const { clockIn } = readShiftTimes(values, timezone, entry);
   if (!clockIn) return false;
   return isClockedIn({ clockIn, clockOut: entry?.clockOut ?? null }, timezone, Date.now());
@@ -72,10 +78,18 @@ export function buildTimeEntrySchema(timezone: string, entry?: TimeEntryRead): L
     const futureMessage = i18n.t('timeEntries.form.future');
     return object({
       userId: string().required(),
-      startTime: string().required().test('past', futureMessage, () => !isFuture(clockIn)),
-      endTime: string().nullable().test('required', i18n.t('validation.required'), () => !isEndMissing)
+      startTime: string()
+        .required()
+        .test('past', futureMessage, () => !isFuture(clockIn)),
+      endTime: string()
+        .nullable()
+        .test('required', i18n.t('validation.required'), () => !isEndMissing)
         .test('past', futureMessage, () => !isFuture(clockOut))
-        .test('duration', i18n.t('timeEntries.form.sameTime'), () => !values.endTime || values.endTime !== values.startTime),
+        .test(
+          'duration',
+          i18n.t('timeEntries.form.sameTime'),
+          () => !values.endTime || values.endTime !== values.startTime,
+        ),
       reason: buildReasonSchema(true),
     });
   });

@@ -3,8 +3,6 @@ import type { PlanRead, TaskRead } from '../types/api';
 const SECONDS_PER_MINUTE = 60;
 const SECONDS_PER_HOUR = 3600;
 
-
-
 /** Returns the user's tasks by start time. A manager's plan also holds drafts and others' tasks. */
 export function listAssignedTasks(plan: PlanRead | undefined, userId: string): TaskRead[] {
   if (plan?.status !== 'published') return [];
@@ -14,7 +12,10 @@ export function listAssignedTasks(plan: PlanRead | undefined, userId: string): T
 }
 
 /** Returns the assignee's earliest other task that can be worked on. */
-export function findNextTask(assignedTasks: TaskRead[], currentTask: TaskRead): TaskRead | undefined {
+export function findNextTask(
+  assignedTasks: TaskRead[],
+  currentTask: TaskRead,
+): TaskRead | undefined {
   return assignedTasks.find(
     ({ id, status }) => id !== currentTask.id && (status === 'todo' || status === 'inProgress'),
   );

@@ -18,7 +18,7 @@ export class TimeEntryStore {
       buildPage(this.records.filter(({ userId }) => !query.userId || userId === query.userId)),
     'GET /time-entries/{id}': ({ id }) => getRecord(this.records, id),
     'POST /time-entries': ({ body, getUser }) =>
-      this.addTimeEntry({ ...body, userId: body.userId ?? getUser().id, userName: getUser().name }),
+      this.addTimeEntry({ lat: null, lon: null, accuracyM: null, ...body, userId: body.userId ?? getUser().id, userName: getUser().name }),
     'POST /time-entries/{id}/clock-out': ({ id, body }) => setTimes(getRecord(this.records, id), body),
     'PATCH /time-entries/{id}': ({ id, body }) =>
       Object.assign(setTimes(getRecord(this.records, id), body), {

@@ -1,7 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BLOCKED_REASON_NAMES, getStoredBlockedReason, type BlockedReasonName } from '../../utils/blockedReasons';
+import {
+  BLOCKED_REASON_NAMES,
+  getStoredBlockedReason,
+  type BlockedReasonName,
+} from '../../utils/blockedReasons';
 import { MAX_LENGTHS } from '../../utils/validation';
 import { ActionTile } from '../common/ActionTile';
 import type { BadgeProps } from '../common/Badge';
@@ -12,7 +16,10 @@ import { Sheet } from '../common/Sheet';
 import { FieldFrame } from '../forms/FieldFrame';
 
 const TILES_PER_ROW = 3;
-const TILE_ROWS = [BLOCKED_REASON_NAMES.slice(0, TILES_PER_ROW), BLOCKED_REASON_NAMES.slice(TILES_PER_ROW)];
+const TILE_ROWS = [
+  BLOCKED_REASON_NAMES.slice(0, TILES_PER_ROW),
+  BLOCKED_REASON_NAMES.slice(TILES_PER_ROW),
+];
 
 const REASON_APPEARANCES: Record<BlockedReasonName, Omit<BadgeProps, 'label'>> = {
   machine: { icon: 'engine-off-outline', tone: 'danger' },

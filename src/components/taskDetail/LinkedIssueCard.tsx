@@ -14,7 +14,10 @@ export function LinkedIssueCard({ issue }: { issue: IssueRead }) {
     <Card>
       <SectionHeader
         title={t('taskDetail.linkedIssue')}
-        action={{ label: t('taskDetail.openIssue'), onPress: () => navigation.navigate('IssueDetail', { issueId: issue.id }) }}
+        action={{
+          label: t('taskDetail.openIssue'),
+          onPress: () => navigation.navigate('IssueDetail', { issueId: issue.id }),
+        }}
       />
       <PhotoStrip photoKeys={issue.photoKeys} />
     </Card>

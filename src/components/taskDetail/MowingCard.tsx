@@ -13,11 +13,18 @@ import { RowGroup } from '../common/RowGroup';
 import { CutDirectionDial } from '../tasks/CutDirectionDial';
 
 /** Renders nothing for a task without mowing instructions. */
-export function MowingCard({ task: { cutDirection, cutHeightMm, cleanupPass } }: { task: TaskRead }) {
+export function MowingCard({
+  task: { cutDirection, cutHeightMm, cleanupPass },
+}: {
+  task: TaskRead;
+}) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormat();
   const heightText = cutHeightMm === null ? null : formatQuantity('height', cutHeightMm);
-  const details = joinDetails(heightText, cleanupPass && t(`mowing.cleanupSummaries.${cleanupPass}`));
+  const details = joinDetails(
+    heightText,
+    cleanupPass && t(`mowing.cleanupSummaries.${cleanupPass}`),
+  );
 
   if (cutDirection !== null) {
     return (
@@ -37,7 +44,12 @@ export function MowingCard({ task: { cutDirection, cutHeightMm, cleanupPass } }:
   return (
     <RowGroup>
       {heightText && <DetailRow label={t('mowing.height')} value={heightText} />}
-      {cleanupPass && <DetailRow label={t('mowing.cleanupPass')} value={t(`mowing.cleanupPasses.${cleanupPass}`)} />}
+      {cleanupPass && (
+        <DetailRow
+          label={t('mowing.cleanupPass')}
+          value={t(`mowing.cleanupPasses.${cleanupPass}`)}
+        />
+      )}
     </RowGroup>
   );
 }

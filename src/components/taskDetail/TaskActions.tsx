@@ -24,7 +24,12 @@ export function TaskActions({ task, continueAction }: TaskActionsProps) {
   if (status === 'done') {
     return (
       <>
-        <Button label={t('taskDetail.reopen')} variant="outline" flex={1} onPress={() => revertTask(task)} />
+        <Button
+          label={t('taskDetail.reopen')}
+          variant="outline"
+          flex={1}
+          onPress={() => revertTask(task)}
+        />
         <Button {...continueAction} flex={2} />
       </>
     );
@@ -33,7 +38,12 @@ export function TaskActions({ task, continueAction }: TaskActionsProps) {
   return (
     <Row isWrapping style={styles.row}>
       {status !== 'blocked' && (
-        <Button label={t('taskDetail.blocked')} variant="danger" onPress={() => setIsBlockedSheetOpen(true)} style={styles.secondary} />
+        <Button
+          label={t('taskDetail.blocked')}
+          variant="danger"
+          onPress={() => setIsBlockedSheetOpen(true)}
+          style={styles.secondary}
+        />
       )}
       {status === 'inProgress' ? (
         <Button {...doneAction} icon="check" style={styles.primary} />

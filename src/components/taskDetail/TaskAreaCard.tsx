@@ -15,10 +15,10 @@ import { CourseOutline } from '../map/CourseOutline';
 import { TaskTimer } from './TaskTimer';
 
 interface TaskAreaCardProps {
- task: TaskRead;
- area: AreaRead | undefined;
- /** The position of the task's issue. */
- pin: Coordinates | undefined;
+  task: TaskRead;
+  area: AreaRead | undefined;
+  /** The position of the task's issue. */
+  pin: Coordinates | undefined;
 }
 
 /** Where the task is, and the time spent on it. */

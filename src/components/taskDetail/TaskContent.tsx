@@ -27,20 +27,28 @@ export function TaskContent({ task, date }: { task: TaskRead; date: string }) {
   const { revertTask } = useTaskProgress();
   const { area, machine, restrictionTime } = useTaskResources(task, date);
   // A task that was moved to another day is a copy, and its issue still names the original.
-const issue = useCurrentIssues().data.find(({ taskId }) => taskId === (task.originalTaskId ?? task.id));
-const userId = useCurrentUser().id;
+  const issue = useCurrentIssues().data.find(
+    ({ taskId }) => taskId === (task.originalTaskId ?? task.id),
+  );
+  const userId = useCurrentUser().id;
   const otherAssignee = useUsers().data.find(({ id }) => id === task.assigneeId && id !== userId);
   const logParams = { taskId: task.id, machineId: task.machineId ?? undefined };
   return (
     <>
       <RejectionBanner recordId={task.id} />
       <TaskStatusBanner task={task} />
-      {task.areaId && task.status !== 'done' && <RestrictionBanner areaId={task.areaId} at={restrictionTime} />}
+      {task.areaId && task.status !== 'done' && (
+        <RestrictionBanner areaId={task.areaId} at={restrictionTime} />
+      )}
       <TaskAreaCard task={task} area={area} pin={issue} />
-{issue && <LinkedIssueCard issue={issue} />}
+      {issue && <LinkedIssueCard issue={issue} />}
       {otherAssignee && (
         <RowGroup>
-          <ListRow title={otherAssignee.name} subtitle={t('taskDetail.assignee')} leading={<Avatar name={otherAssignee.name} />} />
+          <ListRow
+            title={otherAssignee.name}
+            subtitle={t('taskDetail.assignee')}
+            leading={<Avatar name={otherAssignee.name} />}
+          />
         </RowGroup>
       )}
       <MowingCard task={task} />
@@ -55,12 +63,23 @@ const userId = useCurrentUser().id;
         <Button
           label={t('taskDetail.logApplication')}
           variant="outline"
-          onPress={() => navigation.navigate('ApplicationForm', { ...logParams, areaId: task.areaId ?? undefined, startedAt: task.startedAt })}
+          onPress={() =>
+            navigation.navigate('ApplicationForm', {
+              ...logParams,
+              areaId: task.areaId ?? undefined,
+              startedAt: task.startedAt,
+            })
+          }
           style={styles.logButton}
         />
       </Row>
       {(task.status === 'inProgress' || task.status === 'blocked') && (
-        <Button label={t('taskDetail.reset')} icon="restore" variant="text" onPress={() => revertTask(task)} />
+        <Button
+          label={t('taskDetail.reset')}
+          icon="restore"
+          variant="text"
+          onPress={() => revertTask(task)}
+        />
       )}
     </>
   );

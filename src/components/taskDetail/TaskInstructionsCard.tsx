@@ -30,7 +30,9 @@ export function TaskInstructionsCard({ machine, notes }: TaskInstructionsCardPro
             <AppText variant="strong">{machine.name}</AppText>
             <Row isWrapping>
               <AppText variant="secondary">
-                {t('taskDetail.meter', { reading: formatQuantity('meterHours', machine.hourMeter) })}
+                {t('taskDetail.meter', {
+                  reading: formatQuantity('meterHours', machine.hourMeter),
+                })}
               </AppText>
               <MachineStatusBadge machine={machine} />
             </Row>

@@ -6,11 +6,22 @@ import { getBlockedReasonLabel } from '../../utils/blockedReasons';
 import { Banner } from '../common/Banner';
 
 /** Says why a task is blocked, or when it was finished. */
-export function TaskStatusBanner({ task: { blockedReason, startedAt, finishedAt } }: { task: TaskRead }) {
+export function TaskStatusBanner({
+  task: { blockedReason, startedAt, finishedAt },
+}: {
+  task: TaskRead;
+}) {
   const { t } = useTranslation();
   const { formatShortDateTime } = useFormat();
   if (blockedReason) {
-    return <Banner tone="danger" icon="cancel" title={t('taskDetail.blockedTitle')} message={getBlockedReasonLabel(blockedReason)} />;
+    return (
+      <Banner
+        tone="danger"
+        icon="cancel"
+        title={t('taskDetail.blockedTitle')}
+        message={getBlockedReasonLabel(blockedReason)}
+      />
+    );
   }
   if (!finishedAt) return null;
   return (
@@ -18,7 +29,9 @@ export function TaskStatusBanner({ task: { blockedReason, startedAt, finishedAt 
       tone="success"
       icon="check-circle"
       title={t('taskDetail.finishedAt', { time: formatShortDateTime(finishedAt) })}
-      message={startedAt ? t('taskDetail.startedAt', { time: formatShortDateTime(startedAt) }) : undefined}
+      message={
+        startedAt ? t('taskDetail.startedAt', { time: formatShortDateTime(startedAt) }) : undefined
+      }
     />
   );
 }

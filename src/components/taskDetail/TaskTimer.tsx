@@ -12,7 +12,13 @@ export function TaskTimer({ startedAt }: { startedAt: string }) {
   const { t } = useTranslation();
   const nowMs = useNow(TICK_INTERVAL_MS);
   return (
-    <AppText role="timer" accessibilityHint={t('taskDetail.timer')} variant="title" color="info" style={styles.digits}>
+    <AppText
+      role="timer"
+      accessibilityHint={t('taskDetail.timer')}
+      variant="title"
+      color="info"
+      style={styles.digits}
+    >
       {formatStopwatch(nowMs - Date.parse(startedAt))}
     </AppText>
   );

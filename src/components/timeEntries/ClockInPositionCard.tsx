@@ -35,7 +35,11 @@ export function ClockInPositionCard({ entry }: { entry: TimeEntryRead }) {
         <CourseOutline pin={{ lat, lon, tone, icon: 'account' }} isWholeCourse />
         <ListRow
           title={describePosition()}
-          subtitle={accuracyM === null ? undefined : t('timeEntries.position.accuracy', { distance: formatDistance(accuracyM) })}
+          subtitle={
+            accuracyM === null
+              ? undefined
+              : t('timeEntries.position.accuracy', { distance: formatDistance(accuracyM) })
+          }
           icon="map-marker-outline"
           tone={tone}
         />

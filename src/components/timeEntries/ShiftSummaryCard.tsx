@@ -32,7 +32,9 @@ function TimeBox({ icon, label, value }: { icon: IconName; label: string; value:
 export function ShiftSummaryCard({ entry }: { entry: TimeEntryRead }) {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
-  const openText = t(isMissingClockOut(entry) ? 'timeEntries.missingClockOut' : 'timeEntries.stillClockedIn');
+  const openText = t(
+    isMissingClockOut(entry) ? 'timeEntries.missingClockOut' : 'timeEntries.stillClockedIn',
+  );
   return (
     <Card>
       <Row gap={spacing.gap}>
@@ -54,7 +56,11 @@ export function ShiftSummaryCard({ entry }: { entry: TimeEntryRead }) {
       </Row>
       <Row>
         <TimeBox icon="login" label={t('timeEntries.clockIn')} value={formatTime(entry.clockIn)} />
-        <TimeBox icon="logout" label={t('timeEntries.clockOut')} value={entry.clockOut ? formatTime(entry.clockOut) : openText} />
+        <TimeBox
+          icon="logout"
+          label={t('timeEntries.clockOut')}
+          value={entry.clockOut ? formatTime(entry.clockOut) : openText}
+        />
       </Row>
     </Card>
   );

@@ -6,7 +6,12 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useUsers } from '../../hooks/users/useUsers';
 import type { TimeEntryRead, UserRead } from '../../types/api';
 import { countMinutesBetween } from '../../utils/dates';
-import { canStayOpen, endsOnNextDay, readShiftTimes, type TimeEntryFormValues } from '../../utils/timeEntryForm';
+import {
+  canStayOpen,
+  endsOnNextDay,
+  readShiftTimes,
+  type TimeEntryFormValues,
+} from '../../utils/timeEntryForm';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { DateField, TimeField } from '../forms/DateTimeField';
@@ -22,11 +27,20 @@ function UsualHoursButton({ user }: { user: UserRead }) {
   const hours = { start: formatLocalTime(user.shiftStart), end: formatLocalTime(user.shiftEnd) };
   return (
     <Button
-      label={t(values.startTime ? 'timeEntries.form.usualEnd' : 'timeEntries.form.usualHours', hours)}
+      label={t(
+        values.startTime ? 'timeEntries.form.usualEnd' : 'timeEntries.form.usualHours',
+        hours,
+      )}
       icon="clock-check-outline"
       variant="outline"
       isCompact
-      onPress={() => setValues({ ...values, startTime: values.startTime ?? user.shiftStart, endTime: user.shiftEnd })}
+      onPress={() =>
+        setValues({
+          ...values,
+          startTime: values.startTime ?? user.shiftStart,
+          endTime: user.shiftEnd,
+        })
+      }
     />
   );
 }
@@ -42,7 +56,14 @@ function ShiftTotal({ entry }: { entry: TimeEntryRead | undefined }) {
   const minutes = Math.max(countMinutesBetween(clockIn, clockOut), 0);
   const title = t('timeEntries.form.total', { duration: formatDuration(minutes) });
   if (endsOnNextDay(values)) {
-    return <Banner tone="warning" icon="weather-night" title={title} message={t('timeEntries.form.endsNextDay')} />;
+    return (
+      <Banner
+        tone="warning"
+        icon="weather-night"
+        title={title}
+        message={t('timeEntries.form.endsNextDay')}
+      />
+    );
   }
   const previousMinutes = entry?.minutes ?? minutes;
   const message =
@@ -64,7 +85,11 @@ export function ShiftTimesSection({ entry }: { entry: TimeEntryRead | undefined 
       <DateField name="date" label={t('timeEntries.form.date')} />
       <FieldRow>
         <TimeField name="startTime" label={t('timeEntries.clockIn')} />
-        <TimeField name="endTime" label={t('timeEntries.clockOut')} isOptional={canStayOpen(values, timezone, entry)} />
+        <TimeField
+          name="endTime"
+          label={t('timeEntries.clockOut')}
+          isOptional={canStayOpen(values, timezone, entry)}
+        />
       </FieldRow>
       {user && !values.endTime && <UsualHoursButton user={user} />}
       <ShiftTotal entry={entry} />

@@ -41,7 +41,12 @@ export function TimeEntryFlagBanners({ entry }: { entry: TimeEntryRead }) {
   return entry.flags.map((flag) => {
     const { name, ...appearance } = getFlagAppearance(entry, flag);
     return (
-      <Banner key={flag} title={t(`timeEntries.flags.${name}`)} message={t(`timeEntries.flagExplanations.${name}`)} {...appearance} />
+      <Banner
+        key={flag}
+        title={t(`timeEntries.flags.${name}`)}
+        message={t(`timeEntries.flagExplanations.${name}`)}
+        {...appearance}
+      />
     );
   });
 }

@@ -24,7 +24,9 @@ export function ClockBanners({ isLocationDenied }: { isLocationDenied: boolean }
         <Banner
           tone="warning"
           icon="clock-alert-outline"
-          title={t('clock.missingClockOutTitle', { date: formatDate(latestEntry.workDate, 'short') })}
+          title={t('clock.missingClockOutTitle', {
+            date: formatDate(latestEntry.workDate, 'short'),
+          })}
           message={t('clock.missingClockOutMessage')}
           onPress={() => navigation.navigate('TimeEntryDetail', { entryId: latestEntry.id })}
         />

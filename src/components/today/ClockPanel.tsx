@@ -20,7 +20,10 @@ import { ShiftDuration } from '../timeEntries/ShiftDuration';
 
 const TRANSITION_DURATION_MS = 260;
 
-function getPositionName({ flags, boundaryDistanceM }: TimeEntryRead): 'offSite' | 'noLocation' | 'onSite' | null {
+function getPositionName({
+  flags,
+  boundaryDistanceM,
+}: TimeEntryRead): 'offSite' | 'noLocation' | 'onSite' | null {
   if (flags.includes('offSite')) return 'offSite';
   if (flags.includes('noLocation')) return 'noLocation';
   return boundaryDistanceM === null ? null : 'onSite';
@@ -81,11 +84,21 @@ export function ClockPanel({ permissionStatus, requestPermission }: ClockPanelPr
   return (
     <LayoutAnimationConfig skipEntering>
       {entry ? (
-        <Animated.View key={openEntry ? 'open' : 'closed'} entering={FadeInDown.duration(TRANSITION_DURATION_MS)}>
-          <ShiftPanel entry={entry} isLocating={isLocating} onToggle={() => toggleClock(openEntry)} />
+        <Animated.View
+          key={openEntry ? 'open' : 'closed'}
+          entering={FadeInDown.duration(TRANSITION_DURATION_MS)}
+        >
+          <ShiftPanel
+            entry={entry}
+            isLocating={isLocating}
+            onToggle={() => toggleClock(openEntry)}
+          />
         </Animated.View>
       ) : (
-        <Animated.View entering={FadeIn.duration(TRANSITION_DURATION_MS)} style={styles.firstClockIn}>
+        <Animated.View
+          entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+          style={styles.firstClockIn}
+        >
           <Button
             label={t('clock.clockIn')}
             icon="clock-outline"

@@ -9,10 +9,30 @@ export function QuickActions() {
   const navigation = useNavigation();
   return (
     <Row>
-      <ActionTile label={t('today.reportIssue')} icon="camera-outline" tone="danger" onPress={() => navigation.navigate('IssueForm')} />
-      <ActionTile label={t('today.logMachine')} icon="engine-outline" tone="info" onPress={() => navigation.navigate('MachineLogForm')} />
-      <ActionTile label={t('today.logSpray')} icon="spray" tone="success" onPress={() => navigation.navigate('ApplicationForm')} />
-    <ActionTile label={t('today.measureTurf')} icon="ruler" tone="warning" onPress={() => navigation.navigate('MeasurementForm')} />
-</Row>
+      <ActionTile
+        label={t('today.reportIssue')}
+        icon="camera-outline"
+        tone="danger"
+        onPress={() => navigation.navigate('IssueForm')}
+      />
+      <ActionTile
+        label={t('today.logMachine')}
+        icon="engine-outline"
+        tone="info"
+        onPress={() => navigation.navigate('MachineLogForm')}
+      />
+      <ActionTile
+        label={t('today.logSpray')}
+        icon="spray"
+        tone="success"
+        onPress={() => navigation.navigate('ApplicationForm')}
+      />
+      <ActionTile
+        label={t('today.measureTurf')}
+        icon="ruler"
+        tone="warning"
+        onPress={() => navigation.navigate('MeasurementForm')}
+      />
+    </Row>
   );
 }

@@ -43,7 +43,9 @@ export function TaskCard({ task, date }: { task: TaskRead; date: string }) {
         </FlexColumn>
         <TaskTile task={task} size={48} />
       </Row>
-      {task.blockedReason ? <NoteBox text={getBlockedReasonLabel(task.blockedReason)} tone="danger" /> : null}
+      {task.blockedReason ? (
+        <NoteBox text={getBlockedReasonLabel(task.blockedReason)} tone="danger" />
+      ) : null}
       {task.notes ? <NoteBox text={task.notes} /> : null}
     </Card>
   );

@@ -39,7 +39,11 @@ export function TaskList({ day: { date, isPublished, tasks } }: { day: OwnDay })
   if (!isPublished) return <UnpublishedDay date={date} />;
   if (tasks.length === 0) {
     return (
-      <EmptyState icon="clipboard-check-outline" title={t('today.noTasksTitle')} message={t('today.noTasksMessage')} />
+      <EmptyState
+        icon="clipboard-check-outline"
+        title={t('today.noTasksTitle')}
+        message={t('today.noTasksMessage')}
+      />
     );
   }
 
@@ -50,14 +54,26 @@ export function TaskList({ day: { date, isPublished, tasks } }: { day: OwnDay })
     <>
       <SectionHeader
         title={t('today.yourTasks')}
-        detail={isFuture ? t('today.taskCount', { count: taskCount }) : t('today.progress', { doneCount, taskCount })}
+        detail={
+          isFuture
+            ? t('today.taskCount', { count: taskCount })
+            : t('today.progress', { doneCount, taskCount })
+        }
       />
       {date === today && doneCount === taskCount && (
-        <Banner tone="success" icon="check-decagram" title={t('today.allDoneTitle')} message={t('today.allDoneMessage')} />
+        <Banner
+          tone="success"
+          icon="check-decagram"
+          title={t('today.allDoneTitle')}
+          message={t('today.allDoneMessage')}
+        />
       )}
       {tasks.map((task) => (
         <Animated.View key={task.id} layout={LinearTransition}>
-          <SwipeToFinish isEnabled={!isFuture && task.status !== 'done'} onFinish={() => advanceTask(task, 'done')}>
+          <SwipeToFinish
+            isEnabled={!isFuture && task.status !== 'done'}
+            onFinish={() => advanceTask(task, 'done')}
+          >
             <TaskCard task={task} date={date} />
           </SwipeToFinish>
         </Animated.View>

@@ -15,6 +15,8 @@ export function useGreeting(): string {
   const { t } = useTranslation();
   const { timezone } = useCourse();
   const [firstName] = useCurrentUser().name.split(' ');
-  const dayPeriod = useSyncExternalStore(subscribeToClock, () => getDayPeriod(getLocalTime(Date.now(), timezone)));
+  const dayPeriod = useSyncExternalStore(subscribeToClock, () =>
+    getDayPeriod(getLocalTime(Date.now(), timezone)),
+  );
   return t(`today.greeting.${dayPeriod}`, { name: firstName });
 }

@@ -7,7 +7,10 @@ import { getLocalDate } from '../../utils/dates';
 const DEFAULT_INTERVAL_MS = 30_000;
 
 /** Timers stop in the background, so the listener also runs on return to the foreground. */
-export function subscribeToClock(listener: () => void, intervalMs = DEFAULT_INTERVAL_MS): () => void {
+export function subscribeToClock(
+  listener: () => void,
+  intervalMs = DEFAULT_INTERVAL_MS,
+): () => void {
   const timer = setInterval(listener, intervalMs);
   const unsubscribeFromFocus = focusManager.subscribe(listener);
   return () => {

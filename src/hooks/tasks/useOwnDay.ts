@@ -32,7 +32,8 @@ export function useOwnDay(date: string): OwnDay {
   const isPublished = plan?.status === 'published';
 
   // A cache from an earlier day cannot tell that there is still no plan.
-  const isOutdated = query.status === 'ready' && !isPublished && getLocalDate(query.updatedAtMs, timezone) < today;
+  const isOutdated =
+    query.status === 'ready' && !isPublished && getLocalDate(query.updatedAtMs, timezone) < today;
   const { refetch } = query;
   useEffect(() => {
     if (isOutdated) void refetch();

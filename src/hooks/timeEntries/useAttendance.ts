@@ -16,6 +16,12 @@ export function useAttendance(): SyncedQuery<CrewAttendance> {
   const dayEntries = useTimeEntries({ from: date, to: date, limit: MAX_SHIFTS_PER_DAY });
   return {
     ...combineQueryStates(users, absences, openEntries, dayEntries),
-    data: summarizeAttendance({ date, users: users.data, absences: absences.data, openEntries: openEntries.data, dayEntries: dayEntries.data }),
+    data: summarizeAttendance({
+      date,
+      users: users.data,
+      absences: absences.data,
+      openEntries: openEntries.data,
+      dayEntries: dayEntries.data,
+    }),
   };
 }

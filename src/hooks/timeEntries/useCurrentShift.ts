@@ -28,6 +28,8 @@ export function useCurrentShift(): CurrentShift {
   return {
     // Of two open entries the server has the older one, and rejects the other.
     openEntry: entries.findLast((entry) => isClockedIn(entry, timezone, nowMs)),
-    closedEntry: entries.find(({ clockOut }) => clockOut && getLocalDate(clockOut, timezone) === today),
+    closedEntry: entries.find(
+      ({ clockOut }) => clockOut && getLocalDate(clockOut, timezone) === today,
+    ),
   };
 }

@@ -28,7 +28,8 @@ export function useTimeEntryActions(): TimeEntryActions {
   const users = useUsers().data;
   const queue = useWriteQueue();
   const buildSummary = useShiftSummary();
-  const summarizeEntry = (entry: TimeEntryRead): string => buildSummary(entry.userName, entry.clockIn);
+  const summarizeEntry = (entry: TimeEntryRead): string =>
+    buildSummary(entry.userName, entry.clockIn);
   return {
     addShift(values) {
       const times = readShiftTimes(values, timezone);

@@ -9,7 +9,11 @@ export function DayTasksScreen({ route }: StackScreenProps<'DayTasks'>) {
   const { formatDate, formatRelativeDate } = useFormat();
   const day = useOwnDay(route.params.date);
   return (
-    <ScrollScreen title={formatRelativeDate(day.date, 'weekday')} subtitle={formatDate(day.date, 'withYear')} query={day}>
+    <ScrollScreen
+      title={formatRelativeDate(day.date, 'weekday')}
+      subtitle={formatDate(day.date, 'withYear')}
+      query={day}
+    >
       <DayNotice notice={day.notice} />
       <TaskList day={day} />
     </ScrollScreen>

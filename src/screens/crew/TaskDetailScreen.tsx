@@ -42,14 +42,21 @@ export function TaskDetailScreen({ route, navigation }: StackScreenProps<'TaskDe
     );
   }
 
-  const nextTask = task.assigneeId === userId && findNextTask(listAssignedTasks(plan.data, userId), task);
+  const nextTask =
+    task.assigneeId === userId && findNextTask(listAssignedTasks(plan.data, userId), task);
   const continueAction = nextTask
-    ? { label: t('taskDetail.next'), onPress: () => navigation.replace('TaskDetail', { taskId: nextTask.id, date }) }
+    ? {
+        label: t('taskDetail.next'),
+        onPress: () => navigation.replace('TaskDetail', { taskId: nextTask.id, date }),
+      }
     : closeAction;
   return (
     <ScrollScreen
       title={getTaskTypeLabel(task.type)}
-      subtitle={joinDetails(`${formatRelativeDate(date)} ${formatLocalTime(task.start)}`, formatDuration(task.durationMin))}
+      subtitle={joinDetails(
+        `${formatRelativeDate(date)} ${formatLocalTime(task.start)}`,
+        formatDuration(task.durationMin),
+      )}
       headerAction={
         <View style={styles.badges}>
           <TaskStatusBadge status={task.status} />

@@ -1,5 +1,3 @@
-
-
 import { RestrictionBanner } from '../../components/applications/RestrictionBanner';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { GradientScreen } from '../../components/layout/GradientScreen';
@@ -22,7 +20,6 @@ import { addLocalDays } from '../../utils/dates';
 
 /** The crew's first tab, and a manager's MyDay. */
 export function TodayScreen() {
-  
   const { formatDate } = useFormat();
   const greeting = useGreeting();
   const today = useToday();

@@ -21,10 +21,20 @@ export function ClockInReviewScreen({ navigation }: StackScreenProps<'ClockInRev
       getSectionTitle={(entry) => formatRelativeDate(entry.workDate)}
       renderRow={(entry) => <TimeEntryRow entry={entry} isDateHidden />}
       emptyState={
-        <EmptyState icon="clock-check-outline" title={t('timeEntries.review.emptyTitle')} message={t('timeEntries.review.emptyMessage')} />
+        <EmptyState
+          icon="clock-check-outline"
+          title={t('timeEntries.review.emptyTitle')}
+          message={t('timeEntries.review.emptyMessage')}
+        />
       }
       actions={
-        <Button label={t('timeEntries.form.addTitle')} icon="plus" variant="outline" flex={1} onPress={() => navigation.navigate('TimeEntryForm')} />
+        <Button
+          label={t('timeEntries.form.addTitle')}
+          icon="plus"
+          variant="outline"
+          flex={1}
+          onPress={() => navigation.navigate('TimeEntryForm')}
+        />
       }
     />
   );

@@ -20,14 +20,22 @@ import { useAttendance } from '../../hooks/timeEntries/useAttendance';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { TimeEntryRead, UserRead } from '../../types/api';
 
-function AttendanceCard({ presentCount, expectedCount }: { presentCount: number; expectedCount: number }) {
+function AttendanceCard({
+  presentCount,
+  expectedCount,
+}: {
+  presentCount: number;
+  expectedCount: number;
+}) {
   const { t } = useTranslation();
   const label = t('timeEntries.attendance.countLabel');
   return (
     <Card>
       <Row>
         <FlexColumn>
-          <AppText variant="title">{t('timeEntries.attendance.count', { presentCount, expectedCount })}</AppText>
+          <AppText variant="title">
+            {t('timeEntries.attendance.count', { presentCount, expectedCount })}
+          </AppText>
           <AppText variant="secondary">{label}</AppText>
         </FlexColumn>
         <IconTile icon="account-group-outline" size={52} />
@@ -78,15 +86,32 @@ export function CrewOnSiteScreen({ navigation }: StackScreenProps<'CrewOnSite'>)
   }
 
   return (
-    <ScrollScreen title={t('timeEntries.attendance.title')} subtitle={formatDate(today, 'long')} query={attendance}>
+    <ScrollScreen
+      title={t('timeEntries.attendance.title')}
+      subtitle={formatDate(today, 'long')}
+      query={attendance}
+    >
       {expectedCount + closedEntries.length === 0 ? (
-        <EmptyState icon="account-group-outline" title={t('timeEntries.attendance.emptyTitle')} message={t('timeEntries.attendance.emptyMessage')} />
+        <EmptyState
+          icon="account-group-outline"
+          title={t('timeEntries.attendance.emptyTitle')}
+          message={t('timeEntries.attendance.emptyMessage')}
+        />
       ) : (
         <AttendanceCard presentCount={openEntries.length} expectedCount={expectedCount} />
       )}
-      <CrewSection title={t('timeEntries.attendance.expected')} rows={missingUsers.map(renderMissingUser)} />
-      <CrewSection title={t('timeEntries.attendance.clockedIn')} rows={openEntries.map(renderEntry)} />
-      <CrewSection title={t('timeEntries.attendance.clockedOut')} rows={closedEntries.map(renderEntry)} />
+      <CrewSection
+        title={t('timeEntries.attendance.expected')}
+        rows={missingUsers.map(renderMissingUser)}
+      />
+      <CrewSection
+        title={t('timeEntries.attendance.clockedIn')}
+        rows={openEntries.map(renderEntry)}
+      />
+      <CrewSection
+        title={t('timeEntries.attendance.clockedOut')}
+        rows={closedEntries.map(renderEntry)}
+      />
     </ScrollScreen>
   );
 }

@@ -17,11 +17,21 @@ import { useTimeEntry } from '../../hooks/timeEntries/useTimeEntries';
 import { useTimeEntryActions } from '../../hooks/timeEntries/useTimeEntryActions';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { TimeEntryRead } from '../../types/api';
-import { buildCorrectionValues, buildTimeEntrySchema, type TimeEntryFormValues } from '../../utils/timeEntryForm';
+import {
+  buildCorrectionValues,
+  buildTimeEntrySchema,
+  type TimeEntryFormValues,
+} from '../../utils/timeEntryForm';
 
 const REASON_NAMES = ['forgotClockIn', 'forgotClockOut', 'phone'] as const;
 
-function TimeEntryForm({ entry, userId = null }: { entry?: TimeEntryRead; userId?: string | null }) {
+function TimeEntryForm({
+  entry,
+  userId = null,
+}: {
+  entry?: TimeEntryRead;
+  userId?: string | null;
+}) {
   const { t } = useTranslation();
   const { timezone } = useCourse();
   const today = useToday();
@@ -41,7 +51,11 @@ function TimeEntryForm({ entry, userId = null }: { entry?: TimeEntryRead; userId
     },
   });
   return (
-    <FormScreen form={form} title={t(entry ? 'timeEntries.form.editTitle' : 'timeEntries.form.addTitle')} subtitle={entry?.userName}>
+    <FormScreen
+      form={form}
+      title={t(entry ? 'timeEntries.form.editTitle' : 'timeEntries.form.addTitle')}
+      subtitle={entry?.userName}
+    >
       <RejectionBanner recordId={entry?.id} />
       <ShiftTimesSection entry={originalEntry} />
       <FormSection title={t('timeEntries.form.why')}>
@@ -49,7 +63,12 @@ function TimeEntryForm({ entry, userId = null }: { entry?: TimeEntryRead; userId
           {REASON_NAMES.map((name) => {
             const reason = t(`timeEntries.form.reasons.${name}`);
             return (
-              <Chip key={name} label={reason} isSelected={form.values.reason === reason} onPress={() => form.setFieldValue('reason', reason)} />
+              <Chip
+                key={name}
+                label={reason}
+                isSelected={form.values.reason === reason}
+                onPress={() => form.setFieldValue('reason', reason)}
+              />
             );
           })}
         </Row>
@@ -63,6 +82,7 @@ export function TimeEntryFormScreen({ route }: StackScreenProps<'TimeEntryForm'>
   const { entryId, userId } = route.params ?? {};
   const { t } = useTranslation();
   const query = useTimeEntry(entryId);
-  if (entryId && !query.data) return <ScrollScreen title={t('timeEntries.form.editTitle')} query={query} />;
+  if (entryId && !query.data)
+    return <ScrollScreen title={t('timeEntries.form.editTitle')} query={query} />;
   return <TimeEntryForm key={entryId} entry={query.data} userId={userId} />;
 }

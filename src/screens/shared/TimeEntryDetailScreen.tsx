@@ -54,14 +54,21 @@ export function TimeEntryDetailScreen({ route, navigation }: StackScreenProps<'T
       query={query}
       headerAction={
         isManager && (
-          <IconButton icon="trash-can-outline" label={t('timeEntries.delete')} color="textSecondary" onPress={() => setIsDeleteSheetOpen(true)} />
+          <IconButton
+            icon="trash-can-outline"
+            label={t('timeEntries.delete')}
+            color="textSecondary"
+            onPress={() => setIsDeleteSheetOpen(true)}
+          />
         )
       }
       actions={
         isManager && (
           <>
             <Button
-              label={t(isMissingClockOut(entry) ? 'timeEntries.setClockOut' : 'timeEntries.correct')}
+              label={t(
+                isMissingClockOut(entry) ? 'timeEntries.setClockOut' : 'timeEntries.correct',
+              )}
               variant={canApprove ? 'outline' : 'primary'}
               flex={2}
               onPress={() => navigation.navigate('TimeEntryForm', { entryId })}
@@ -71,7 +78,9 @@ export function TimeEntryDetailScreen({ route, navigation }: StackScreenProps<'T
                 label={t('timeEntries.approve')}
                 icon="check"
                 flex={3}
-                onPress={() => reviewEntry(entry).then(() => closeScreen(t('timeEntries.approved')), showError)}
+                onPress={() =>
+                  reviewEntry(entry).then(() => closeScreen(t('timeEntries.approved')), showError)
+                }
               />
             )}
           </>
@@ -93,7 +102,9 @@ export function TimeEntryDetailScreen({ route, navigation }: StackScreenProps<'T
         title={t('timeEntries.deleteTitle')}
         message={t('timeEntries.deleteMessage')}
         isReasonRequired
-        onDelete={(reason) => deleteEntry(entry, reason).then(() => closeScreen(t('timeEntries.deleted')), showError)}
+        onDelete={(reason) =>
+          deleteEntry(entry, reason).then(() => closeScreen(t('timeEntries.deleted')), showError)
+        }
         onClose={() => setIsDeleteSheetOpen(false)}
       />
     </ScrollScreen>
