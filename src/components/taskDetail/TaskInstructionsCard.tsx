@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat';
 import { spacing } from '../../theme/metrics';
 import type { MachineRead } from '../../types/api';
-import { MACHINE_ICONS } from '../../utils/machines';
+import { getMachineStatus, MACHINE_ICONS } from '../../utils/machines';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
@@ -34,7 +34,7 @@ export function TaskInstructionsCard({ machine, notes }: TaskInstructionsCardPro
                   reading: formatQuantity('meterHours', machine.hourMeter),
                 })}
               </AppText>
-              <MachineStatusBadge machine={machine} />
+              <MachineStatusBadge status={getMachineStatus(machine)} />
             </Row>
           </FlexColumn>
         </Row>

@@ -27,7 +27,7 @@ export function ClockInPositionCard({ entry }: { entry: TimeEntryRead }) {
     return t('timeEntries.position.outside', { distance: formatDistance(boundaryDistanceM) });
   }
 
-  const tone = entry.flags.includes('offSite') ? 'warning' : 'success';
+  const tone = entry.flags.includes('offSite') ? 'danger' : 'success';
   return (
     <>
       <SectionHeader title={t('timeEntries.position.title')} />

@@ -4,7 +4,15 @@ import { notificationAsync } from 'expo-haptics';
 
 import { OFF_SITE_POSITION, ON_SITE_POSITION } from '../../../dev/fakes/location';
 import { pressButton } from '../../../dev/testing/interactions';
-import { adapters, advanceTime, renderApp, restartApp, server, setOnline, user } from '../../../dev/testing/renderApp';
+import {
+  adapters,
+  advanceTime,
+  renderApp,
+  restartApp,
+  server,
+  setOnline,
+  user,
+} from '../../../dev/testing/renderApp';
 
 const MONDAY_CLOCK_IN = '2027-06-14T09:30:00Z';
 
@@ -97,7 +105,6 @@ describe('waiting for GPS', () => {
     await advanceTime(1);
 
     expect(server.timeEntries.records).toMatchObject([ON_SITE_POSITION]);
-    
   });
 
   test('sends no position after 10 s', async () => {
@@ -109,7 +116,9 @@ describe('waiting for GPS', () => {
   test('sends the clock-in after the app was killed', async () => {
     await restartApp();
 
-    expect(server.timeEntries.records).toMatchObject([{ clockIn: expect.stringMatching(/^2027-06-15T10:42:00/) }]);
+    expect(server.timeEntries.records).toMatchObject([
+      { clockIn: expect.stringMatching(/^2027-06-15T10:42:00/) },
+    ]);
   });
 });
 

@@ -3,7 +3,14 @@ import { notificationAsync } from 'expo-haptics';
 
 import { NOW, TODAY, TOMORROW } from '../../../dev/testing/clock';
 import { fillField, pressButton } from '../../../dev/testing/interactions';
-import { advanceTime, openScreen, renderApp, restartApp, server, setOnline } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  openScreen,
+  renderApp,
+  restartApp,
+  server,
+  setOnline,
+} from '../../../dev/testing/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
 import * as colors from '../../theme/colors';
 
@@ -27,7 +34,10 @@ test('records when a task was started', async () => {
 
   await pressButton('Start');
 
-  expect(task).toMatchObject({ status: 'inProgress', startedAt: expect.stringMatching(/T10:42:00/) });
+  expect(task).toMatchObject({
+    status: 'inProgress',
+    startedAt: expect.stringMatching(/T10:42:00/),
+  });
 });
 
 test('records when a task was finished', async () => {
@@ -197,7 +207,10 @@ test.each([
 
   await pressButton(label);
 
-  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: expectedName, params: { taskId: task.id, machineId } });
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: expectedName,
+    params: { taskId: task.id, machineId },
+  });
 });
 
 test("does not offer to start tomorrow's task", async () => {

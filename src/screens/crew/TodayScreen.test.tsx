@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { NOW, TOMORROW } from '../../../dev/testing/clock';
 import { pressButton } from '../../../dev/testing/interactions';
-import { advanceTime, openScreen, renderApp, restartApp, server, setOnline } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  openScreen,
+  renderApp,
+  restartApp,
+  server,
+  setOnline,
+} from '../../../dev/testing/renderApp';
 
 const NO_PLAN_TEXT = 'No plan published for today yet.';
 const YESTERDAY_AFTERNOON = new Date('2027-06-14T19:00:00Z');
@@ -57,11 +64,17 @@ test('sorts tasks by start time', async () => {
 });
 
 test("shows a task's type, area, machine and notes", async () => {
-  addOwnTask({ areaId: server.areas.addArea().id, machineId: server.machines.addMachine().id, notes: 'Skip 4.' });
+  addOwnTask({
+    areaId: server.areas.addArea().id,
+    machineId: server.machines.addMachine().id,
+    notes: 'Skip 4.',
+  });
 
   await renderApp({ role: 'crew' });
 
-  expect(await screen.findByRole('button', { name: /Mow greens.*Green 1 · Triplex 1.*Skip 4\./ })).toBeVisible();
+  expect(
+    await screen.findByRole('button', { name: /Mow greens.*Green 1 · Triplex 1.*Skip 4\./ }),
+  ).toBeVisible();
 });
 
 test("shows the day's notice", async () => {

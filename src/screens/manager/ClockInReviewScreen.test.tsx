@@ -28,7 +28,11 @@ test('removes an entry that was approved offline', async () => {
 });
 
 test('removes an entry whose clock-out was set offline', async () => {
-  server.timeEntries.addTimeEntry({ clockIn: '2027-06-14T09:30:00Z', flags: ['autoOpen'], needsReview: true });
+  server.timeEntries.addTimeEntry({
+    clockIn: '2027-06-14T09:30:00Z',
+    flags: ['autoOpen'],
+    needsReview: true,
+  });
   await openReviewList();
   await setOnline(false);
   await pressButton(/Tom Olsen/);

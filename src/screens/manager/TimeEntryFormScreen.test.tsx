@@ -29,7 +29,11 @@ test("adds a missed shift with the person's usual hours", async () => {
   await saveWithReason();
 
   expect(server.timeEntries.records).toMatchObject([
-    { userId: server.accounts.crew.id, clockIn: '2027-06-14T09:30:00.000Z', clockOut: '2027-06-14T17:30:00.000Z' },
+    {
+      userId: server.accounts.crew.id,
+      clockIn: '2027-06-14T09:30:00.000Z',
+      clockOut: '2027-06-14T17:30:00.000Z',
+    },
   ]);
 });
 
@@ -40,7 +44,9 @@ test('clocks in a person who is still at work', async () => {
   await pickDateOrTime('Clock-in', '05:45');
   await saveWithReason();
 
-  expect(server.timeEntries.records).toMatchObject([{ clockIn: '2027-06-15T09:45:00.000Z', clockOut: null }]);
+  expect(server.timeEntries.records).toMatchObject([
+    { clockIn: '2027-06-15T09:45:00.000Z', clockOut: null },
+  ]);
 });
 
 test('sends only the changed time and the reason', async () => {
@@ -49,7 +55,10 @@ test('sends only the changed time and the reason', async () => {
   await pickDateOrTime('Clock-out', '15:00');
   await saveWithReason();
 
-  expect(server.listRequests('PATCH /time-entries/{id}')[0].body).toEqual({ clockOut: '2027-06-14T19:00:00.000Z', reason: 'Phone problem' });
+  expect(server.listRequests('PATCH /time-entries/{id}')[0].body).toEqual({
+    clockOut: '2027-06-14T19:00:00.000Z',
+    reason: 'Phone problem',
+  });
 });
 
 test('puts a clock-out before the clock-in on the next day', async () => {

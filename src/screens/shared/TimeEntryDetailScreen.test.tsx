@@ -30,7 +30,11 @@ test('explains a flag', async () => {
 });
 
 test('calls an autoOpen shift with a clock-out "Past midnight"', async () => {
-  await openEntry({ clockIn: '2027-06-15T02:00:00Z', clockOut: '2027-06-15T06:00:00Z', flags: ['autoOpen'] });
+  await openEntry({
+    clockIn: '2027-06-15T02:00:00Z',
+    clockOut: '2027-06-15T06:00:00Z',
+    flags: ['autoOpen'],
+  });
 
   expect(screen.getByText('Past midnight')).toBeVisible();
 });
@@ -57,11 +61,16 @@ test('deletes a shift with a reason', async () => {
   await fillField(i18n.t('corrections.deletionReason'), 'Duplicate');
   await pressButton(i18n.t('corrections.confirmDeletion'));
 
-  expect(server.listRequests('DELETE /time-entries/{id}')).toMatchObject([{ id: entry.id, query: { reason: 'Duplicate' } }]);
+  expect(server.listRequests('DELETE /time-entries/{id}')).toMatchObject([
+    { id: entry.id, query: { reason: 'Duplicate' } },
+  ]);
 });
 
 test('offers crew no way to change their shift', async () => {
-  await openEntry({ userId: server.accounts.crew.id, flags: ['offSite'], needsReview: true }, 'crew');
+  await openEntry(
+    { userId: server.accounts.crew.id, flags: ['offSite'], needsReview: true },
+    'crew',
+  );
 
   expect(screen.queryByRole('button', { name: /Correct|Approve|Delete/ })).toBeNull();
 });
