@@ -33,7 +33,9 @@ test('Today, clocked in', async ({ page }) => {
   const crew = await getDemoAccount('crew');
   const [entry] = (await callApi(crew, 'GET /time-entries')).items;
   const clockIn = new Date(Date.now() - 74 * 60_000).toISOString();
-  const items = [{ ...entry, clockIn, clockOut: null, minutes: null, flags: [], boundaryDistanceM: 0 }];
+  const items = [
+    { ...entry, clockIn, clockOut: null, minutes: null, flags: [], boundaryDistanceM: 0 },
+  ];
   await stubResponse(page, 'GET /time-entries', { items, nextCursor: null });
   await openDemoDay(page);
   await captureScreen(page, 'today');
@@ -112,7 +114,9 @@ test('Task Detail', async ({ page, context }) => {
 test('long names and an upcoming day', async ({ page }) => {
   const { admin, crew } = await createCourse();
   await callApi(crew, 'PATCH /me', { name: 'Maximiliano-Bartolomé Fernández de la Cruz' });
-  const machine = await callApi(admin, 'POST /machines', { name: 'Five-gang lightweight fairway mower, number 12' });
+  const machine = await callApi(admin, 'POST /machines', {
+    name: 'Five-gang lightweight fairway mower, number 12',
+  });
   const task = {
     assigneeId: crew.user.id,
     machineId: machine.id,
@@ -121,7 +125,9 @@ test('long names and an upcoming day', async ({ page }) => {
   };
   await publishTask(admin, task);
   await publishTask(admin, task, addLocalDays(await getCourseDate(crew), 1));
-  const entry = await callApi(crew, 'POST /time-entries', { clockIn: new Date(Date.now() - 38_700_000) });
+  const entry = await callApi(crew, 'POST /time-entries', {
+    clockIn: new Date(Date.now() - 38_700_000),
+  });
   await callApi(crew, `POST /time-entries/${entry.id}/clock-out`, {});
   await openApp(page, crew);
   await getText(page, 'Coming up').waitFor();

@@ -6,7 +6,7 @@ import { callApi, createCourse } from './support/accounts';
 import { getButton, getText, openApp, openScreen, pickDateOrTime } from './support/app';
 import { listTodaysTasks, publishTask, startSwipe } from './support/today';
 
-const { EXTERNAL_DATA_DIRECTORY } = process.env;
+const EXTERNAL_DATA_DIRECTORY = process.env.EXTERNAL_DATA_DIRECTORY;
 /** 2 km north of the browser's default position. */
 const OFF_SITE_POSITION = { latitude: 41.3423, longitude: -73.8921, accuracy: 5 };
 const OFF_SITE_WARNING = 'You clocked in away from the course.';
@@ -21,17 +21,24 @@ async function listTimeEntries(account) {
   return (await callApi(account, 'GET /time-entries')).items;
 }
 
-test('check 3: one tap inside the boundary clocks in with a position and no flags', async ({ page }) => {
+test('check 3: one tap inside the boundary clocks in with a position and no flags', async ({
+  page,
+}) => {
   const { crew } = await createCourseWithBoundary();
   await openApp(page, crew);
 
   await getButton(page, 'Clock in').click();
 
   await expect(getButton(page, 'Clock out')).toBeVisible();
-  await expect.poll(() => listTimeEntries(crew)).toMatchObject([{ lat: 41.3243, lon: -73.8921, flags: [] }]);
+  await expect
+    .poll(() => listTimeEntries(crew))
+    .toMatchObject([{ lat: 41.3243, lon: -73.8921, flags: [] }]);
 });
 
-test('check 4: a clock-in 2 km away is saved as offSite, with a warning', async ({ page, context }) => {
+test('check 4: a clock-in 2 km away is saved as offSite, with a warning', async ({
+  page,
+  context,
+}) => {
   const { crew } = await createCourseWithBoundary();
   await context.setGeolocation(OFF_SITE_POSITION);
   await openApp(page, crew);
@@ -79,7 +86,9 @@ test('a manager sets a forgotten clock-out from the review list', async ({ page 
   await getButton(page, 'Forgot to clock out').click();
   await getButton(page, 'Save').click();
 
-  await expect.poll(() => listTimeEntries(crew)).toMatchObject([{ minutes: 570, needsReview: false }]);
+  await expect
+    .poll(() => listTimeEntries(crew))
+    .toMatchObject([{ minutes: 570, needsReview: false }]);
 });
 
 test.describe('on Hollow Brook', () => {
@@ -88,7 +97,10 @@ test.describe('on Hollow Brook', () => {
   async function importCourse(admin) {
     const name = 'us-hollow-brook.geojson';
     const formData = new FormData();
-    formData.append('file', new File([await readFile(`${EXTERNAL_DATA_DIRECTORY}/courses/${name}`)], name));
+    formData.append(
+      'file',
+      new File([await readFile(`${EXTERNAL_DATA_DIRECTORY}/courses/${name}`)], name),
+    );
     await callApi(admin, 'POST /areas/import', formData);
     return (await callApi(admin, 'GET /areas')).items;
   }
@@ -101,7 +113,10 @@ test.describe('on Hollow Brook', () => {
     }).toPass();
   }
 
-  test('a morning runs from publishing a task to finishing it offline', async ({ page, context }) => {
+  test('a morning runs from publishing a task to finishing it offline', async ({
+    page,
+    context,
+  }) => {
     const { admin, manager, crew } = await createCourse();
     const green = (await importCourse(admin)).find(({ name }) => name === 'Green 7');
     await openApp(page, crew);
@@ -115,14 +130,18 @@ test.describe('on Hollow Brook', () => {
 
     await test.step('clock in on the course', async () => {
       await getButton(page, 'Clock in').click();
-      await expect.poll(() => listTimeEntries(crew)).toMatchObject([{ flags: [], boundaryDistanceM: 0 }]);
+      await expect
+        .poll(() => listTimeEntries(crew))
+        .toMatchObject([{ flags: [], boundaryDistanceM: 0 }]);
     });
 
     await test.step('clock in 2 km away', async () => {
       await pressClockUntil(page, 'Clock out', 'Clock in');
       await context.setGeolocation(OFF_SITE_POSITION);
       await pressClockUntil(page, 'Clock in', 'Clock out');
-      await expect.poll(() => listTimeEntries(crew)).toMatchObject([{ flags: ['offSite'] }, { flags: [] }]);
+      await expect
+        .poll(() => listTimeEntries(crew))
+        .toMatchObject([{ flags: ['offSite'] }, { flags: [] }]);
     });
 
     await test.step('finish the task offline', async () => {

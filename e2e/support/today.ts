@@ -16,7 +16,9 @@ export async function listTodaysTasks(account: LoginResponse) {
 
 /** Publishes a plan with one task. The defaults are "Mow greens" and the course's date. */
 export async function publishTask(manager: LoginResponse, fields: object, date?: string) {
-  const plan = await callApi(manager, 'POST /plans', { date: date ?? await getCourseDate(manager) });
+  const plan = await callApi(manager, 'POST /plans', {
+    date: date ?? (await getCourseDate(manager)),
+  });
   const task = { type: 'Mow greens', start: '06:15', durationMin: 150, ...fields };
   await callApi(manager, `PATCH /plans/${plan.id}`, { upsertTasks: [task] });
   await callApi(manager, `POST /plans/${plan.id}/publish`);

@@ -36,9 +36,8 @@ export function summarizeAttendance({
     .filter(({ startDate, endDate }) => startDate <= date && date <= endDate)
     .map(({ userId }) => userId);
   const scheduledUsers = users.filter(
-    ({ id, active, role, workingDays }) =>
-      active &&
-      role === 'crew' &&
+    ({ id, active, invitationPending, role, workingDays }) =>
+      active && !invitationPending && role === 'crew' &&
       workingDays.includes(getIsoWeekday(date)) &&
       !absentIds.includes(id),
   );
