@@ -37,7 +37,9 @@ export function summarizeAttendance({
     .map(({ userId }) => userId);
   const scheduledUsers = users.filter(
     ({ id, active, invitationPending, role, workingDays }) =>
-      active && !invitationPending && role === 'crew' &&
+      active &&
+      !invitationPending &&
+      role === 'crew' &&
       workingDays.includes(getIsoWeekday(date)) &&
       !absentIds.includes(id),
   );
