@@ -15,6 +15,8 @@ const VARIANTS = [
 export async function captureScreen(page: Page, name: string, { height = PHONE_HEIGHT } = {}) {
   for (const { colorScheme, language, width } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
+    // Chromium reports the new scheme on the next frame, unless a render has read it before then.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.setViewportSize({ width, height });
     await page.evaluate((code) => void window.i18n.changeLanguage(code), language);
     await page.waitForTimeout(LAYOUT_DELAY_MS);

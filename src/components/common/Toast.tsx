@@ -9,8 +9,8 @@ import { Icon } from './Icon';
 import { Row } from './Row';
 import { TextLink, type Action } from './TextLink';
 
-/** Keeps the toast above a tab bar or an action bar. */
-const BOTTOM_OFFSET = 92;
+/** Keeps the toast above a tab bar and an action bar together. */
+const BOTTOM_OFFSET = 150;
 
 const TONE_ICONS = {
   success: 'check-circle',

@@ -33,7 +33,7 @@ export function FieldFrame({ label, hint, isOptional, error, children }: FieldFr
   const { t } = useTranslation();
   return (
     <View style={styles.field}>
-      <Row gap={0} isWrapping style={styles.label}>
+      <Row gap={6} isWrapping>
         <AppText variant="label">{label}</AppText>
         {isOptional && <AppText variant="secondary">{t('common.optional')}</AppText>}
       </Row>
@@ -62,7 +62,6 @@ export function FieldRow({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  label: { columnGap: 6 },
   error: { alignItems: 'flex-start' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
   cell: { flexGrow: 1, flexShrink: 1 },
