@@ -3,6 +3,11 @@ const THOUSANDS_PATTERN = /^-?[1-9]\d{0,2},\d{3}$/;
 /** More digits than anyone types, and fewer than a unit conversion's rounding error reaches. */
 const INPUT_SIGNIFICANT_DIGITS = 12;
 const EXACT_FRACTION_DIGITS = 8;
+/** Unlike String(), it never writes an exponent, which parseDecimal would reject. */
+const INPUT_FORMAT = new Intl.NumberFormat('en-US', {
+  useGrouping: false,
+  maximumFractionDigits: EXACT_FRACTION_DIGITS,
+});
 
 /** "5,000" is five thousand to some users and five to others. */
 export function isAmbiguousDecimal(text: string): boolean {
@@ -33,7 +38,7 @@ export function formatInputNumber(
     fractionDigits === undefined
       ? value.toPrecision(INPUT_SIGNIFICANT_DIGITS)
       : value.toFixed(fractionDigits);
-  return String(Number(roundedText));
+  return INPUT_FORMAT.format(Number(roundedText)).replace(/^-0$/, '0');
 }
 
 export function roundNumber(value: number, fractionDigits: number): number {
