@@ -22,9 +22,12 @@ export async function saveRecordEdit(queue: WriteQueue, edit: Write): Promise<vo
     if (rejectedWrite.route !== creationRoute) await queue.enqueueWrite(edit);
     return;
   }
+  const body = { ...rejectedWrite.body, ...edit.body };
+  const mediaKeys = [...new Set([...(rejectedWrite.mediaKeys ?? []), ...(edit.mediaKeys ?? [])])];
   const mergedFields = {
-    body: { ...rejectedWrite.body, ...edit.body },
-    mediaKeys: [...new Set([...(rejectedWrite.mediaKeys ?? []), ...(edit.mediaKeys ?? [])])],
+    body,
+    // An image that the edit replaces may be the cause of the rejection.
+    mediaKeys: mediaKeys.filter((mediaKey) => JSON.stringify(body).includes(mediaKey)),
     summary: edit.summary,
   };
   await queue.replaceRejectedWrite(

@@ -14,36 +14,34 @@ import { TextField } from '../../components/forms/TextField';
 import { useCourse } from '../../context/AccountContext';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useToast } from '../../context/ToastContext';
-import { useSaveBranding } from '../../hooks/branding/useSaveBranding';
+import { useCourseActions } from '../../hooks/course/useCourseActions';
 import { useForm } from '../../hooks/forms/useForm';
 import { useDraftImages } from '../../hooks/media/useDraftImages';
 import { parseHexColor } from '../../utils/brandColor';
 import { buildBrandingSchema, getBranding } from '../../utils/brandingForm';
+import { pickChangedFields } from '../../utils/records';
 
 export function BrandingScreen() {
   const { t } = useTranslation();
   const course = useCourse();
   const { photos } = useAdapters();
   const showToast = useToast();
-  const saveBranding = useSaveBranding();
+  const { updateCourse } = useCourseActions();
   const { isImporting, importImages, deleteImages } = useDraftImages();
+  const savedBranding = getBranding(course);
   const form = useForm({
-    initialValues: getBranding(course),
+    initialValues: savedBranding,
     schema: buildBrandingSchema(),
     draftName: 'branding',
     async onSubmit(values) {
-      await saveBranding({
-        ...values,
-        brandColor: parseHexColor(values.brandColor) ?? course.brandColor,
-      });
+      const brandColor = parseHexColor(values.brandColor) ?? course.brandColor;
+      await updateCourse(pickChangedFields(savedBranding, { ...values, brandColor }));
       showToast({ message: t('branding.saved') });
     },
   });
   const { logoKey } = form.values;
   const color = parseHexColor(form.values.brandColor);
-  const logo = logoKey
-    ? { mediaKey: logoKey, isDraft: logoKey !== getBranding(course).logoKey }
-    : null;
+  const logo = logoKey ? { mediaKey: logoKey, isDraft: logoKey !== savedBranding.logoKey } : null;
 
   function deleteDraftLogo(): void {
     if (logo?.isDraft) deleteImages([logo.mediaKey]);
