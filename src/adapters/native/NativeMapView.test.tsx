@@ -109,8 +109,19 @@ test('applies bounds that were requested before the map was ready', async () => 
   await act(async () => ref.current.showBounds({ south: 10, west: 20, north: 12, east: 24 }));
 
   await fireEvent(screen.getByLabelText('Map'), 'mapReady');
+  await fireEvent(screen.getByLabelText('Map'), 'layout', {
+    nativeEvent: { layout: { height: 200 } },
+  });
 
   expect(mockAnimateToRegion.mock.calls).toEqual([
     [{ latitude: 11, longitude: 22, latitudeDelta: 2, longitudeDelta: 4 }, 350],
   ]);
+});
+
+test('does not move the camera of a map that has no size yet', async () => {
+  await render(<NativeMapView {...BASE_PROPS} />);
+
+  await fireEvent(screen.getByLabelText('Map'), 'mapReady');
+
+  expect(mockAnimateToRegion).not.toHaveBeenCalled();
 });

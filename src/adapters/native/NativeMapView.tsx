@@ -111,6 +111,7 @@ export function NativeMapView({
 }: MapViewProps) {
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
+  const [hasSize, setHasSize] = useState(false);
   const [initialRegion] = useState(() => convertToRegion(initialBounds));
   const [requestedRegion, setRequestedRegion] = useState(initialRegion);
   const isAnimated = !useReducedMotion() && requestedRegion !== initialRegion;
@@ -120,12 +121,12 @@ export function NativeMapView({
     () => ({ showBounds: (bounds) => setRequestedRegion(convertToRegion(bounds)) }),
     [],
   );
-  // Google Maps takes padding and camera moves only once it is ready.
+  // Google Maps ignores a camera move before it is ready, and on Android throws without a size.
   useEffect(() => {
-    if (isReady) {
+    if (isReady && hasSize) {
       mapRef.current?.animateToRegion(requestedRegion, isAnimated ? CAMERA_DURATION_MS : 0);
     }
-  }, [isReady, requestedRegion, isAnimated]);
+  }, [isReady, hasSize, requestedRegion, isAnimated]);
 
   return (
     <MapView
@@ -134,7 +135,7 @@ export function NativeMapView({
       provider={PROVIDER_GOOGLE}
       mapType="satellite"
       initialRegion={initialRegion}
-      mapPadding={isReady && insets ? { ...insets, left: 0, right: 0 } : undefined}
+      mapPadding={insets && { ...insets, left: 0, right: 0 }}
       paddingAdjustmentBehavior="never"
       showsUserLocation={Boolean(userPosition)}
       showsMyLocationButton={false}
@@ -142,6 +143,7 @@ export function NativeMapView({
       pitchEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}
+      onLayout={({ nativeEvent }) => setHasSize(nativeEvent.layout.height > 0)}
       onMapReady={() => setIsReady(true)}
       onPress={({ nativeEvent }) => {
         // A marker's press event bubbles up to the map.
