@@ -25,7 +25,10 @@ async function openDemoIssue(page: Page, description: string) {
 test('map and list', async ({ page }) => {
   await openDemoMap(page, 'manager');
   await captureScreen(page, 'map');
-  const { x, y, width, height } = await getButton(page, 'Open: Leaking head, back left').boundingBox();
+  const { x, y, width, height } = await getButton(
+    page,
+    'Open: Leaking head, back left',
+  ).boundingBox();
   await page.mouse.click(x + width / 2, y + height + 1);
   await captureScreen(page, 'map-area');
   await getButton(page, 'Issue list').click();

@@ -4,7 +4,15 @@ import type { LoginResponse } from '../src/types/api';
 import { callApi } from './support/accounts';
 import { chooseOption, getButton, getText, openApp, openScreen, openTab } from './support/app';
 import {
-  buildJpeg, chooseImage, createCourseWithGreen, DEVICE_POSITION, downloadMedia, dragElement, inspectImage, sendReport, takePhoto,
+  buildJpeg,
+  chooseImage,
+  createCourseWithGreen,
+  DEVICE_POSITION,
+  downloadMedia,
+  dragElement,
+  inspectImage,
+  sendReport,
+  takePhoto,
 } from './support/issues';
 
 async function openMap(page: Page, role = 'crew') {
@@ -42,7 +50,11 @@ async function openViewer(page: Page) {
   return page.getByLabel('Enlarged photo');
 }
 
-test('check 7: an issue reported offline with two photos reaches the map after reconnecting', async ({ page, context, browser }) => {
+test('check 7: an issue reported offline with two photos reaches the map after reconnecting', async ({
+  page,
+  context,
+  browser,
+}) => {
   const { manager } = await openMap(page);
   await context.setOffline(true);
 
@@ -61,7 +73,10 @@ test('check 7: an issue reported offline with two photos reaches the map after r
   await openTab(managerPage, 'Map');
   await getButton(managerPage, 'Open: Irrigation').click();
   for (const name of ['Photo 1 of 2', 'Photo 2 of 2']) {
-    await expect(getButton(managerPage, name).locator('img')).toHaveJSProperty('naturalHeight', 512);
+    await expect(getButton(managerPage, name).locator('img')).toHaveJSProperty(
+      'naturalHeight',
+      512,
+    );
   }
   await managerPage.close();
 });
@@ -81,7 +96,9 @@ test('an issue with one photo takes five taps', async ({ page }) => {
   expect(await page.evaluate(() => window.tapCount)).toBe(5);
 });
 
-test('the phone stores a 4000 × 3000 photo with EXIF orientation 6 upright at 1536 × 2048', async ({ page }) => {
+test('the phone stores a 4000 × 3000 photo with EXIF orientation 6 upright at 1536 × 2048', async ({
+  page,
+}) => {
   await openReportForm(page);
 
   await chooseImage(page, 'Gallery', await buildJpeg(page, { width: 4000, height: 3000 }, 6));
@@ -96,7 +113,11 @@ test('a rotated photo is still upright on the server', async ({ page }) => {
   await sendReport(page);
 
   const photoUrl = await downloadMedia(crew, (await waitForIssue(crew)).photoKeys[0]);
-  expect(await inspectImage(page, photoUrl)).toEqual({ width: 1536, height: 2048, isTopRightRed: true });
+  expect(await inspectImage(page, photoUrl)).toEqual({
+    width: 1536,
+    height: 2048,
+    isTopRightRed: true,
+  });
 });
 
 test('a small photo is not enlarged', async ({ page }) => {
@@ -154,7 +175,9 @@ test('an issue converted to a task follows the status of that task', async ({ pa
   await sendReport(page);
   await getButton(page, 'Convert to task').click();
   await chooseOption(page, 'Assigned to', crew.user.name);
-  const conversion = page.waitForResponse((response) => response.url().endsWith('/task') && response.status() === 201);
+  const conversion = page.waitForResponse(
+    (response) => response.url().endsWith('/task') && response.status() === 201,
+  );
   await getButton(page, 'Add to plan').click();
   const task = await (await conversion).json();
 
@@ -173,5 +196,7 @@ test('branding stores the logo and the colour', async ({ page }) => {
   await page.getByRole('radio', { name: 'Navy' }).click();
   await getButton(page, 'Save').click();
 
-  await expect.poll(() => callApi(admin, 'GET /course')).toMatchObject({ brandColor: '#16294A', logoUrl: expect.stringMatching(/^\/media\//) });
+  await expect
+    .poll(() => callApi(admin, 'GET /course'))
+    .toMatchObject({ brandColor: '#16294A', logoUrl: expect.stringMatching(/^\/media\//) });
 });

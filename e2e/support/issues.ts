@@ -12,7 +12,13 @@ export const DEVICE_POSITION = { lat: 41.3243, lon: -73.8921 };
 export async function createCourseWithGreen() {
   const accounts = await createCourse();
   const { lat, lon } = DEVICE_POSITION;
-  const ring = [[0, -1], [1, 0], [0, 1], [-1, 0], [0, -1]].map(([x, y]) => [lon + x * 0.0002, lat + y * 0.0002]);
+  const ring = [
+    [0, -1],
+    [1, 0],
+    [0, 1],
+    [-1, 0],
+    [0, -1],
+  ].map(([x, y]) => [lon + x * 0.0002, lat + y * 0.0002]);
   await callApi(accounts.admin, 'PATCH /course', DEVICE_POSITION);
   await callApi(accounts.admin, 'POST /areas', {
     name: 'Green 7',
@@ -48,7 +54,11 @@ export async function dragElement(element: Locator, offset: { x: number; y: numb
 }
 
 /** Returns a blue JPEG whose stored top left quarter is red. */
-export async function buildJpeg(page: Page, size: { width: number; height: number }, exifOrientation = 1) {
+export async function buildJpeg(
+  page: Page,
+  size: { width: number; height: number },
+  exifOrientation = 1,
+) {
   const dataUrl = await page.evaluate(({ width, height }) => {
     const canvas = Object.assign(document.createElement('canvas'), { width, height });
     const context = canvas.getContext('2d');
