@@ -3,11 +3,11 @@ import { test, type Page } from '@playwright/test';
 import { callApi, createCourse, getDemoAccount } from './support/accounts';
 import { chooseOption, getButton, getField, getText, openApp, openScreen } from './support/app';
 import { stallRequests, stubError, stubResponse } from './support/network';
-import { createDraftPlan, getCourseDate, openPlanEditor } from './support/plans';
+import { createDraftPlan, getPlanDate, openPlanEditor } from './support/plans';
 import { captureScreen } from './support/screenshots';
 
 async function openDemoPlan(page: Page, dayOffset: number) {
-  await openPlanEditor(page, await getDemoAccount('manager'), getCourseDate(dayOffset));
+  await openPlanEditor(page, await getDemoAccount('manager'), getPlanDate(dayOffset));
   await getButton(page, 'Draft with AI').waitFor();
 }
 
@@ -46,7 +46,7 @@ test('draft with AI', async ({ page }) => {
 });
 
 test('draft instructions and work that does not fit', async ({ page }) => {
-  const date = getCourseDate(1);
+  const date = getPlanDate(1);
   const unscheduled = [
     { date, type: 'Mow rough', areaId: null, cause: 'rain' },
     { date, type: 'Spray greens', areaId: null, cause: 'noSprayWindow' },
@@ -75,7 +75,7 @@ test('delay, absence and notice', async ({ page }) => {
   await getButton(page, 'Close').click();
   await getText(page, 'Add a notice for the crew').click();
   await captureScreen(page, 'plan-notice');
-  await openScreen(page, 'AbsenceForm', { date: getCourseDate(1) });
+  await openScreen(page, 'AbsenceForm', { date: getPlanDate(1) });
   await chooseOption(page, 'Person', (await getDemoAccount('crew')).user.name);
   await captureScreen(page, 'absence-form');
 });
@@ -95,7 +95,8 @@ test('warnings, long names and sync states', async ({ page, context }) => {
   const { admin, manager, crew } = await createCourse();
   const assigneeId = crew.user.id;
   await callApi(admin, `PATCH /users/${assigneeId}`, { name: 'María de los Ángeles Fernández-Villaverde' });
-  const plan = await createDraftPlan(manager, getCourseDate(1), [
+  await callApi(admin, 'PATCH /course', { units: 'us' });
+  const plan = await createDraftPlan(manager, getPlanDate(1), [
     { type: 'Rake bunkers' },
     { assigneeId, type: 'Spray greens', durationMin: 300 },
     { assigneeId, type: 'Rebuild the sleeper wall behind the practice green', start: '10:00', durationMin: 240 },
@@ -117,15 +118,22 @@ test('warnings, long names and sync states', async ({ page, context }) => {
   await captureScreen(page, 'plan-publish-warnings');
 });
 
+test('drafting', async ({ page }) => {
+  await stallRequests(page, 'POST /ai/draft');
+  await openDemoPlan(page, 1);
+  await getButton(page, 'Draft with AI').click();
+  await captureScreen(page, 'plan-drafting');
+});
+
 test('loading', async ({ page }) => {
   await stallRequests(page, 'GET /plans');
-  await openPlanEditor(page, await getDemoAccount('manager'), getCourseDate());
+  await openPlanEditor(page, await getDemoAccount('manager'), getPlanDate());
   await captureScreen(page, 'plan-loading');
 });
 
 test('error', async ({ page }) => {
   await stubError(page, 'GET /plans');
-  await openPlanEditor(page, await getDemoAccount('manager'), getCourseDate());
+  await openPlanEditor(page, await getDemoAccount('manager'), getPlanDate());
   await getText(page, 'Couldn’t load this').waitFor();
   await captureScreen(page, 'plan-error');
 });
@@ -139,6 +147,7 @@ test('templates and absences', async ({ page }) => {
   await getText(page, 'Routine').waitFor();
   await captureScreen(page, 'task-templates');
   await getText(page, 'Mow fairways').click();
+  await getField(page, 'Name').waitFor();
   await captureScreen(page, 'task-template-form', { height: 2000 });
 });
 

@@ -3,7 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { addLocalDays, getWeekStart } from '../src/utils/dates';
 import { callApi, createCourse } from './support/accounts';
 import { chooseOption, getButton, getText, openApp, openPicker, openTab } from './support/app';
-import { createDraftPlan, getCourseDate, listPlans, openPlanEditor } from './support/plans';
+import { createDraftPlan, getPlanDate, listPlans, openPlanEditor } from './support/plans';
 
 const PUSH_TIMEOUT_MS = 60_000;
 
@@ -25,11 +25,11 @@ async function openPlanTabAndCountTaps(page: Page) {
 
 test('check 2: publishing a plan notifies the assignee and shows the task on Today', async ({ page, browser }) => {
   const { manager, crew, assigneeId } = await createStaffedCourse();
-  await createDraftPlan(manager, getCourseDate(), [{ assigneeId }]);
+  await createDraftPlan(manager, getPlanDate(), [{ assigneeId }]);
   const crewPage = await browser.newPage();
   await openApp(crewPage, crew);
   await expect(getText(crewPage, 'No plan published for today yet.')).toBeVisible();
-  await openPlanEditor(page, manager, getCourseDate());
+  await openPlanEditor(page, manager, getPlanDate());
 
   await getButton(page, 'Publish').click();
 
@@ -45,7 +45,7 @@ test('check 8: accepting 3 of 5 suggestions saves 3 tasks and publishes nothing'
     await callApi(manager, `PATCH /task-templates/${template.id}`, { active: false });
   }
   await callApi(manager, 'POST /task-templates', { name: 'Set up the range', intervalDays: 1 });
-  const weekStart = getWeekStart(getCourseDate(7), 1);
+  const weekStart = getWeekStart(getPlanDate(7), 1);
   await callApi(manager, 'POST /plans', { date: weekStart, scope: 'week' });
   await openPlanEditor(page, manager, weekStart);
   await getButton(page, 'Week').click();
@@ -65,7 +65,7 @@ test('check 8: accepting 3 of 5 suggestions saves 3 tasks and publishes nothing'
 
 test('copying the day before and publishing takes 4 taps', async ({ page }) => {
   const { manager, assigneeId } = await createStaffedCourse();
-  await createDraftPlan(manager, getCourseDate(-1), [{ assigneeId }]);
+  await createDraftPlan(manager, getPlanDate(-1), [{ assigneeId }]);
   await openApp(page, manager);
   const getTapCount = await openPlanTabAndCountTaps(page);
 
@@ -75,14 +75,14 @@ test('copying the day before and publishing takes 4 taps', async ({ page }) => {
   await getButton(page, 'Publish').click();
 
   await expect
-    .poll(() => listPlans(manager, getCourseDate()))
+    .poll(() => listPlans(manager, getPlanDate()))
     .toMatchObject([{ status: 'published', tasks: [{ type: 'Mow greens', assigneeId }] }]);
   expect(getTapCount()).toBe(4);
 });
 
 test('drafting, accepting all and publishing takes 4 taps', async ({ page }) => {
   const { manager } = await createStaffedCourse();
-  const nextMonday = getWeekStart(getCourseDate(7), 1);
+  const nextMonday = getWeekStart(getPlanDate(7), 1);
   await openApp(page, manager);
   const getTapCount = await openPlanTabAndCountTaps(page);
 
@@ -99,7 +99,7 @@ test('drafting, accepting all and publishing takes 4 taps', async ({ page }) => 
 
 test('a 90-minute frost delay takes 4 taps', async ({ page }) => {
   const { manager, assigneeId } = await createStaffedCourse();
-  const plan = await createDraftPlan(manager, getCourseDate(), [{ assigneeId }, { assigneeId, start: '07:00' }]);
+  const plan = await createDraftPlan(manager, getPlanDate(), [{ assigneeId }, { assigneeId, start: '07:00' }]);
   await callApi(manager, `POST /plans/${plan.id}/publish`);
   await openApp(page, manager);
   const getTapCount = await openPlanTabAndCountTaps(page);
@@ -117,7 +117,7 @@ test('a 90-minute frost delay takes 4 taps', async ({ page }) => {
 
 test('two edits of a published plan send the assignee one notification', async ({ page }) => {
   const { manager, crew, assigneeId } = await createStaffedCourse();
-  const plan = await createDraftPlan(manager, getCourseDate(1), [{ assigneeId }]);
+  const plan = await createDraftPlan(manager, getPlanDate(1), [{ assigneeId }]);
   await callApi(manager, `POST /plans/${plan.id}/publish`);
   await openPlanEditor(page, manager, plan.date);
 
@@ -136,7 +136,7 @@ test('two edits of a published plan send the assignee one notification', async (
 
 test('a plan built and published offline reaches the server after reconnecting', async ({ page, context }) => {
   const { manager, crew, assigneeId } = await createStaffedCourse();
-  await openPlanEditor(page, manager, getCourseDate());
+  await openPlanEditor(page, manager, getPlanDate());
   await expect(getText(page, 'Nothing planned yet')).toBeVisible();
   await context.setOffline(true);
 
@@ -150,13 +150,13 @@ test('a plan built and published offline reaches the server after reconnecting',
   await context.setOffline(false);
 
   await expect
-    .poll(() => listPlans(manager, getCourseDate()))
+    .poll(() => listPlans(manager, getPlanDate()))
     .toMatchObject([{ status: 'published', tasks: [{ type: 'Mow greens', assigneeId }] }]);
 });
 
 test('publishing a week sends each person one notification', async ({ page }) => {
   const { manager, crew, assigneeId } = await createStaffedCourse();
-  const weekStart = getWeekStart(getCourseDate(7), 1);
+  const weekStart = getWeekStart(getPlanDate(7), 1);
   await createDraftPlan(manager, weekStart, [{ assigneeId }]);
   await createDraftPlan(manager, addLocalDays(weekStart, 1), [{ assigneeId }]);
   await openPlanEditor(page, manager, weekStart);

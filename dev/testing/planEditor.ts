@@ -21,7 +21,7 @@ export function addDraftTask({ date = TODAY, ...fields }: TaskFields = {}) {
 
 export async function chooseMenuAction(name: string) {
   await pressButton('More actions');
-  await pressButton(name);
+  await pressButton(new RegExp(name));
 }
 
 export async function togglePeople(...names: string[]) {

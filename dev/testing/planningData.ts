@@ -2,6 +2,7 @@ import type { TaskRead, UserRead } from '../../src/types/api';
 import type { PlanningData } from '../../src/utils/daySchedule';
 import { AccountStore } from '../fakes/server/accounts';
 import { PlanStore } from '../fakes/server/plans';
+import { TODAY } from './clock';
 
 /** Returns a crew member who works every day from 05:30 to 13:30, and whose id is their name. */
 export function buildCrewMember(name: string, fields: Partial<UserRead> = {}): UserRead {
@@ -16,6 +17,7 @@ export function buildPlannedTask(fields: Partial<TaskRead> = {}): TaskRead {
 export function buildPlanningData(fields: Partial<PlanningData> = {}): PlanningData {
   return {
     timezone: 'America/New_York',
+    today: TODAY,
     users: [buildCrewMember('maria'), buildCrewMember('tom')],
     areas: [],
     machines: [],

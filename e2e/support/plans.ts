@@ -6,7 +6,7 @@ import { callApi } from './accounts';
 import { openApp, openScreen } from './app';
 
 /** Returns the date that is dayOffset days from today at a test course. */
-export function getCourseDate(dayOffset = 0) {
+export function getPlanDate(dayOffset = 0) {
   return addLocalDays(getLocalDate(Date.now(), 'America/New_York'), dayOffset);
 }
 

@@ -25,7 +25,7 @@ export const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator({ children }: PropsWithChildren) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
   return (
     <Tab.Navigator
@@ -41,6 +41,7 @@ export function TabNavigator({ children }: PropsWithChildren) {
           />
         ),
         tabBarInactiveTintColor: colors.textSecondary,
+        tabBarBadgeStyle: [styles.badge, { color: tones.warning.background, backgroundColor: tones.warning.foreground }],
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarAllowFontScaling: false,
@@ -54,5 +55,6 @@ export function TabNavigator({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: 2 },
+  badge: { fontFamily: fontFamilies.semibold, fontSize: 11.5 },
   label: { minWidth: 68, fontFamily: fontFamilies.semibold, fontSize: 11.5, lineHeight: 16 },
 });

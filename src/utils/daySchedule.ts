@@ -34,6 +34,7 @@ import { findTaskTemplate } from './tasks';
 /** Everything about the course that planning depends on. */
 export interface PlanningData {
   timezone: string;
+  today: string;
   users: UserRead[];
   areas: AreaRead[];
   machines: MachineRead[];
@@ -83,8 +84,7 @@ function getMinuteOfDate(instant: string, date: string, timezone: string): numbe
 
 function indexRestrictionEnds(date: string, data: PlanningData): Record<string, number> {
   const endMinutes: Record<string, number> = {};
-  for (const { startAt, restrictedUntil, restrictedAreaIds } of data.restrictions) {
-    if (date < getLocalDate(startAt, data.timezone)) continue;
+  for (const { restrictedUntil, restrictedAreaIds } of data.restrictions) {
     const endMinute = getMinuteOfDate(restrictedUntil, date, data.timezone);
     for (const areaId of restrictedAreaIds) {
       endMinutes[areaId] = Math.max(endMinutes[areaId] ?? 0, endMinute);
@@ -135,8 +135,9 @@ export function buildScheduledTask(task: TaskRead, data: PlanningData): Schedule
   };
 }
 
-/** Returns the warnings by task id. A task without warnings has no entry. */
+/** Returns the warnings by task id. A task without warnings, or on a past day, has no entry. */
 export function indexWarnings(day: DayTasks, data: PlanningData): Map<string, PlanWarning[]> {
+  if (day.date < data.today) return new Map();
   const conditions = buildDayConditions(day.date, data);
   const tasks = day.tasks.map((task) => buildScheduledTask(task, data));
   const warningsByTaskId = new Map<string, PlanWarning[]>();

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { PlanRead, TaskRead } from '../types/api';
 import { assignFreeSlots } from './assignments';
-import { addLocalDays } from './dates';
+import { addLocalDays, combineLocalTime, countMinutesBetween } from './dates';
 import { buildDayConditions, type DayTasks, type PlanningData } from './daySchedule';
 import { findLastCut, rotateCutPattern } from './mowing';
 import { UNSTARTED_TASK_FIELDS } from './planUpdates';
@@ -91,6 +91,12 @@ export function findUnfinishedWork(earlierPlans: PlanRead[], target: DayTasks): 
   );
   const tasks = source?.tasks.filter((task) => task.status !== 'done' && !hasJob(target, task));
   return source && tasks?.length ? { date: source.date, tasks } : null;
+}
+
+/** A task that is not blocked may still be finished on its own day, until its planned end. */
+export function isOverdue(task: TaskRead, date: string, timezone: string, nowMs: number): boolean {
+  const start = combineLocalTime(date, task.start, timezone);
+  return task.status === 'blocked' || countMinutesBetween(start, nowMs) >= task.durationMin;
 }
 
 /** The copies keep a link to the task as first planned, which an issue may refer to. */

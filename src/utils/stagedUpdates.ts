@@ -48,8 +48,8 @@ export function getPlanState(plan: EditablePlan): PlanState {
   return countChanges(plan.stagedUpdate) > 0 ? 'changed' : 'published';
 }
 
-export function isPublishable(plan: EditablePlan): boolean {
-  return ['draft', 'changed'].includes(getPlanState(plan));
+export function isTaskStaged(plan: EditablePlan, taskId: string): boolean {
+  return listUpdatedTaskIds(plan.stagedUpdate).includes(taskId);
 }
 
 /** Returns one update with the effect of first followed by second. */

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsNarrowScreen } from '../../hooks/common/useIsNarrowScreen';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import type { Draft } from '../../hooks/drafting/useDraft';
 import { MAX_LENGTHS } from '../../utils/validation';
@@ -14,6 +15,7 @@ import { FieldFrame } from '../forms/FieldFrame';
 export function DraftButton({ draft, onStart }: { draft: Draft; onStart: () => void }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowScreen();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [instructions, setInstructions] = useState('');
 
@@ -27,9 +29,9 @@ export function DraftButton({ draft, onStart }: { draft: Draft; onStart: () => v
     <>
       <Button
         label={t('drafting.title')}
-        icon="creation"
+        icon={isNarrow ? undefined : 'creation'}
         variant="suggestion"
-        flex={1.15}
+        flex={1}
         isBusy={draft.isLoading}
         onPress={draft.acceptsInstructions && isOnline ? () => setIsSheetOpen(true) : startDraft}
       />

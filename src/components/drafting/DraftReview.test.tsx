@@ -93,7 +93,7 @@ test('lists work that does not fit with its cause', async () => {
   server.drafts.record.unscheduled.push({ date: TODAY, type: 'Mow rough', areaId: null, cause: 'noMachine' });
   await requestDraft();
 
-  await pressButton('1 job doesn’t fit');
+  await pressButton(/1 job doesn’t fit/);
 
   expect(screen.getByText('No machine free')).toBeOnTheScreen();
 });

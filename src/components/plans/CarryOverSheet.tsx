@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
+import { useNow } from '../../hooks/common/useNow';
 import { useEarlierPlans } from '../../hooks/plans/useEarlierPlans';
 import { useTaskAddition } from '../../hooks/plans/useTaskAddition';
 import type { TaskRead } from '../../types/api';
 import { getTaskNames, type PlanningData } from '../../utils/daySchedule';
 import { joinDetails, toggleValue } from '../../utils/lists';
-import { carryOverTasks, findUnfinishedWork } from '../../utils/planCopies';
+import { carryOverTasks, findUnfinishedWork, isOverdue } from '../../utils/planCopies';
 import type { EditablePlan } from '../../utils/stagedUpdates';
 import { getTaskAppearance, getTaskTypeLabel } from '../../utils/tasks';
 import { Button } from '../common/Button';
@@ -21,33 +22,43 @@ interface CarryOverSheetProps {
   onClose: () => void;
 }
 
-export function CarryOverSheet({ plan, data, ...sheetProps }: CarryOverSheetProps) {
+export function CarryOverSheet({ isOpen, plan, data, onClose }: CarryOverSheetProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const addTasks = useTaskAddition();
   const unfinished = findUnfinishedWork(useEarlierPlans(plan.date), plan);
-  const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const nowMs = useNow();
   const tasks = unfinished?.tasks ?? [];
-  const selectedTasks = tasks.filter(({ id }) => !excludedIds.includes(id));
+  const overdueTasks = tasks.filter((task) => unfinished && isOverdue(task, unfinished.date, data.timezone, nowMs));
+  // Null until the manager changes the default selection.
+  const [chosenIds, setChosenIds] = useState<string[] | null>(null);
+  const selectedIds = chosenIds ?? overdueTasks.map(({ id }) => id);
+  const selectedTasks = tasks.filter(({ id }) => selectedIds.includes(id));
 
   function buildOption(task: TaskRead): Option<string> {
     const { areaName, assigneeName } = getTaskNames(task, data);
     return {
       value: task.id,
       label: getTaskTypeLabel(task.type),
-      description: joinDetails(areaName, assigneeName, t(`taskStatuses.${task.status}`)),
+      description: joinDetails(t(`taskStatuses.${task.status}`), areaName, assigneeName),
       ...getTaskAppearance(task.type, data.templates),
     };
   }
 
+  function closeSheet(): void {
+    onClose();
+    setChosenIds(null);
+  }
+
   function confirmCarryOver(): void {
-    sheetProps.onClose();
+    closeSheet();
     addTasks([{ plan, tasks: carryOverTasks(selectedTasks, plan, data) }]);
   }
 
   return (
     <Sheet
-      {...sheetProps}
+      isOpen={isOpen}
+ onClose={closeSheet}
       title={t('carryOver.title')}
       subtitle={
         unfinished ? t('carryOver.source', { date: formatDate(unfinished.date) }) : undefined
@@ -65,10 +76,10 @@ export function CarryOverSheet({ plan, data, ...sheetProps }: CarryOverSheetProp
     >
       <OptionList
         role="checkbox"
-        options={tasks.map(buildOption)}
-        selectedValues={selectedTasks.map(({ id }) => id)}
+        options={[...new Set([...overdueTasks, ...tasks])].map(buildOption)}
+        selectedValues={selectedIds}
         emptyMessage={t('carryOver.empty')}
-        onPress={(taskId) => setExcludedIds(toggleValue(excludedIds, taskId))}
+        onPress={(taskId) => setChosenIds(toggleValue(selectedIds, taskId))}
       />
     </Sheet>
   );

@@ -1,24 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
 
 import type { TaskRead } from '../../types/api';
 import { indexWarnings, type PlanningData } from '../../utils/daySchedule';
 import type { EditablePlan } from '../../utils/stagedUpdates';
-import {
-  isAvailableForTasks,
-  listUnassignedTasks,
-  listWorkloads,
-  sumAvailableMinutes,
-} from '../../utils/workload';
+import { listUnassignedTasks, listWorkloads, sumAvailableMinutes } from '../../utils/workload';
 import { Chip } from '../common/Chip';
 import { ListRow } from '../common/ListRow';
 import { RejectionBanner } from '../common/RejectionBanner';
 import { Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
+import { TextLink } from '../common/TextLink';
 import { CarryOverBanner } from './CarryOverBanner';
+import { CrewWithoutTasks } from './CrewWithoutTasks';
 import { DaySummaryCard } from './DaySummaryCard';
 import { EmptyPlan } from './EmptyPlan';
 import type { PlanSheetName } from './PlanMenu';
@@ -35,13 +32,16 @@ interface DayPlanViewProps {
 export function DayPlanView({ plan, data, onOpenSheet }: DayPlanViewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [isFilterOn, setIsFilterOn] = useState(false);
   const warningsByTaskId = useMemo(() => indexWarnings(plan, data), [plan, data]);
   const workloads = useMemo(() => listWorkloads(plan, data), [plan, data]);
   const unassignedTasks = listUnassignedTasks(plan);
   const busyWorkloads = workloads.filter(({ tasks }) => tasks.length > 0);
-  const idleWorkloads = workloads
-    .filter(({ tasks }) => tasks.length === 0)
-    .filter(isAvailableForTasks);
+  const flaggedWorkloads = workloads.filter(({ tasks }) =>
+    tasks.some((task) => task.status === 'blocked' || warningsByTaskId.has(task.id)),
+  );
+  const canFilter = flaggedWorkloads.length > 0 && flaggedWorkloads.length < busyWorkloads.length;
+  const visibleWorkloads = canFilter && isFilterOn ? flaggedWorkloads : busyWorkloads;
 
   function addTask(assigneeId?: string): void {
     navigation.navigate('TaskForm', { date: plan.date, assigneeId });
@@ -57,46 +57,38 @@ export function DayPlanView({ plan, data, onOpenSheet }: DayPlanViewProps) {
       <RejectionBanner recordId={plan.id} />
       {unassignedTasks.length > 0 && (
         <RowGroup outlineTone="danger">
-          <ListRow
-            icon="account-question-outline"
-            tone="danger"
-            title={t('plans.unassigned')}
-            subtitle={t('plans.unassignedHint')}
-          />
+          <ListRow icon="account-question-outline" tone="danger" title={t('plans.unassigned')} subtitle={t('plans.unassignedHint')} />
           {unassignedTasks.map(renderTask)}
         </RowGroup>
       )}
-      <DaySummaryCard
-        plan={plan}
-        availableMinutes={sumAvailableMinutes(workloads)}
-        warningCount={warningsByTaskId.size}
-      />
+      <DaySummaryCard plan={plan} availableMinutes={sumAvailableMinutes(workloads)} warningCount={warningsByTaskId.size} />
       <CarryOverBanner plan={plan} onPress={() => onOpenSheet('carryOver')} />
       {plan.tasks.length === 0 ? (
         <EmptyPlan onCopy={() => onOpenSheet('copy')} onAddTask={addTask} />
       ) : (
-        <SectionHeader
-          title={t('plans.crew')}
-          action={{ label: t('plans.addTask'), onPress: addTask }}
-        />
+        <Row isSpread isWrapping>
+          {canFilter ? (
+            <Chip
+              role="checkbox"
+              icon="filter-variant"
+              label={t('plans.flaggedFilter')}
+              isSelected={isFilterOn}
+              onPress={() => setIsFilterOn(!isFilterOn)}
+            />
+          ) : (
+            <SectionHeader title={t('plans.crew')} />
+          )}
+          <TextLink label={t('plans.addTask')} onPress={addTask} />
+        </Row>
       )}
-      {busyWorkloads.map((workload) => (
+      {visibleWorkloads.map((workload) => (
         <Animated.View key={workload.user.id} entering={FadeIn} layout={LinearTransition}>
           <WorkloadCard workload={workload} onAddTask={() => addTask(workload.user.id)}>
             {workload.tasks.map(renderTask)}
           </WorkloadCard>
         </Animated.View>
       ))}
-      {plan.tasks.length > 0 && idleWorkloads.length > 0 && (
-        <>
-          <SectionHeader title={t('plans.idleCrew')} />
-          <Row isWrapping>
-            {idleWorkloads.map(({ user }) => (
-              <Chip key={user.id} icon="plus" label={user.name} onPress={() => addTask(user.id)} />
-            ))}
-          </Row>
-        </>
-      )}
+      <CrewWithoutTasks date={plan.date} workloads={workloads} />
     </>
   );
 }

@@ -39,6 +39,16 @@ test('carries over the selected unfinished tasks', async () => {
   expect(server.plans.listTasks(TODAY)).toMatchObject([{ originalTaskId: blockedTask.id }]);
 });
 
+test("preselects only today's overdue tasks for tomorrow", async () => {
+  addPublishedTask({ type: 'Change holes', start: '05:30', durationMin: 45 });
+  addPublishedTask({ type: 'Rake bunkers', start: '09:00' });
+  await openPlanEditor({ date: TOMORROW });
+
+  await chooseMenuAction('Carry over tasks');
+
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Change holes');
+});
+
 test('sends a delay and its cause as one update', async () => {
   addPublishedTask();
   addPublishedTask({ type: 'Rake bunkers', start: '09:00' });

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../hooks/common/useFormat';
 import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
 import { spacing } from '../../theme/metrics';
 import type { TaskRead } from '../../types/api';
+import { addMinutesWithinDay } from '../../utils/dates';
 import { getTaskNames, type PlanningData } from '../../utils/daySchedule';
 import { joinDetails } from '../../utils/lists';
 import type { PlanWarning } from '../../utils/planWarnings';
-import { listUpdatedTaskIds, type EditablePlan } from '../../utils/stagedUpdates';
+import { isTaskStaged, type EditablePlan } from '../../utils/stagedUpdates';
 import { getTaskTypeLabel } from '../../utils/tasks';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -22,7 +23,8 @@ import { TaskTile } from '../tasks/TaskTile';
 import { PLAN_STATE_APPEARANCES } from './PlanStateBadge';
 import { WarningBadges } from './WarningBadges';
 
-const TIME_COLUMN_WIDTH = 44;
+const TIME_WIDTH_24_HOUR = 44;
+const TIME_WIDTH_12_HOUR = 66;
 
 interface PlanTaskRowProps {
   plan: EditablePlan;
@@ -34,10 +36,12 @@ interface PlanTaskRowProps {
 export function PlanTaskRow({ plan, task, warnings = [], data }: PlanTaskRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatLocalTime, formatDuration } = useFormat();
+  const { formatLocalTime, is24Hour } = useFormat();
+  const timeWidth = is24Hour ? TIME_WIDTH_24_HOUR : TIME_WIDTH_12_HOUR;
   const { areaName, machineName } = getTaskNames(task, data);
+  const details = joinDetails(areaName, machineName);
   const isUnsent = useUnsentWrite(task.id) !== undefined;
-  const isStaged = listUpdatedTaskIds(plan.stagedUpdate).includes(task.id);
+  const isStaged = isTaskStaged(plan, task.id);
   const hasBadges = task.status !== 'todo' || warnings.length > 0 || isStaged || isUnsent;
 
   return (
@@ -47,17 +51,13 @@ export function PlanTaskRow({ plan, task, warnings = [], data }: PlanTaskRowProp
       style={styles.row}
     >
       <Row>
-        <AppText variant="label" style={styles.time}>
-          {formatLocalTime(task.start).replace(' ', '\n')}
-        </AppText>
+        <View style={{ minWidth: timeWidth }}><AppText variant="label">{formatLocalTime(task.start)}</AppText><AppText variant="secondary">{formatLocalTime(addMinutesWithinDay(task.start, task.durationMin))}</AppText></View>
         <FlexColumn>
           <Row gap={spacing.tight}>
             <AppText variant="strong">{getTaskTypeLabel(task.type)}</AppText>
             {task.aiSuggested && <Icon name="creation" size={16} color="suggestion" />}
           </Row>
-          <AppText variant="secondary">
-            {joinDetails(areaName, machineName, formatDuration(task.durationMin))}
-          </AppText>
+          {details ? <AppText variant="secondary">{details}</AppText> : null}
           {task.notes ? (
             <AppText variant="caption" numberOfLines={2}>
               {task.notes}
@@ -72,7 +72,7 @@ export function PlanTaskRow({ plan, task, warnings = [], data }: PlanTaskRowProp
         <TaskTile task={task} size={36} />
       </Row>
       {hasBadges && (
-        <Row gap={spacing.tight} isWrapping style={styles.badges}>
+        <Row gap={spacing.tight} isWrapping style={{ marginLeft: timeWidth + spacing.small }}>
           {task.status !== 'todo' && <TaskStatusBadge status={task.status} />}
           {isStaged && <Badge {...PLAN_STATE_APPEARANCES.changed} label={t('plans.notSent')} />}
           <SyncBadge recordId={task.id} />
@@ -85,6 +85,4 @@ export function PlanTaskRow({ plan, task, warnings = [], data }: PlanTaskRowProp
 
 const styles = StyleSheet.create({
   row: { gap: 6, paddingHorizontal: spacing.card, paddingVertical: 10 },
-  time: { minWidth: TIME_COLUMN_WIDTH, flexShrink: 0 },
-  badges: { marginLeft: TIME_COLUMN_WIDTH + spacing.small },
 });

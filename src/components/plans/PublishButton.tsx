@@ -5,11 +5,12 @@ import { useToast } from '../../context/ToastContext';
 import { useErrorToast } from '../../hooks/common/useErrorToast';
 import { usePlanActions } from '../../hooks/plans/usePlanActions';
 import { usePublishedToast } from '../../hooks/plans/usePublishedToast';
-import { indexWarnings, type PlanningData } from '../../utils/daySchedule';
-import { isPublishable, type PlanRange } from '../../utils/stagedUpdates';
+import type { PlanningData } from '../../utils/daySchedule';
+import { isPublishable, listFlaggedTasks, type FlaggedTask } from '../../utils/planPublishing';
+import type { PlanRange } from '../../utils/stagedUpdates';
 import { listUnassignedTasks } from '../../utils/workload';
 import { Button } from '../common/Button';
-import { ConfirmSheet } from '../common/ConfirmSheet';
+import { FlaggedTasksSheet } from './FlaggedTasksSheet';
 
 interface PublishButtonProps {
   range: PlanRange;
@@ -25,47 +26,39 @@ export function PublishButton({ range, data, onUnassigned }: PublishButtonProps)
   const showToast = useToast();
   const showError = useErrorToast();
   const showPublishedToast = usePublishedToast();
-  const [confirmation, setConfirmation] = useState({ isOpen: false, title: '', message: '' });
+  const [flaggedTasks, setFlaggedTasks] = useState<FlaggedTask[]>([]);
+  const [isConfirming, setIsConfirming] = useState(false);
   const plans = range.plans.filter(isPublishable);
   const isRevision = plans.length > 0 && plans.every((plan) => plan.status === 'published');
   const kind = isRevision ? 'revision' : range.scope;
 
   function publishRange(): void {
+    setIsConfirming(false);
     publishPlans(range).then(() => showPublishedToast(t(`plans.published.${kind}`)), showError);
   }
 
-  function checkAndPublish(): void {
+  function requestPublication(): void {
     const incompletePlan = plans.find((plan) => listUnassignedTasks(plan).length > 0);
     if (incompletePlan) {
       const count = plans.flatMap(listUnassignedTasks).length;
       showToast({ tone: 'danger', message: t('plans.assignFirst', { count }) });
       return onUnassigned(incompletePlan.date);
     }
-    const taskWarnings = plans.flatMap((plan) => [...indexWarnings(plan, data).values()]);
-    if (taskWarnings.length === 0) return publishRange();
-    setConfirmation({
-      isOpen: true,
-      title: t('plans.warningsTitle', { count: taskWarnings.length }),
-      message: [...new Set(taskWarnings.flat())]
-        .map((code) => `• ${t(`planWarnings.${code}`)}`)
-        .join('\n'),
-    });
+    const tasks = plans.flatMap((plan) => listFlaggedTasks(plan, data));
+    if (tasks.length === 0) return publishRange();
+    setFlaggedTasks(tasks);
+    setIsConfirming(true);
   }
 
   return (
     <>
-      <Button
-        label={t(`plans.publish.${kind}`)}
-        flex={1}
-        isDisabled={plans.length === 0}
-        onPress={checkAndPublish}
-      />
-      <ConfirmSheet
-        {...confirmation}
-        confirmLabel={t('plans.publishAnyway')}
-        cancelLabel={t('form.keepEditing')}
+      <Button label={t(`plans.publish.${kind}`)} flex={1} isDisabled={plans.length === 0} onPress={requestPublication} />
+      <FlaggedTasksSheet
+        isOpen={isConfirming}
+        tasks={flaggedTasks}
+        data={data}
         onConfirm={publishRange}
-        onClose={() => setConfirmation({ ...confirmation, isOpen: false })}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

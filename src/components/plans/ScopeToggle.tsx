@@ -41,6 +41,6 @@ export function ScopeToggle({ scope, onChange }: ScopeToggleProps) {
 }
 
 const styles = StyleSheet.create({
-  control: { width: 136, height: touchTargets.minimum, borderRadius: radii.input + 2 },
+  control: { width: 144, height: touchTargets.minimum, borderRadius: radii.input + 2 },
   slider: { borderRadius: radii.input },
 });

@@ -5,6 +5,7 @@ import type { PlanningData } from '../../utils/daySchedule';
 import { useAbsences } from '../absences/useAbsences';
 import { useRestrictions } from '../applications/useRestrictions';
 import { useAreas } from '../areas/useAreas';
+import { useToday } from '../common/useNow';
 import { useMachines } from '../machines/useMachines';
 import { combineQueryStates } from '../sync/queryState';
 import type { SyncedQuery } from '../sync/useSyncedQuery';
@@ -15,6 +16,7 @@ import { useWeatherHours } from '../weather/useWeather';
 /** Absences, restrictions and the forecast only add warnings, so status does not wait for them. */
 export function usePlanningData(): SyncedQuery<PlanningData> {
   const { timezone } = useCourse();
+  const today = useToday();
   const users = useUsers();
   const areas = useAreas();
   const machines = useMachines();
@@ -25,6 +27,7 @@ export function usePlanningData(): SyncedQuery<PlanningData> {
   const data = useMemo(
     () => ({
       timezone,
+      today,
       users: users.data,
       areas: areas.data,
       machines: machines.data,
@@ -35,6 +38,7 @@ export function usePlanningData(): SyncedQuery<PlanningData> {
     }),
     [
       timezone,
+      today,
       users.data,
       areas.data,
       machines.data,

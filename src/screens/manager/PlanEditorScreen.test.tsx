@@ -53,10 +53,21 @@ describe('day view', () => {
     expect(await screen.findByText('Machine out of service')).toBeOnTheScreen();
   });
 
+  test('filters the day to the people with a problem', async () => {
+    addPublishedTask({ status: 'blocked', blockedReason: 'Flat tyre' });
+    addPublishedTask({ type: 'Rake bunkers', assigneeId: server.accounts.addUser().id });
+    await openPlanEditor();
+
+    await pressControl('checkbox', 'Problems only');
+
+    expect(screen.getByText('Flat tyre')).toBeOnTheScreen();
+    expect(screen.queryByText('Rake bunkers')).toBeNull();
+  });
+
   test("saves the day's notice", async () => {
     await openPlanEditor();
 
-    await pressButton('Add a notice for the crew');
+    await pressButton(/Add a notice for the crew/);
     await fillField('Notice', 'Shotgun start at 8:30');
     await pressButton('Save');
 
@@ -94,6 +105,17 @@ describe('publishing', () => {
     await pressButton('Publish anyway');
 
     expect(getPlanStatus()).toBe('published');
+  });
+
+  test('does not ask again about the warnings of unchanged tasks', async () => {
+    addPublishedTask({ machineId: server.machines.addMachine({ outOfService: true }).id });
+    addPublishedTask({ type: 'Rake bunkers', start: '09:00' });
+    await openPlanEditor();
+    await shortenTask(/Rake bunkers/);
+
+    await pressButton('Publish changes');
+
+    expect(listPlanUpdates()).toHaveLength(1);
   });
 
   test('says that the crew has not been told when publishing offline', async () => {

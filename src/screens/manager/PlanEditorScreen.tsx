@@ -20,6 +20,7 @@ import { StagedChangesBanners } from '../../components/plans/StagedChangesBanner
 import { WeekNavigator } from '../../components/plans/WeekNavigator';
 import { WeekPlanView } from '../../components/plans/WeekPlanView';
 import { useCourse } from '../../context/AccountContext';
+import { useIsNarrowScreen } from '../../hooks/common/useIsNarrowScreen';
 import { useToday } from '../../hooks/common/useNow';
 import { useDraft } from '../../hooks/drafting/useDraft';
 import { useEditablePlan, useEditablePlans } from '../../hooks/plans/useEditablePlans';
@@ -39,6 +40,7 @@ export function PlanEditorScreen({ navigation, route }: BottomTabScreenProps<Tab
   const today = useToday();
   const { date = today, scope = 'day' } = route.params ?? {};
   const weekStart = getWeekStart(date, useCourse().firstDayOfWeek);
+  const isNarrow = useIsNarrowScreen();
   const scrollRef = useRef<ScrollViewInstance>(null);
   const [openSheet, setOpenSheet] = useState<PlanSheetName | null>(null);
 
@@ -57,7 +59,7 @@ export function PlanEditorScreen({ navigation, route }: BottomTabScreenProps<Tab
 
   const taskCount = range.plans.flatMap(({ tasks }) => tasks).length;
   const subtitle = joinDetails(
-    scope === 'day' && t(`plans.states.${plan.status}`),
+    scope === 'day' && !isNarrow && t(`plans.states.${plan.status}`),
     t('plans.taskCount', { count: taskCount }),
   );
   const closeSheet = (): void => setOpenSheet(null);
