@@ -53,7 +53,11 @@ test('draft instructions and work that does not fit', async ({ page }) => {
     { date, type: 'Edge bunkers', areaId: null, cause: 'noCrewTime' },
   ];
   await stubResponse(page, 'GET /ai/capabilities', { acceptsInstructions: true });
-  await stubResponse(page, 'POST /ai/draft', { items: [], unscheduled, instructionsApplied: false });
+  await stubResponse(page, 'POST /ai/draft', {
+    items: [],
+    unscheduled,
+    instructionsApplied: false,
+  });
   await openDemoPlan(page, 1);
   await getButton(page, 'Draft with AI').click();
   await captureScreen(page, 'plan-draft-instructions');
@@ -94,12 +98,19 @@ test('empty day', async ({ page }) => {
 test('warnings, long names and sync states', async ({ page, context }) => {
   const { admin, manager, crew } = await createCourse();
   const assigneeId = crew.user.id;
-  await callApi(admin, `PATCH /users/${assigneeId}`, { name: 'María de los Ángeles Fernández-Villaverde' });
+  await callApi(admin, `PATCH /users/${assigneeId}`, {
+    name: 'María de los Ángeles Fernández-Villaverde',
+  });
   await callApi(admin, 'PATCH /course', { units: 'us' });
   const plan = await createDraftPlan(manager, getPlanDate(1), [
     { type: 'Rake bunkers' },
     { assigneeId, type: 'Spray greens', durationMin: 300 },
-    { assigneeId, type: 'Rebuild the sleeper wall behind the practice green', start: '10:00', durationMin: 240 },
+    {
+      assigneeId,
+      type: 'Rebuild the sleeper wall behind the practice green',
+      start: '10:00',
+      durationMin: 240,
+    },
   ]);
   await openPlanEditor(page, manager, plan.date);
   await getText(page, 'Needs a person').waitFor();

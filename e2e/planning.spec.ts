@@ -10,7 +10,9 @@ const PUSH_TIMEOUT_MS = 60_000;
 /** The crew member works every day, so that no test depends on the weekday it runs on. */
 async function createStaffedCourse() {
   const accounts = await createCourse();
-  await callApi(accounts.admin, `PATCH /users/${accounts.crew.user.id}`, { workingDays: [1, 2, 3, 4, 5, 6, 7] });
+  await callApi(accounts.admin, `PATCH /users/${accounts.crew.user.id}`, {
+    workingDays: [1, 2, 3, 4, 5, 6, 7],
+  });
   return { ...accounts, assigneeId: accounts.crew.user.id };
 }
 
@@ -23,7 +25,10 @@ async function openPlanTabAndCountTaps(page: Page) {
   return () => tapCount;
 }
 
-test('check 2: publishing a plan notifies the assignee and shows the task on Today', async ({ page, browser }) => {
+test('check 2: publishing a plan notifies the assignee and shows the task on Today', async ({
+  page,
+  browser,
+}) => {
   const { manager, crew, assigneeId } = await createStaffedCourse();
   await createDraftPlan(manager, getPlanDate(), [{ assigneeId }]);
   const crewPage = await browser.newPage();
@@ -38,7 +43,9 @@ test('check 2: publishing a plan notifies the assignee and shows the task on Tod
   await crewPage.close();
 });
 
-test('check 8: accepting 3 of 5 suggestions saves 3 tasks and publishes nothing', async ({ page }) => {
+test('check 8: accepting 3 of 5 suggestions saves 3 tasks and publishes nothing', async ({
+  page,
+}) => {
   // One daily job and one Monday-to-Friday crew member give five suggestions a week.
   const { manager } = await createCourse();
   for (const template of (await callApi(manager, 'GET /task-templates')).items) {
@@ -58,7 +65,9 @@ test('check 8: accepting 3 of 5 suggestions saves 3 tasks and publishes nothing'
 
   const listDays = () => listPlans(manager, weekStart, addLocalDays(weekStart, 6));
   await expect
-    .poll(async () => (await listDays()).flatMap((day) => day.tasks.map((task) => task.aiSuggested)))
+    .poll(async () =>
+      (await listDays()).flatMap((day) => day.tasks.map((task) => task.aiSuggested)),
+    )
     .toEqual([true, true, true]);
   expect((await listDays()).map((day) => day.status)).toEqual(Array(7).fill('draft'));
 });
@@ -93,13 +102,21 @@ test('drafting, accepting all and publishing takes 4 taps', async ({ page }) => 
 
   await expect
     .poll(() => listPlans(manager, nextMonday))
-    .toMatchObject([{ status: 'published', tasks: expect.arrayContaining([expect.objectContaining({ aiSuggested: true })]) }]);
+    .toMatchObject([
+      {
+        status: 'published',
+        tasks: expect.arrayContaining([expect.objectContaining({ aiSuggested: true })]),
+      },
+    ]);
   expect(getTapCount()).toBe(4);
 });
 
 test('a 90-minute frost delay takes 4 taps', async ({ page }) => {
   const { manager, assigneeId } = await createStaffedCourse();
-  const plan = await createDraftPlan(manager, getPlanDate(), [{ assigneeId }, { assigneeId, start: '07:00' }]);
+  const plan = await createDraftPlan(manager, getPlanDate(), [
+    { assigneeId },
+    { assigneeId, start: '07:00' },
+  ]);
   await callApi(manager, `POST /plans/${plan.id}/publish`);
   await openApp(page, manager);
   const getTapCount = await openPlanTabAndCountTaps(page);
@@ -129,12 +146,17 @@ test('two edits of a published plan send the assignee one notification', async (
   await getButton(page, 'Add to plan').click();
   await getButton(page, 'Publish changes').click();
 
-  await expect.poll(() => listPlans(manager, plan.date)).toMatchObject([{ tasks: [{ durationMin: 45 }, { type: 'Rake bunkers' }] }]);
+  await expect
+    .poll(() => listPlans(manager, plan.date))
+    .toMatchObject([{ tasks: [{ durationMin: 45 }, { type: 'Rake bunkers' }] }]);
   const { items } = await callApi(crew, 'GET /notifications');
   expect(items.map(({ payload }) => payload.kind)).toEqual(['planChanged', 'planPublished']);
 });
 
-test('a plan built and published offline reaches the server after reconnecting', async ({ page, context }) => {
+test('a plan built and published offline reaches the server after reconnecting', async ({
+  page,
+  context,
+}) => {
   const { manager, crew, assigneeId } = await createStaffedCourse();
   await openPlanEditor(page, manager, getPlanDate());
   await expect(getText(page, 'Nothing planned yet')).toBeVisible();

@@ -10,13 +10,26 @@ export function getPlanDate(dayOffset = 0) {
   return addLocalDays(getLocalDate(Date.now(), 'America/New_York'), dayOffset);
 }
 
-export async function createDraftPlan(manager: LoginResponse, date: string, tasks: TaskUpsert[]): Promise<PlanRead> {
+export async function createDraftPlan(
+  manager: LoginResponse,
+  date: string,
+  tasks: TaskUpsert[],
+): Promise<PlanRead> {
   const plan = await callApi(manager, 'POST /plans', { date });
-  const upsertTasks = tasks.map((task) => ({ type: 'Mow greens', start: '06:00', durationMin: 60, ...task }));
+  const upsertTasks = tasks.map((task) => ({
+    type: 'Mow greens',
+    start: '06:00',
+    durationMin: 60,
+    ...task,
+  }));
   return callApi(manager, `PATCH /plans/${plan.id}`, { upsertTasks });
 }
 
-export async function listPlans(manager: LoginResponse, date: string, endDate = date): Promise<PlanRead[]> {
+export async function listPlans(
+  manager: LoginResponse,
+  date: string,
+  endDate = date,
+): Promise<PlanRead[]> {
   return (await callApi(manager, `GET /plans?date=${date}&to=${endDate}`)).items;
 }
 

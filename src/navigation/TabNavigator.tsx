@@ -41,7 +41,10 @@ export function TabNavigator({ children }: PropsWithChildren) {
           />
         ),
         tabBarInactiveTintColor: colors.textSecondary,
-        tabBarBadgeStyle: [styles.badge, { color: tones.warning.background, backgroundColor: tones.warning.foreground }],
+        tabBarBadgeStyle: [
+          styles.badge,
+          { color: tones.warning.background, backgroundColor: tones.warning.foreground },
+        ],
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarAllowFontScaling: false,

@@ -1,5 +1,9 @@
 import { TODAY } from '../../dev/testing/clock';
-import { buildCrewMember, buildPlannedTask, buildPlanningData } from '../../dev/testing/planningData';
+import {
+  buildCrewMember,
+  buildPlannedTask,
+  buildPlanningData,
+} from '../../dev/testing/planningData';
 import { assignFreeSlots, findFreeMachineId, proposeAssignment } from './assignments';
 
 function buildDay(...taskFields) {
@@ -10,13 +14,23 @@ describe('proposeAssignment', () => {
   test('prefers the person with the least work', () => {
     const day = buildDay({ assigneeId: 'maria', start: '10:00' });
 
-    expect(proposeAssignment(buildPlannedTask(), day, buildPlanningData())).toEqual({ assigneeId: 'tom', start: '06:00', hasConflict: false });
+    expect(proposeAssignment(buildPlannedTask(), day, buildPlanningData())).toEqual({
+      assigneeId: 'tom',
+      start: '06:00',
+      hasConflict: false,
+    });
   });
 
   test('moves the task to the earliest free time when everyone is busy', () => {
-    const day = buildDay({ assigneeId: 'maria', durationMin: 90 }, { assigneeId: 'tom', durationMin: 120 });
+    const day = buildDay(
+      { assigneeId: 'maria', durationMin: 90 },
+      { assigneeId: 'tom', durationMin: 120 },
+    );
 
-    expect(proposeAssignment(buildPlannedTask(), day, buildPlanningData())).toMatchObject({ assigneeId: 'maria', start: '07:30' });
+    expect(proposeAssignment(buildPlannedTask(), day, buildPlanningData())).toMatchObject({
+      assigneeId: 'maria',
+      start: '07:30',
+    });
   });
 
   test('waits until the machine is free', () => {
@@ -33,15 +47,26 @@ describe('proposeAssignment', () => {
   });
 
   test('reports a conflict when the task fits in no shift', () => {
-    const day = buildDay({ assigneeId: 'maria', durationMin: 450 }, { assigneeId: 'tom', durationMin: 420 });
+    const day = buildDay(
+      { assigneeId: 'maria', durationMin: 450 },
+      { assigneeId: 'tom', durationMin: 420 },
+    );
 
-    expect(proposeAssignment(buildPlannedTask(), day, buildPlanningData())).toEqual({ assigneeId: 'tom', start: '06:00', hasConflict: true });
+    expect(proposeAssignment(buildPlannedTask(), day, buildPlanningData())).toEqual({
+      assigneeId: 'tom',
+      start: '06:00',
+      hasConflict: true,
+    });
   });
 
   test('proposes nobody for spraying when nobody has a certificate', () => {
-    const data = buildPlanningData({ templates: [{ name: 'Spray greens', requiresCertificate: true }] });
+    const data = buildPlanningData({
+      templates: [{ name: 'Spray greens', requiresCertificate: true }],
+    });
 
-    expect(proposeAssignment(buildPlannedTask({ type: 'Spray greens' }), buildDay(), data)).toBeNull();
+    expect(
+      proposeAssignment(buildPlannedTask({ type: 'Spray greens' }), buildDay(), data),
+    ).toBeNull();
   });
 
   test('does not propose a manager who has no task', () => {
@@ -53,20 +78,41 @@ describe('proposeAssignment', () => {
 
 describe('assignFreeSlots', () => {
   test('gives simultaneous tasks to different people', () => {
-    const tasks = assignFreeSlots([buildPlannedTask(), buildPlannedTask()], buildDay(), buildPlanningData());
+    const tasks = assignFreeSlots(
+      [buildPlannedTask(), buildPlannedTask()],
+      buildDay(),
+      buildPlanningData(),
+    );
 
     expect(tasks.map((task) => task.assigneeId)).toEqual(['maria', 'tom']);
   });
 
   test('leaves a task unassigned when it fits in no shift', () => {
-    const [task] = assignFreeSlots([buildPlannedTask({ assigneeId: 'tom', durationMin: 600 })], buildDay(), buildPlanningData());
+    const [task] = assignFreeSlots(
+      [buildPlannedTask({ assigneeId: 'tom', durationMin: 600 })],
+      buildDay(),
+      buildPlanningData(),
+    );
 
     expect(task.assigneeId).toBeNull();
   });
 });
 
 test('findFreeMachineId skips machines that are booked or out of service', () => {
-  const machines = ['a', 'b', 'c'].map((id) => ({ id, name: id, category: 'roller', active: true, outOfService: id === 'b' }));
+  const machines = ['a', 'b', 'c'].map((id) => ({
+    id,
+    name: id,
+    category: 'roller',
+    active: true,
+    outOfService: id === 'b',
+  }));
 
-  expect(findFreeMachineId('roller', buildPlannedTask(), buildDay({ machineId: 'a' }), buildPlanningData({ machines }))).toBe('c');
+  expect(
+    findFreeMachineId(
+      'roller',
+      buildPlannedTask(),
+      buildDay({ machineId: 'a' }),
+      buildPlanningData({ machines }),
+    ),
+  ).toBe('c');
 });

@@ -4,7 +4,11 @@ import { indexWarnings } from './daySchedule';
 
 const SPRAYER = { id: 'sprayer', category: 'sprayer', active: true };
 // From 05:00 today until 07:00 tomorrow, course time.
-const RESTRICTION = { restrictedAreaIds: ['green'], startAt: '2027-06-15T09:00:00Z', restrictedUntil: '2027-06-16T11:00:00Z' };
+const RESTRICTION = {
+  restrictedAreaIds: ['green'],
+  startAt: '2027-06-15T09:00:00Z',
+  restrictedUntil: '2027-06-16T11:00:00Z',
+};
 
 function getWarnings(date, taskFields, dataFields) {
   const task = buildPlannedTask(taskFields);
@@ -17,7 +21,9 @@ test.each([
   [TOMORROW, '06:59', ['areaRestricted']],
   [TOMORROW, '07:00', undefined],
 ])('an overnight restriction on %s at %s gives %p', (date, start, expected) => {
-  expect(getWarnings(date, { areaId: 'green', start }, { restrictions: [RESTRICTION] })).toEqual(expected);
+  expect(getWarnings(date, { areaId: 'green', start }, { restrictions: [RESTRICTION] })).toEqual(
+    expected,
+  );
 });
 
 test.each([
@@ -31,7 +37,9 @@ test.each([
 });
 
 test('a task on a sprayer needs a certificate when it has no template', () => {
-  expect(getWarnings(TODAY, { assigneeId: 'tom', machineId: 'sprayer' }, { machines: [SPRAYER] })).toEqual(['missingCertificate']);
+  expect(
+    getWarnings(TODAY, { assigneeId: 'tom', machineId: 'sprayer' }, { machines: [SPRAYER] }),
+  ).toEqual(['missingCertificate']);
 });
 
 test('an absence includes its last day', () => {

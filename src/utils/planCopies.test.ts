@@ -27,34 +27,62 @@ describe('copyDays', () => {
   });
 
   test("gives an absent person's task to a colleague", () => {
-    const data = buildPlanningData({ absences: [{ userId: 'maria', startDate: TODAY, endDate: TODAY }] });
+    const data = buildPlanningData({
+      absences: [{ userId: 'maria', startDate: TODAY, endDate: TODAY }],
+    });
 
-    expect(copyYesterday([{ assigneeId: 'maria' }], { data })).toMatchObject({ tasks: [{ assigneeId: 'tom' }], reassignedCount: 1 });
+    expect(copyYesterday([{ assigneeId: 'maria' }], { data })).toMatchObject({
+      tasks: [{ assigneeId: 'tom' }],
+      reassignedCount: 1,
+    });
   });
 
   test('reverses the clean-up pass', () => {
-    expect(copyYesterday([{ cutDirection: 2, cleanupPass: 'clockwise' }]).tasks[0].cleanupPass).toBe('counterclockwise');
+    expect(
+      copyYesterday([{ cutDirection: 2, cleanupPass: 'clockwise' }]).tasks[0].cleanupPass,
+    ).toBe('counterclockwise');
   });
 
-  test.each([[6, 2], [1, 2], [2, 3], [3, 4], [4, 6], [5, 6]])('rotates direction %i to %i', (cutDirection, expected) => {
+  test.each([
+    [6, 2],
+    [1, 2],
+    [2, 3],
+    [3, 4],
+    [4, 6],
+    [5, 6],
+  ])('rotates direction %i to %i', (cutDirection, expected) => {
     expect(copyYesterday([{ cutDirection }]).tasks[0].cutDirection).toBe(expected);
   });
 
   test('continues the rotation through consecutive targets', () => {
-    const sources = ['2027-06-08', '2027-06-09'].map((date) => ({ date, tasks: [buildPlannedTask({ cutDirection: 2 })] }));
+    const sources = ['2027-06-08', '2027-06-09'].map((date) => ({
+      date,
+      tasks: [buildPlannedTask({ cutDirection: 2 })],
+    }));
     const targets = [EMPTY_DAY, { date: TOMORROW, tasks: [] }];
 
-    const copies = copyDays({ targets, sources, dayOffset: -7, earlierDays: sources }, buildPlanningData());
+    const copies = copyDays(
+      { targets, sources, dayOffset: -7, earlierDays: sources },
+      buildPlanningData(),
+    );
 
     expect(copies.map(({ tasks }) => tasks[0].cutDirection)).toEqual([3, 4]);
   });
 });
 
 describe('findUnfinishedWork', () => {
-  const buildPlan = (status, ...taskFields) => ({ date: YESTERDAY, status, tasks: taskFields.map(buildPlannedTask) });
+  const buildPlan = (status, ...taskFields) => ({
+    date: YESTERDAY,
+    status,
+    tasks: taskFields.map(buildPlannedTask),
+  });
 
   test('leaves out done tasks', () => {
-    const plan = buildPlan('published', { status: 'done' }, { type: 'Fill divots', status: 'blocked' });
+    const plan = buildPlan(
+      'published',
+      { status: 'done' },
+      { type: 'Fill divots', status: 'blocked' },
+    );
 
     expect(findUnfinishedWork([plan], EMPTY_DAY).tasks).toMatchObject([{ type: 'Fill divots' }]);
   });
@@ -64,7 +92,12 @@ describe('findUnfinishedWork', () => {
   });
 
   test('leaves out a job that the target already has', () => {
-    expect(findUnfinishedWork([buildPlan('published', {})], { date: TODAY, tasks: [buildPlannedTask()] })).toBeNull();
+    expect(
+      findUnfinishedWork([buildPlan('published', {})], {
+        date: TODAY,
+        tasks: [buildPlannedTask()],
+      }),
+    ).toBeNull();
   });
 });
 

@@ -1,9 +1,15 @@
 import { buildDelayUpdate } from './planDelay';
 
 test('moves only the tasks that have not started', () => {
-  const tasks = ['todo', 'inProgress', 'done', 'blocked'].map((status) => ({ id: status, status, start: '06:00' }));
+  const tasks = ['todo', 'inProgress', 'done', 'blocked'].map((status) => ({
+    id: status,
+    status,
+    start: '06:00',
+  }));
 
-  expect(buildDelayUpdate({ tasks, notice: '' }, 90, 'Frost').upsertTasks).toEqual([{ id: 'todo', start: '07:30' }]);
+  expect(buildDelayUpdate({ tasks, notice: '' }, 90, 'Frost').upsertTasks).toEqual([
+    { id: 'todo', start: '07:30' },
+  ]);
 });
 
 test('does not move a task past midnight', () => {
@@ -13,7 +19,9 @@ test('does not move a task past midnight', () => {
 });
 
 test('puts the cause above the existing notice', () => {
-  expect(buildDelayUpdate({ tasks: [], notice: 'Competition' }, 30, 'Frost').notice).toBe('Frost\nCompetition');
+  expect(buildDelayUpdate({ tasks: [], notice: 'Competition' }, 30, 'Frost').notice).toBe(
+    'Frost\nCompetition',
+  );
 });
 
 test('does not repeat the cause on a second delay', () => {

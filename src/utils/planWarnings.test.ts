@@ -1,12 +1,21 @@
 import ruleCases from '../../dev/rule-cases/plan-warnings.json';
 import { listTaskWarnings } from './planWarnings';
 
-const TASK_DEFAULTS = { assigneeId: null, machineId: null, areaId: null, isSpraying: false, maxWindKph: null, isDone: false };
+const TASK_DEFAULTS = {
+  assigneeId: null,
+  machineId: null,
+  areaId: null,
+  isSpraying: false,
+  maxWindKph: null,
+  isDone: false,
+};
 
 test.each(ruleCases.cases)('$name', ({ worker, tasks, expected, ...caseConditions }) => {
   const conditions = {
     date: ruleCases.date,
-    workersById: Object.fromEntries(ruleCases.workerIds.map((id) => [id, { ...ruleCases.defaultWorker, ...worker }])),
+    workersById: Object.fromEntries(
+      ruleCases.workerIds.map((id) => [id, { ...ruleCases.defaultWorker, ...worker }]),
+    ),
     unavailableMachineIds: [],
     restrictionEndMinuteByAreaId: {},
     windKphByHour: {},

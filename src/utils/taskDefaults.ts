@@ -1,4 +1,4 @@
-/** Fills in the task form's other fields when the user makes a choice. */
+/** Applies a choice to the task form's values, and fills in the fields that depend on it. */
 
 import { randomUUID } from 'expo-crypto';
 
@@ -65,14 +65,35 @@ export function findFormLastCut(
   return findLastCut({ type, areaId: values.areaId }, context.earlierDays);
 }
 
-export function applyLastCut(values: TaskFormValues, context: TaskFormContext): TaskFormValues {
+function applyLastCut(values: TaskFormValues, context: TaskFormContext): TaskFormValues {
   if (!findSelectedTemplate(values, context)?.isMowing) return values;
   return { ...values, ...rotateCutPattern(findFormLastCut(values, context)) };
 }
 
-export function applyTemplate(values: TaskFormValues, context: TaskFormContext): TaskFormValues {
-  const template = findSelectedTemplate(values, context);
-  const clearedValues = { ...values, cutDirection: null, cutHeight: '', cleanupPass: null };
+/** A direction that the user chose stays; a default one follows the new area's last cut. */
+export function applyArea(
+  values: TaskFormValues,
+  areaId: string | null,
+  context: TaskFormContext,
+): TaskFormValues {
+  const hasDefaultDirection = values.cutDirection === applyLastCut(values, context).cutDirection;
+  return hasDefaultDirection ? applyLastCut({ ...values, areaId }, context) : { ...values, areaId };
+}
+
+export function applyTemplate(
+  values: TaskFormValues,
+  templateId: string | null,
+  context: TaskFormContext,
+): TaskFormValues {
+  if (templateId === values.templateId) return values;
+  const clearedValues = {
+    ...values,
+    templateId,
+    cutDirection: null,
+    cutHeight: '',
+    cleanupPass: null,
+  };
+  const template = findSelectedTemplate(clearedValues, context);
   if (!template) return clearedValues;
   const templateValues = {
     ...clearedValues,
@@ -83,7 +104,6 @@ export function applyTemplate(values: TaskFormValues, context: TaskFormContext):
   return selectMachines(applyLastCut(templateValues, context), 0, context);
 }
 
-/** values still has the previous assignees. */
 export function applyAssignees(
   values: TaskFormValues,
   selectedIds: string[],

@@ -5,7 +5,9 @@ import { getTaskTypeLabel } from './tasks';
 beforeEach(() => i18n.changeLanguage('es'));
 
 test('translates every starter name as the server does', () => {
-  expect(starterTemplates.map(({ name }) => getTaskTypeLabel(name))).toEqual(starterTemplates.map(({ spanishName }) => spanishName));
+  expect(starterTemplates.map(({ name }) => getTaskTypeLabel(name))).toEqual(
+    starterTemplates.map(({ spanishName }) => spanishName),
+  );
 });
 
 test('shows a free-text type as it was typed', () => {

@@ -90,7 +90,12 @@ test('stages a suggestion accepted into a published plan', async () => {
 });
 
 test('lists work that does not fit with its cause', async () => {
-  server.drafts.record.unscheduled.push({ date: TODAY, type: 'Mow rough', areaId: null, cause: 'noMachine' });
+  server.drafts.record.unscheduled.push({
+    date: TODAY,
+    type: 'Mow rough',
+    areaId: null,
+    cause: 'noMachine',
+  });
   await requestDraft();
 
   await pressButton(/1 job doesn’t fit/);
@@ -103,7 +108,9 @@ test('allows the draft request 30 seconds', async () => {
 
   await requestDraft();
 
-  expect(httpAdapter).toHaveBeenCalledWith(expect.objectContaining({ url: '/ai/draft', timeout: 30_000 }));
+  expect(httpAdapter).toHaveBeenCalledWith(
+    expect.objectContaining({ url: '/ai/draft', timeout: 30_000 }),
+  );
 });
 
 test('shows an error and no suggestions after a timeout', async () => {
@@ -136,7 +143,9 @@ describe('with a language model', () => {
   });
 
   test('sends the instructions', () => {
-    expect(server.listRequests('POST /ai/draft')[0].body.instructions).toBe('Club championship on Saturday');
+    expect(server.listRequests('POST /ai/draft')[0].body.instructions).toBe(
+      'Club championship on Saturday',
+    );
   });
 
   test('says when the instructions were not applied', () => {

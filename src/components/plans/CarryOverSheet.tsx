@@ -29,7 +29,9 @@ export function CarryOverSheet({ isOpen, plan, data, onClose }: CarryOverSheetPr
   const unfinished = findUnfinishedWork(useEarlierPlans(plan.date), plan);
   const nowMs = useNow();
   const tasks = unfinished?.tasks ?? [];
-  const overdueTasks = tasks.filter((task) => unfinished && isOverdue(task, unfinished.date, data.timezone, nowMs));
+  const overdueTasks = tasks.filter(
+    (task) => unfinished && isOverdue(task, unfinished.date, data.timezone, nowMs),
+  );
   // Null until the manager changes the default selection.
   const [chosenIds, setChosenIds] = useState<string[] | null>(null);
   const selectedIds = chosenIds ?? overdueTasks.map(({ id }) => id);
@@ -58,7 +60,7 @@ export function CarryOverSheet({ isOpen, plan, data, onClose }: CarryOverSheetPr
   return (
     <Sheet
       isOpen={isOpen}
- onClose={closeSheet}
+      onClose={closeSheet}
       title={t('carryOver.title')}
       subtitle={
         unfinished ? t('carryOver.source', { date: formatDate(unfinished.date) }) : undefined

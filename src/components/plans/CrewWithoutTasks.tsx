@@ -44,7 +44,9 @@ export function CrewWithoutTasks({ date, workloads }: { date: string; workloads:
       <UserChips
         title={t('plans.absentCrew')}
         icon="account-off-outline"
-        workloads={emptyWorkloads.filter(({ unavailability }) => unavailability === 'assigneeAbsent')}
+        workloads={emptyWorkloads.filter(
+          ({ unavailability }) => unavailability === 'assigneeAbsent',
+        )}
         onPress={() => navigation.navigate('Absences')}
       />
     </>

@@ -57,11 +57,20 @@ export function DayPlanView({ plan, data, onOpenSheet }: DayPlanViewProps) {
       <RejectionBanner recordId={plan.id} />
       {unassignedTasks.length > 0 && (
         <RowGroup outlineTone="danger">
-          <ListRow icon="account-question-outline" tone="danger" title={t('plans.unassigned')} subtitle={t('plans.unassignedHint')} />
+          <ListRow
+            icon="account-question-outline"
+            tone="danger"
+            title={t('plans.unassigned')}
+            subtitle={t('plans.unassignedHint')}
+          />
           {unassignedTasks.map(renderTask)}
         </RowGroup>
       )}
-      <DaySummaryCard plan={plan} availableMinutes={sumAvailableMinutes(workloads)} warningCount={warningsByTaskId.size} />
+      <DaySummaryCard
+        plan={plan}
+        availableMinutes={sumAvailableMinutes(workloads)}
+        warningCount={warningsByTaskId.size}
+      />
       <CarryOverBanner plan={plan} onPress={() => onOpenSheet('carryOver')} />
       {plan.tasks.length === 0 ? (
         <EmptyPlan onCopy={() => onOpenSheet('copy')} onAddTask={addTask} />

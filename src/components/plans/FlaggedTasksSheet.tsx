@@ -21,7 +21,12 @@ interface FlaggedTasksSheetProps {
   onClose: () => void;
 }
 
-export function FlaggedTasksSheet({ tasks, data, onConfirm, ...sheetProps }: FlaggedTasksSheetProps) {
+export function FlaggedTasksSheet({
+  tasks,
+  data,
+  onConfirm,
+  ...sheetProps
+}: FlaggedTasksSheetProps) {
   const { t } = useTranslation();
   const { formatDate, formatLocalTime } = useFormat();
   return (

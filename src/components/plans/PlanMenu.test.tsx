@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { TODAY, TOMORROW, YESTERDAY } from '../../../dev/testing/clock';
 import { pickDateOrTime, pressButton, pressControl } from '../../../dev/testing/interactions';
-import { addPublishedTask, chooseMenuAction, listPlanUpdates, openPlanEditor } from '../../../dev/testing/planEditor';
+import {
+  addPublishedTask,
+  chooseMenuAction,
+  listPlanUpdates,
+  openPlanEditor,
+} from '../../../dev/testing/planEditor';
 import { server } from '../../../dev/testing/renderApp';
 
 test('copies the tasks of any date', async () => {
@@ -59,7 +64,10 @@ test('sends a delay and its cause as one update', async () => {
   await pressButton('Delay and notify crew');
 
   expect(listPlanUpdates()).toMatchObject([
-    { upsertTasks: [{ start: '07:15' }, { start: '10:00' }], notice: 'Rain delay. Check your new start times.' },
+    {
+      upsertTasks: [{ start: '07:15' }, { start: '10:00' }],
+      notice: 'Rain delay. Check your new start times.',
+    },
   ]);
 });
 

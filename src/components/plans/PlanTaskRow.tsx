@@ -6,6 +6,7 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
 import { spacing } from '../../theme/metrics';
 import type { TaskRead } from '../../types/api';
+import { getBlockedReasonLabel } from '../../utils/blockedReasons';
 import { addMinutesWithinDay } from '../../utils/dates';
 import { getTaskNames, type PlanningData } from '../../utils/daySchedule';
 import { joinDetails } from '../../utils/lists';
@@ -51,7 +52,12 @@ export function PlanTaskRow({ plan, task, warnings = [], data }: PlanTaskRowProp
       style={styles.row}
     >
       <Row>
-        <View style={{ minWidth: timeWidth }}><AppText variant="label">{formatLocalTime(task.start)}</AppText><AppText variant="secondary">{formatLocalTime(addMinutesWithinDay(task.start, task.durationMin))}</AppText></View>
+        <View style={{ minWidth: timeWidth }}>
+          <AppText variant="label">{formatLocalTime(task.start)}</AppText>
+          <AppText variant="secondary">
+            {formatLocalTime(addMinutesWithinDay(task.start, task.durationMin))}
+          </AppText>
+        </View>
         <FlexColumn>
           <Row gap={spacing.tight}>
             <AppText variant="strong">{getTaskTypeLabel(task.type)}</AppText>
@@ -65,7 +71,7 @@ export function PlanTaskRow({ plan, task, warnings = [], data }: PlanTaskRowProp
           ) : null}
           {task.blockedReason ? (
             <AppText variant="secondary" color="danger">
-              {task.blockedReason}
+              {getBlockedReasonLabel(task.blockedReason)}
             </AppText>
           ) : null}
         </FlexColumn>

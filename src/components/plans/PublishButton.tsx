@@ -52,7 +52,12 @@ export function PublishButton({ range, data, onUnassigned }: PublishButtonProps)
 
   return (
     <>
-      <Button label={t(`plans.publish.${kind}`)} flex={1} isDisabled={plans.length === 0} onPress={requestPublication} />
+      <Button
+        label={t(`plans.publish.${kind}`)}
+        flex={1}
+        isDisabled={plans.length === 0}
+        onPress={requestPublication}
+      />
       <FlaggedTasksSheet
         isOpen={isConfirming}
         tasks={flaggedTasks}

@@ -9,6 +9,7 @@ import { useForm } from '../../hooks/forms/useForm';
 import { useEarlierPlans } from '../../hooks/plans/useEarlierPlans';
 import { usePlanActions } from '../../hooks/plans/usePlanActions';
 import type { PlanUpdate } from '../../types/api';
+import { getBlockedReasonLabel } from '../../utils/blockedReasons';
 import type { PlanningData } from '../../utils/daySchedule';
 import type { NewTask } from '../../utils/planUpdates';
 import type { EditablePlan } from '../../utils/stagedUpdates';
@@ -19,8 +20,8 @@ import {
   buildTaskSchema,
   findSelectedTemplate,
 } from '../../utils/taskForm';
-import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Banner } from '../common/Banner';
+import { ConfirmSheet } from '../common/ConfirmSheet';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
@@ -108,7 +109,7 @@ export function TaskForm({
         <RowGroup>
           <ListRow
             title={t('taskForm.progress')}
-            subtitle={publishedTask.blockedReason ?? undefined}
+            subtitle={getBlockedReasonLabel(publishedTask.blockedReason ?? '')}
             badges={<TaskStatusBadge status={publishedTask.status} />}
             onPress={() => navigation.navigate('TaskDetail', { taskId: task.id, date: plan.date })}
           />

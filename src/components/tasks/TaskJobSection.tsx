@@ -1,7 +1,7 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { applyLastCut, applyTemplate } from '../../utils/taskDefaults';
+import { applyArea, applyTemplate } from '../../utils/taskDefaults';
 import {
   CUSTOM_TEMPLATE_ID,
   type TaskFormContext,
@@ -43,7 +43,7 @@ export function TaskJobSection({ context }: { context: TaskFormContext }) {
         label={t('taskForm.type')}
         options={options}
         recentName="task-types"
-        onChange={(templateId) => void setValues(applyTemplate({ ...values, templateId }, context))}
+        onChange={(templateId) => void setValues(applyTemplate(values, templateId, context))}
       />
       {values.templateId === CUSTOM_TEMPLATE_ID && (
         <TextField
@@ -57,7 +57,7 @@ export function TaskJobSection({ context }: { context: TaskFormContext }) {
         name="areaId"
         label={t('taskForm.area')}
         isOptional
-        onChange={(areaId) => void setValues(applyLastCut({ ...values, areaId }, context))}
+        onChange={(areaId) => void setValues(applyArea(values, areaId, context))}
       />
     </FormSection>
   );

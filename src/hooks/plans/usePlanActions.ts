@@ -9,7 +9,6 @@ import {
   getPlanState,
   mergePlanUpdates,
   pickPlanChanges,
-  type EditablePlan,
   type PlanEdit,
   type PlanRange,
 } from '../../utils/stagedUpdates';

@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { TODAY, TOMORROW, YESTERDAY } from '../../../dev/testing/clock';
 import { chooseOption, pickDateOrTime, pressButton } from '../../../dev/testing/interactions';
-import { addPublishedTask, chooseMenuAction, listPlanUpdates, openPlanEditor } from '../../../dev/testing/planEditor';
+import {
+  addPublishedTask,
+  chooseMenuAction,
+  listPlanUpdates,
+  openPlanEditor,
+} from '../../../dev/testing/planEditor';
 import { server, setOnline } from '../../../dev/testing/renderApp';
 
 async function startAbsence() {
@@ -27,7 +32,9 @@ test('records the absence', async () => {
 
   await pressButton('Save');
 
-  expect(server.absences.records).toMatchObject([{ userId: server.accounts.crew.id, startDate: TODAY, endDate: TODAY }]);
+  expect(server.absences.records).toMatchObject([
+    { userId: server.accounts.crew.id, startDate: TODAY, endDate: TODAY },
+  ]);
 });
 
 test('reassigns the unfinished tasks in one update', async () => {
@@ -38,7 +45,14 @@ test('reassigns the unfinished tasks in one update', async () => {
 
   await pressButton('Save and notify crew');
 
-  expect(listPlanUpdates()).toMatchObject([{ upsertTasks: [{ id: 'mowing', assigneeId: 'tom' }, { id: 'raking', assigneeId: 'tom' }] }]);
+  expect(listPlanUpdates()).toMatchObject([
+    {
+      upsertTasks: [
+        { id: 'mowing', assigneeId: 'tom' },
+        { id: 'raking', assigneeId: 'tom' },
+      ],
+    },
+  ]);
 });
 
 test("uses the manager's choice instead of the proposal", async () => {

@@ -2,8 +2,19 @@ import { screen } from '@testing-library/react-native';
 
 import { TODAY, TOMORROW } from '../../../dev/testing/clock';
 import { fillField, pressButton, pressControl } from '../../../dev/testing/interactions';
-import { addDraftTask, addPublishedTask, listPlanUpdates, openPlanEditor } from '../../../dev/testing/planEditor';
-import { advanceTime, openScreen, restartApp, server, setOnline } from '../../../dev/testing/renderApp';
+import {
+  addDraftTask,
+  addPublishedTask,
+  listPlanUpdates,
+  openPlanEditor,
+} from '../../../dev/testing/planEditor';
+import {
+  advanceTime,
+  openScreen,
+  restartApp,
+  server,
+  setOnline,
+} from '../../../dev/testing/renderApp';
 
 async function shortenTask(name) {
   await pressButton(name);
@@ -142,7 +153,10 @@ describe('publishing', () => {
   });
 
   test('sends the correction of a rejected edit together with that edit', async () => {
-    const [first, second] = [addDraftTask(), addDraftTask({ type: 'Rake bunkers', start: '09:00' })];
+    const [first, second] = [
+      addDraftTask(),
+      addDraftTask({ type: 'Rake bunkers', start: '09:00' }),
+    ];
     server.failures['PATCH /plans/{id}'] = { status: 422, code: 'invalid_input' };
     await openPlanEditor();
     await shortenTask(/Mow greens/);
@@ -150,7 +164,9 @@ describe('publishing', () => {
 
     await shortenTask(/Rake bunkers/);
 
-    expect(listPlanUpdates()).toMatchObject([{ upsertTasks: [{ id: first.id }, { id: second.id }] }]);
+    expect(listPlanUpdates()).toMatchObject([
+      { upsertTasks: [{ id: first.id }, { id: second.id }] },
+    ]);
   });
 });
 
@@ -172,7 +188,13 @@ describe('editing a published plan', () => {
     await pressButton('Publish changes');
 
     expect(listPlanUpdates()).toEqual([
-      { upsertTasks: [{ id: 'mowing', durationMin: 135 }, { id: 'raking', durationMin: 135 }], removeTaskIds: [] },
+      {
+        upsertTasks: [
+          { id: 'mowing', durationMin: 135 },
+          { id: 'raking', durationMin: 135 },
+        ],
+        removeTaskIds: [],
+      },
     ]);
   });
 
@@ -200,7 +222,11 @@ describe('editing a published plan', () => {
 describe('week view', () => {
   test('shows planned against available hours, less absences', async () => {
     addDraftTask();
-    server.absences.addAbsence({ userId: server.accounts.crew.id, startDate: TOMORROW, endDate: TOMORROW });
+    server.absences.addAbsence({
+      userId: server.accounts.crew.id,
+      startDate: TOMORROW,
+      endDate: TOMORROW,
+    });
 
     await openPlanEditor({ scope: 'week' });
 

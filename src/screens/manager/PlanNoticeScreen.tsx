@@ -3,9 +3,9 @@ import { object, string } from 'yup';
 
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
+import { Icon } from '../../components/common/Icon';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
-import { Icon } from '../../components/common/Icon';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';

@@ -1,8 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
 import { TODAY, YESTERDAY } from '../../../dev/testing/clock';
-import { chooseOption, fillField, pressButton, pressControl } from '../../../dev/testing/interactions';
-import { addDraftTask, addPublishedTask, listPlanUpdates, openPlanEditor, togglePeople } from '../../../dev/testing/planEditor';
+import {
+  chooseOption,
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/interactions';
+import {
+  addDraftTask,
+  addPublishedTask,
+  listPlanUpdates,
+  openPlanEditor,
+  togglePeople,
+} from '../../../dev/testing/planEditor';
 import { openScreen, server } from '../../../dev/testing/renderApp';
 
 async function startTask(type = 'Mow greens') {
@@ -17,14 +28,21 @@ async function addToPlan() {
 }
 
 beforeEach(() => {
-  server.taskTemplates.addTemplate({ durationMin: 150, machineCategory: 'greensMower', isMowing: true, cutHeightMm: 3.2 });
+  server.taskTemplates.addTemplate({
+    durationMin: 150,
+    machineCategory: 'greensMower',
+    isMowing: true,
+    cutHeightMm: 3.2,
+  });
   server.accounts.addUser({ id: 'tom', name: 'Tom Olsen' });
 });
 
 test("fills a new task with its template's defaults", async () => {
   await startTask();
 
-  expect(await addToPlan()).toMatchObject([{ type: 'Mow greens', durationMin: 150, cutHeightMm: 3.2 }]);
+  expect(await addToPlan()).toMatchObject([
+    { type: 'Mow greens', durationMin: 150, cutHeightMm: 3.2 },
+  ]);
 });
 
 test('saves a free-text type', async () => {
@@ -70,6 +88,25 @@ test('saves the direction chosen on the clock face', async () => {
   await pressControl('radio', '5 to 11 o’clock');
 
   expect(await addToPlan()).toMatchObject([{ cutDirection: 5 }]);
+});
+
+test('keeps a chosen direction when the area changes', async () => {
+  server.areas.addArea({ name: 'Green 7' });
+  await startTask();
+  await pressControl('radio', '5 to 11 o’clock');
+
+  await chooseOption('Area', 'Green 7');
+
+  expect(screen.getByRole('radio', { name: '5 to 11 o’clock' })).toBeChecked();
+});
+
+test('keeps an edited duration when the same template is chosen again', async () => {
+  await startTask();
+  await pressControl('radio', '4 h');
+
+  await chooseOption('Task', 'Mow greens');
+
+  expect(screen.getByRole('radio', { name: '4 h' })).toBeChecked();
 });
 
 test('stores a height typed in inches as millimetres', async () => {

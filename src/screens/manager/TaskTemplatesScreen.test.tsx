@@ -18,7 +18,11 @@ test('creates a template', async () => {
   await fillField('Usual interval', '14');
   await pressButton('Save');
 
-  expect(server.taskTemplates.records[1]).toMatchObject({ name: 'Clear drains', icon: 'shovel', intervalDays: 14 });
+  expect(server.taskTemplates.records[1]).toMatchObject({
+    name: 'Clear drains',
+    icon: 'shovel',
+    intervalDays: 14,
+  });
 });
 
 test('refuses the name of another template', async () => {
