@@ -28,7 +28,7 @@ interface DailyAlertCardProps extends Omit<ComponentProps<typeof OutlookCard>, '
 }
 
 /** A card for a risk that is either on or off each day. */
-export function DailyAlertCard({ alerts, summary, ...cardProps }: DailyAlertCardProps) {
+export function DailyAlertCard({ alerts, summary, advice, ...cardProps }: DailyAlertCardProps) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const { formatDate } = useFormat();
@@ -45,6 +45,7 @@ export function DailyAlertCard({ alerts, summary, ...cardProps }: DailyAlertCard
     <OutlookCard
       {...cardProps}
       summary={isCurrentAlert === null ? t('weather.unavailable') : summary}
+      advice={isCurrentAlert === null ? undefined : advice}
       badge={getBadge(isCurrentAlert)}
     >
       <Row gap={spacing.tight}>
