@@ -85,6 +85,23 @@ test('frost', async ({ page }) => {
   );
 });
 
+test('US units', async ({ page }) => {
+  const { admin } = await createCourseWithWeather({
+    t_min: 14,
+    t_max: 19,
+    humidity: 90,
+    precip_mm: 18,
+  });
+  await callApi(admin, 'PATCH /course', { units: 'us' });
+  await captureWeatherScreens(
+    page,
+    admin,
+    'us-units',
+    () => getText(page, 'Weather data by Open-Meteo.com').waitFor(),
+    { height: 2200 },
+  );
+});
+
 test('disease warnings', async ({ page }) => {
   const { manager } = await createCourseWithWeather({ t_min: 22, t_max: 33, humidity: 95 });
   await openApp(page, manager);

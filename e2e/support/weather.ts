@@ -7,6 +7,7 @@ export async function createCourseWithWeather(conditions: {
   t_min: number;
   t_max: number;
   humidity: number;
+  precip_mm?: number;
 }) {
   const accounts = await createCourse();
   await callApi(null, 'POST /dev/weather', { courseId: accounts.admin.user.courseId, conditions });

@@ -1,11 +1,26 @@
 import { calculateScale, listLineSegments } from './charts';
 
 test.each([
-  [[0, 47], [0, 20, 40, 60]],
-  [[0, 100], [0, 50, 100]],
-  [[-2, 10], [-5, 0, 5, 10]],
-  [[9.4, 10.8], [9, 9.5, 10, 10.5, 11]],
-  [[0, 0.28], [0, 0.1, 0.2, 0.3]],
+  [
+    [0, 47],
+    [0, 20, 40, 60],
+  ],
+  [
+    [0, 100],
+    [0, 50, 100],
+  ],
+  [
+    [-2, 10],
+    [-5, 0, 5, 10],
+  ],
+  [
+    [9.4, 10.8],
+    [9, 9.5, 10, 10.5, 11],
+  ],
+  [
+    [0, 0.28],
+    [0, 0.1, 0.2, 0.3],
+  ],
 ])('gives %j the round ticks %j', (values, expectedTicks) => {
   expect(calculateScale(values).ticks).toEqual(expectedTicks);
 });

@@ -6,7 +6,10 @@ function getHourMs(hourOfDay) {
 
 function findWindow(firstHour, ratings, currentHour = 0) {
   const hours = ratings.map((sprayRating, index) =>
-    localizeHour({ time: new Date(getHourMs(firstHour + index)).toISOString(), sprayRating }, 'UTC'),
+    localizeHour(
+      { time: new Date(getHourMs(firstHour + index)).toISOString(), sprayRating },
+      'UTC',
+    ),
   );
   return findNextSprayWindow(hours, getHourMs(currentHour));
 }

@@ -4,7 +4,9 @@ import { advanceTime, openScreen, renderApp, server } from '../../../dev/testing
 import { listLocalDates } from '../../utils/dates';
 
 async function renderChart(name) {
-  listLocalDates('2027-06-08', 15).forEach((date) => server.weather.addDay({ date, dollarSpotRisk: 0.47, precipMm: 14 }));
+  listLocalDates('2027-06-08', 15).forEach((date) =>
+    server.weather.addDay({ date, dollarSpotRisk: 0.47, precipMm: 14 }),
+  );
   await renderApp({ role: 'manager' });
   await openScreen('TurfOutlook');
   const chart = await screen.findByRole('img', { name });
@@ -25,7 +27,9 @@ test.each([
 test('shows the value of the touched point', async () => {
   const chart = await renderChart(/^Dollar spot risk/);
 
-  await fireEvent(chart.getByTestId('chart-selection'), 'pressIn', { nativeEvent: { locationX: 25 } });
+  await fireEvent(chart.getByTestId('chart-selection'), 'responderRelease', {
+    nativeEvent: { locationX: 25 },
+  });
 
   expect(chart.getByText('9 Jun: 47%')).toBeVisible();
 });

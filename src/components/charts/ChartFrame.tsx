@@ -16,7 +16,7 @@ import { ChartSelection } from './ChartSelection';
 const PLOT_HEIGHT = 112;
 /** gifted-charts reserves this much above the highest tick. */
 const PLOT_TOP_PADDING = 10;
-const TICK_CHARACTER_WIDTH = 8;
+const TICK_CHARACTER_WIDTH = 6;
 
 export interface ChartPoint {
   label: string;
@@ -75,9 +75,9 @@ export function ChartFrame({
   ]);
   const getHeight = (value: number): number =>
     ((value - minimum) / (maximum - minimum)) * PLOT_HEIGHT;
-  const tickLabels = ticks.map((tick) => formatValue(tick));
   const axisWidth =
-    Math.max(...tickLabels.map(({ length }) => length)) * TICK_CHARACTER_WIDTH + spacing.small;
+    Math.max(...ticks.map((tick) => formatValue(tick).length)) * TICK_CHARACTER_WIDTH +
+    spacing.card;
   const plotWidth = width - axisWidth;
   const columnWidth = plotWidth / points.length;
   const heights = points.map(({ value }) => (value === null ? null : getHeight(value)));
@@ -93,11 +93,8 @@ export function ChartFrame({
     noOfSections: ticks.length - 1,
     endSpacing: 0,
     disableScroll: true,
-    allowFontScaling: false,
-    yAxisLabelTexts: tickLabels,
+    hideYAxisText: true,
     yAxisLabelWidth: axisWidth,
-    yAxisLabelContainerStyle: styles.tick,
-    yAxisTextStyle: [typography.caption, { color: colors.textSecondary }],
     yAxisThickness: 0,
     yAxisExtraHeight: PLOT_TOP_PADDING,
     xAxisColor: colors.border,
@@ -140,6 +137,16 @@ export function ChartFrame({
       >
         <View style={styles.plot}>
           {bandStyle && <View style={[StyleSheet.absoluteFill, bandStyle]} />}
+          {ticks.map((tick) => (
+            <AppText
+              key={tick}
+              variant="caption"
+              allowFontScaling={false}
+              style={[styles.tick, { bottom: getHeight(tick) - typography.caption.lineHeight / 2 }]}
+            >
+              {formatValue(tick)}
+            </AppText>
+          ))}
           <View style={styles.series}>
             {isMeasured && renderPlot({ columnWidth, heights, axisProps })}
           </View>
@@ -160,5 +167,5 @@ const styles = StyleSheet.create({
   chart: { gap: spacing.small },
   plot: { height: PLOT_TOP_PADDING + PLOT_HEIGHT },
   series: { pointerEvents: 'none' },
-  tick: { alignItems: 'flex-start' },
+  tick: { position: 'absolute', left: 0 },
 });

@@ -40,18 +40,23 @@ function Swatch({ color, shape, heightFraction = 1 }: LegendItem) {
 export function ChartLegend({ items }: { items: LegendItem[] }) {
   if (items.length === 0) return null;
   return (
-    <Row isWrapping style={styles.legend}>
+    <View style={styles.legend}>
       {items.map((item) => (
         <Row key={item.label} gap={6}>
           <Swatch {...item} />
           <AppText variant="caption">{item.label}</AppText>
         </Row>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: spacing.card, rowGap: spacing.tight },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.card,
+    rowGap: spacing.tight,
+  },
   block: { width: SWATCH_WIDTH, borderRadius: 3 },
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme/metrics';
@@ -26,10 +26,10 @@ export function ChartSelection({ descriptions, columnWidth }: ChartSelectionProp
   }
 
   return (
-    <Pressable
+    <View
       testID="chart-selection"
-      accessible={false}
-      onPressIn={(event) => selectColumn(event.nativeEvent.locationX)}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={(event) => selectColumn(event.nativeEvent.locationX)}
       style={StyleSheet.absoluteFill}
     >
       {description ? (
@@ -44,7 +44,7 @@ export function ChartSelection({ descriptions, columnWidth }: ChartSelectionProp
           <View style={{ flexGrow: right }} />
         </View>
       ) : null}
-    </Pressable>
+    </View>
   );
 }
 

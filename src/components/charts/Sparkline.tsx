@@ -21,10 +21,12 @@ interface SparklineProps {
 export function Sparkline({ values, columnWidth, color, minimumSpan }: SparklineProps) {
   const numbers = values.flatMap((value) => value ?? []);
   const lowest = Math.min(...numbers);
-  const span = Math.max(Math.max(...numbers) - lowest, minimumSpan);
+  const highest = Math.max(...numbers);
+  const midpoint = (lowest + highest) / 2;
+  const span = Math.max(highest - lowest, minimumSpan);
   const heightPerUnit = (SPARKLINE_HEIGHT - 2 * VERTICAL_PADDING) / span;
   const data = values.map((value) => ({
-    value: value === null ? 0 : VERTICAL_PADDING + (value - lowest) * heightPerUnit,
+    value: value === null ? 0 : SPARKLINE_HEIGHT / 2 + (value - midpoint) * heightPerUnit,
   }));
   return (
     <View aria-hidden style={styles.sparkline}>

@@ -5,7 +5,14 @@ import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, server } from '../../../dev/testing/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
-const ISSUE = { issueCount: 1, id: 'issue-1', category: 'irrigation', priority: 'high', description: 'Leaking head', areaName: 'Green 7' };
+const ISSUE = {
+  issueCount: 1,
+  id: 'issue-1',
+  category: 'irrigation',
+  priority: 'high',
+  description: 'Leaking head',
+  areaName: 'Green 7',
+};
 const TASK = { id: 'task-1', type: 'Mow greens', blockedReason: 'Flat tyre' };
 const PLAN = { date: TOMORROW, taskCount: 31, unassignedCount: 2 };
 const REVIEW = { entryCount: 1, userName: 'Tom Olsen', flags: ['offSite'] };
@@ -26,8 +33,18 @@ test.each([
   ['1 clock-in to review', 'ClockInReview', undefined, { timeEntriesToReview: REVIEW }],
   ['1 service due', 'MachineDetail', { machineId: 'machine-1' }, { servicesDue: [MACHINE] }],
   ['2 services due', 'Machines', undefined, { servicesDue: [MACHINE, MACHINE] }],
-  ['1 certificate to renew', 'PersonDetail', { userId: 'user-1' }, { expiringCertificates: [CERTIFICATE] }],
-  ['2 certificates to renew', 'People', undefined, { expiringCertificates: [CERTIFICATE, CERTIFICATE] }],
+  [
+    '1 certificate to renew',
+    'PersonDetail',
+    { userId: 'user-1' },
+    { expiringCertificates: [CERTIFICATE] },
+  ],
+  [
+    '2 certificates to renew',
+    'People',
+    undefined,
+    { expiringCertificates: [CERTIFICATE, CERTIFICATE] },
+  ],
 ])('"%s" opens %s', async (title, expectedName, expectedParams, actionItems) => {
   await renderActionItems(actionItems);
 
@@ -44,7 +61,10 @@ test.each([
   ['Tom Olsen · Off site', { timeEntriesToReview: REVIEW }],
   ['Triplex 1 and 1 more', { servicesDue: [MACHINE, MACHINE] }],
   ['Tom Olsen · expires 1 Jul 2027', { expiringCertificates: [CERTIFICATE] }],
-  ['Tom Olsen · expired 14 Jun 2027', { expiringCertificates: [{ ...CERTIFICATE, expiry: YESTERDAY }] }],
+  [
+    'Tom Olsen · expired 14 Jun 2027',
+    { expiringCertificates: [{ ...CERTIFICATE, expiry: YESTERDAY }] },
+  ],
 ])('describes an item as "%s"', async (expectedText, actionItems) => {
   await renderActionItems(actionItems);
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { spacing } from '../../theme/metrics';
 import { ActionTile } from '../common/ActionTile';
 import { ListRow } from '../common/ListRow';
 import { Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
-import { spacing } from '../../theme/metrics';
 
 /** A manager's own field work. None of it needs the Dashboard's data or a connection. */
 export function QuickActions() {

@@ -12,15 +12,21 @@ import { Row } from '../common/Row';
 
 /** With larger text, the cards stack. */
 const MIN_CARD_WIDTH = 130;
+/** On a narrower screen, a badge needs part of its card's padding. */
+const NARROW_SCREEN_WIDTH = 360;
 
 function TurfFigureCard({ title, value, badge }: TurfFigure & { title: string }) {
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   return (
     <Card
       accessibilityLabel={`${title}: ${value}, ${badge.label}`}
       onPress={() => navigation.navigate('TurfOutlook')}
-      style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
+      style={[
+        styles.card,
+        width < NARROW_SCREEN_WIDTH && styles.narrowCard,
+        { flexBasis: MIN_CARD_WIDTH * fontScale },
+      ]}
     >
       <AppText variant="secondary" style={styles.title}>
         {title}
@@ -46,6 +52,7 @@ export function TurfFigureCards({ day }: { day: WeatherDayRead | undefined }) {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  card: { flexGrow: 1, flexShrink: 1, gap: 2, paddingRight: 2 },
+  card: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  narrowCard: { paddingLeft: spacing.gap, paddingRight: spacing.small },
   title: { flexGrow: 1 },
 });

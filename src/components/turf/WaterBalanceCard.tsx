@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
-import { useWeatherText } from '../../hooks/weather/useWeatherText';
 import { useToday } from '../../hooks/common/useNow';
 import { useDailySeries } from '../../hooks/weather/useDailySeries';
+import { useWeatherText } from '../../hooks/weather/useWeatherText';
 import type { WeatherDayRead } from '../../types/api';
 import { DAYS_PER_WEEK } from '../../utils/dates';
 import { summarizeWaterBalance } from '../../utils/turfOutlook';

@@ -33,28 +33,29 @@ export function HourRow({ hour }: { hour: LocalWeatherHour }) {
         <WeatherIcon sky={sky} isNight={!isDaytime(hour)} color={rain ? 'info' : 'text'} />
       </View>
       <FlexColumn style={styles.details}>
-        <Row isSpread isWrapping gap={spacing.tight}>
-          <AppText variant="strong">
-            {joinDetails(formatTemperature(tempC), formatWind(hour))}
+        <Row isWrapping gap={spacing.tight}>
+          <AppText variant="cardTitle" style={styles.temperature}>
+            {formatTemperature(tempC)}
           </AppText>
+          {frostAlert && <Badge icon="snowflake" tone="info" label={t('weather.hourly.frost')} />}
           {sprayRating && (
             <Badge {...SPRAY_BADGES[sprayRating]} label={t(`turf.spray.ratings.${sprayRating}`)} />
           )}
         </Row>
+        {rain !== null && (
+          <AppText variant="badge" color="info">
+            {t('weather.hourly.rainAmount', { rain })}
+          </AppText>
+        )}
         <AppText variant="caption">
           {joinDetails(
+            formatWind(hour),
             gustKph !== null &&
               t('weather.hourly.gusts', { speed: formatQuantity('speed', gustKph) }),
             humidity !== null &&
               t('weather.hourly.humidityValue', { percent: formatPercent(humidity) }),
           )}
         </AppText>
-        {(rain !== null || frostAlert) && (
-          <Row isWrapping gap={spacing.tight}>
-            {rain !== null && <Badge icon="water" tone="info" label={rain} />}
-            {frostAlert && <Badge icon="snowflake" tone="info" label={t('turf.frost.title')} />}
-          </Row>
-        )}
       </FlexColumn>
     </Row>
   );
@@ -64,5 +65,6 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.card, paddingVertical: 10 },
   time: { minWidth: 40, alignItems: 'center' },
   wideTime: { minWidth: 60 },
+  temperature: { flexGrow: 1 },
   details: { gap: 2 },
 });

@@ -12,10 +12,13 @@ import type {
   TimeEntryReviewSummary,
   UnpublishedPlan,
 } from '../../types/api';
+import { getBlockedReasonLabel } from '../../utils/blockedReasons';
 import { joinDetails } from '../../utils/lists';
 import { getTaskTypeLabel } from '../../utils/tasks';
 import { useFormat } from '../common/useFormat';
 import { useToday } from '../common/useNow';
+
+const MAX_MACHINE_NAME_COUNT = 3;
 
 interface ActionItemRow {
   icon: IconName;
@@ -46,7 +49,7 @@ export function useActionItemRows(actionItems: ActionItems, planDate: string): A
       tone: 'danger',
       title: t('dashboard.openIssues', { count: issue.issueCount }),
       subtitle: joinDetails(
-        t(`dashboard.categories.${issue.category}`),
+        t(`issues.categories.${issue.category}`),
         issue.areaName,
         issue.priority === 'high' && t('dashboard.highPriority'),
       ),
@@ -62,7 +65,10 @@ export function useActionItemRows(actionItems: ActionItems, planDate: string): A
       icon: 'cancel',
       tone: 'danger',
       title: t('dashboard.blockedTasks', { count: blockedTasks.length }),
-      subtitle: joinDetails(getTaskTypeLabel(task.type), task.blockedReason),
+      subtitle: joinDetails(
+        getTaskTypeLabel(task.type),
+        task.blockedReason && getBlockedReasonLabel(task.blockedReason),
+      ),
       onPress: () =>
         blockedTasks.length === 1
           ? navigation.navigate('TaskDetail', { taskId: task.id, date: planDate })
@@ -89,7 +95,7 @@ export function useActionItemRows(actionItems: ActionItems, planDate: string): A
       icon: 'clock-alert-outline',
       tone: 'info',
       title: t('dashboard.clockInsToReview', { count: entryCount }),
-      subtitle: joinDetails(userName, ...flags.map((flag) => t(`dashboard.flags.${flag}`))),
+      subtitle: joinDetails(userName, ...flags.map((flag) => t(`timeEntries.flags.${flag}`))),
       onPress: () => navigation.navigate('ClockInReview'),
     };
   }
@@ -99,10 +105,9 @@ export function useActionItemRows(actionItems: ActionItems, planDate: string): A
       icon: 'wrench',
       tone: 'warning',
       title: t('dashboard.servicesDue', { count: servicesDue.length }),
-      subtitle:
-        servicesDue.length === 1
-          ? machine.name
-          : t('dashboard.andMore', { name: machine.name, otherCount: servicesDue.length - 1 }),
+      subtitle: joinDetails(
+        ...servicesDue.slice(0, MAX_MACHINE_NAME_COUNT).map(({ name }) => name),
+      ),
       onPress: () =>
         servicesDue.length === 1
           ? navigation.navigate('MachineDetail', { machineId: machine.id })

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { NOW, TODAY, TOMORROW } from '../../../dev/testing/clock';
 import { pressButton } from '../../../dev/testing/interactions';
-import { advanceTime, renderApp, restartApp, server, setOnline } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  renderApp,
+  restartApp,
+  server,
+  setOnline,
+} from '../../../dev/testing/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
 import { listLocalDates, MS_PER_HOUR } from '../../utils/dates';
 
@@ -103,7 +109,10 @@ describe('weather', () => {
 
     await pressButton(/This morning · low 1° · until about 8:00/);
 
-    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Plan', params: { date: TODAY } });
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Plan',
+      params: { date: TODAY },
+    });
   });
 
   test.each([
@@ -120,7 +129,10 @@ describe('weather', () => {
 
 describe('crew and tasks', () => {
   beforeEach(() => {
-    server.dashboard.record.attendance = { clockedIn: [{ id: '1', name: 'Tom Olsen' }], expectedCount: 14 };
+    server.dashboard.record.attendance = {
+      clockedIn: [{ id: '1', name: 'Tom Olsen' }],
+      expectedCount: 14,
+    };
   });
 
   test('opens the crew list from the clocked-in count', async () => {
@@ -137,7 +149,10 @@ describe('crew and tasks', () => {
 
     await pressButton(/9 of 38 tasks done · 1 blocked/);
 
-    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Plan', params: { date: TODAY } });
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Plan',
+      params: { date: TODAY },
+    });
   });
 
   test('says when no plan is published', async () => {

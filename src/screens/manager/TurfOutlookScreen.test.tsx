@@ -101,7 +101,9 @@ test('says when there is no spray window', async () => {
 });
 
 test('splits the water balance into rain and loss', async () => {
-  listLocalDates('2027-06-08', 9).forEach((date) => server.weather.addDay({ date, precipMm: 1, waterBalanceMm: -21 }));
+  listLocalDates('2027-06-08', 9).forEach((date) =>
+    server.weather.addDay({ date, precipMm: 1, waterBalanceMm: -21 }),
+  );
 
   await openOutlook();
 
@@ -123,7 +125,7 @@ test('gives no frost advice without a morning temperature', async () => {
   await openOutlook();
   await screen.findByText('Frost risk');
 
-  expect(screen.queryByText('No frost delay is expected.')).toBeNull();
+  expect(screen.queryByText(/No frost delay is expected/)).toBeNull();
 });
 
 test('labels stale weather', async () => {

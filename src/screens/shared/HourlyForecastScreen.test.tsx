@@ -22,10 +22,11 @@ test("opens from the current conditions in Today's header", async () => {
 });
 
 test.each([
-  [{ tempC: 16, windKph: 11, windDir: 'N' }, '16° · 11 km/h N'],
-  [{ gustKph: 30, humidity: 81 }, 'Gusts 30 km/h · humidity 81%'],
-  [{ precipMm: 0.4 }, '0.4 mm'],
-  [{ tempC: null }, '– · 8 km/h SW'],
+  [{ tempC: 16.4 }, '16°'],
+  [{ tempC: null }, '–'],
+  [{ windKph: 11, windDir: 'N', gustKph: 30, humidity: 81 }, '11 km/h N · gusts 30 km/h · RH 81%'],
+  [{ precipMm: 0.4 }, '0.4 mm of rain'],
+  [{ frostAlert: true }, 'Frost'],
   [{ sprayRating: 'marginal' }, 'Marginal'],
 ])('shows an hour with %j as "%s"', async (fields, expectedText) => {
   server.weather.addHour({ time: TODAY_AT_7, ...fields });
@@ -59,7 +60,7 @@ test('moves to the next day', async () => {
 
   await pressButton('Next day');
 
-  expect(await screen.findByText('21° · 8 km/h SW')).toBeVisible();
+  expect(await screen.findByText('21°')).toBeVisible();
 });
 
 test("charts the wind in the course's units", async () => {

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup } from '../../components/common/RowGroup';
-import { SectionHeader } from '../../components/common/SectionHeader';
+import { AppText } from '../../components/common/AppText';
 import { IconButton } from '../../components/common/IconButton';
 import { Row } from '../../components/common/Row';
+import { RowGroup } from '../../components/common/RowGroup';
+import { SectionHeader } from '../../components/common/SectionHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { DaySummaryCard } from '../../components/weather/DaySummaryCard';
 import { HourlyChartCard } from '../../components/weather/HourlyChartCard';
@@ -11,13 +12,13 @@ import { HourRow } from '../../components/weather/HourRow';
 import { StaleWeatherBanner } from '../../components/weather/StaleWeatherBanner';
 import { WeatherCredit } from '../../components/weather/WeatherCredit';
 import { WeatherUnavailable } from '../../components/weather/WeatherUnavailable';
+import { useCourse } from '../../context/AccountContext';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useNow, useToday } from '../../hooks/common/useNow';
 import { combineQueryStates } from '../../hooks/sync/queryState';
 import { useWeather, useWeatherHours } from '../../hooks/weather/useWeather';
 import { useWeatherText } from '../../hooks/weather/useWeatherText';
 import type { StackScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme/metrics';
 import { addLocalDays } from '../../utils/dates';
 import { joinDetails } from '../../utils/lists';
 import { findWeatherDay } from '../../utils/weather';
@@ -25,7 +26,8 @@ import { findWeatherDay } from '../../utils/weather';
 export function HourlyForecastScreen({ navigation, route }: StackScreenProps<'HourlyForecast'>) {
   const { date } = route.params;
   const { t } = useTranslation();
-  const { formatDate, formatRelativeDate } = useFormat();
+  const { name: courseName } = useCourse();
+  const { formatRelativeDate } = useFormat();
   const { describeUpdate } = useWeatherText();
   const today = useToday();
   const nowMs = useNow();
@@ -38,11 +40,11 @@ export function HourlyForecastScreen({ navigation, route }: StackScreenProps<'Ho
 
   return (
     <ScrollScreen
-      title={formatRelativeDate(date, 'weekday')}
-      subtitle={joinDetails(formatDate(date, 'short'), describeUpdate(weather.data.fetchedAt))}
+      title={t('weather.hourly.title')}
+      subtitle={joinDetails(courseName, describeUpdate(weather.data.fetchedAt))}
       query={query}
-      headerAction={
-        <Row gap={spacing.tight}>
+      controls={
+        <Row isSpread>
           <IconButton
             icon="chevron-left"
             variant="tinted"
@@ -50,6 +52,9 @@ export function HourlyForecastScreen({ navigation, route }: StackScreenProps<'Ho
             isDisabled={date <= today}
             onPress={() => navigation.setParams({ date: addLocalDays(date, -1) })}
           />
+          <AppText role="heading" variant="cardTitle" isCentered>
+            {formatRelativeDate(date, 'long')}
+          </AppText>
           <IconButton
             icon="chevron-right"
             variant="tinted"
@@ -68,7 +73,7 @@ export function HourlyForecastScreen({ navigation, route }: StackScreenProps<'Ho
           {day && <DaySummaryCard day={day} />}
           <HourlyChartCard hours={hours} />
           <SectionHeader
-            title={t('weather.hourly.title')}
+            title={t('weather.hourly.list')}
             detail={t('weather.hourly.sprayGuidance')}
           />
           <RowGroup>
