@@ -27,7 +27,7 @@ export function QuickActions() {
         <ActionTile
           icon="camera-outline"
           tone="danger"
-          label={t('dashboard.reportIssue')}
+          label={t('today.reportIssue')}
           onPress={() => navigation.navigate('IssueForm')}
         />
         <ActionTile
@@ -41,13 +41,13 @@ export function QuickActions() {
         <ActionTile
           icon="engine-outline"
           tone="info"
-          label={t('dashboard.logMachine')}
+          label={t('today.logMachine')}
           onPress={() => navigation.navigate('MachineLogForm')}
         />
         <ActionTile
           icon="spray"
           tone="success"
-          label={t('dashboard.logSpray')}
+          label={t('today.logSpray')}
           onPress={() => navigation.navigate('ApplicationForm')}
         />
       </Row>
