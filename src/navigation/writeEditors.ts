@@ -51,6 +51,17 @@ export function findEditorRoute(
       const date = findPlanDate(courseId, recordId, today) ?? today;
       return { name: 'Tabs', params: { screen: 'Plan', params: { date } } };
     }
+    case 'POST /task-templates':
+    case 'PATCH /task-templates/{id}':
+      return { name: 'TaskTemplateForm', params: { templateId: recordId } };
+    case 'POST /absences':
+    case 'PATCH /absences/{id}':
+      return { name: 'AbsenceForm', params: { absenceId: recordId } };
+    case 'POST /issues':
+    case 'PATCH /issues/{id}':
+      return 'status' in write.body ? null : { name: 'IssueForm', params: { issueId: recordId } };
+    case 'POST /issues/{id}/task':
+      return { name: 'IssueTaskForm', params: { issueId: recordId } };
     case 'POST /time-entries':
     case 'PATCH /time-entries/{id}':
       // Only a manager's entry has a reason. A clock-in has no form.

@@ -2,6 +2,7 @@ import type { IconName } from '../components/common/Icon';
 import { i18n } from '../i18n';
 import type { Tone } from '../theme/colors';
 import type { NotificationRead } from '../types/api';
+import { getBlockedReasonLabel } from './blockedReasons';
 import type { DateFormatter } from './dateFormatter';
 import { getLocalDate, MS_PER_HOUR } from './dates';
 import { joinDetails } from './lists';
@@ -69,7 +70,7 @@ export function describeNotification(
     case 'taskBlocked':
       return {
         title: t('notifications.taskBlocked', { task: getTaskTypeLabel(payload.taskType) }),
-        body: joinDetails(payload.userName, payload.blockedReason),
+        body: joinDetails(payload.userName, getBlockedReasonLabel(payload.blockedReason)),
         icon: 'cancel',
         tone: 'danger',
       };

@@ -1,4 +1,5 @@
 import type { Language, Role, UserRead } from '../types/api';
+import type { DateFormatter } from './dateFormatter';
 import { countDaysBetween, getMinuteOfDay } from './dates';
 import { matchesSearch, sortByName } from './search';
 
@@ -22,8 +23,6 @@ export const DEFAULT_USER_FIELDS = {
 
 export type UserStatus = 'active' | 'invited' | 'deactivated';
 export type CertificateStatus = 'missing' | 'valid' | 'expiring' | 'expired';
-/** 'team' is everyone who is not deactivated. */
-export type UserFilter = 'team' | 'invited' | 'deactivated';
 
 export function getUserStatus({ active, invitationPending }: UserRead): UserStatus {
   if (!active) return 'deactivated';
@@ -39,16 +38,25 @@ export function getCertificateStatus(user: UserRead, today: string): Certificate
   return remainingDays <= CERTIFICATE_WARNING_DAYS ? 'expiring' : 'valid';
 }
 
+export function formatWorkingHours(user: UserRead, { formatLocalTime }: DateFormatter): string {
+  return `${formatLocalTime(user.shiftStart)} – ${formatLocalTime(user.shiftEnd)}`;
+}
+
 export function calculateWeeklyMinutes({ workingDays, shiftStart, shiftEnd }: UserRead): number {
   return workingDays.length * (getMinuteOfDay(shiftEnd) - getMinuteOfDay(shiftStart));
 }
 
-/** Returns the matching users with administrators first, then managers, each by name. */
-export function filterUsers(users: UserRead[], filter: UserFilter, searchText = ''): UserRead[] {
+/** Orders the matches by descending role and then by name, with deactivated users last. */
+export function filterUsers(
+  users: UserRead[],
+  status: UserStatus | null,
+  searchText: string,
+): UserRead[] {
+  const getRank = ({ active, role }: UserRead): number => (active ? ROLES.indexOf(role) : -1);
   return sortByName(users)
-    .filter((user) => (filter === 'team' ? user.active : getUserStatus(user) === filter))
+    .filter((user) => status === null || getUserStatus(user) === status)
     .filter((user) => matchesSearch(`${user.name} ${user.email}`, searchText))
-    .sort((first, second) => ROLES.indexOf(second.role) - ROLES.indexOf(first.role));
+    .sort((first, second) => getRank(second) - getRank(first));
 }
 
 export function isRenewalDue(status: CertificateStatus): status is 'expiring' | 'expired' {

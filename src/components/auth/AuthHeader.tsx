@@ -22,7 +22,7 @@ export function AuthHeader({ isCompact }: { isCompact: boolean }) {
           </AppText>
         </Row>
       ) : (
-        <>
+        <View style={styles.brand}>
           <BrandMark size={96} />
           <AppText variant="display" color="onHeader" allowFontScaling={false} style={styles.name}>
             {t('auth.appName')}
@@ -30,7 +30,7 @@ export function AuthHeader({ isCompact }: { isCompact: boolean }) {
           <AppText color="onHeaderSecondary" isCentered>
             {t('auth.tagline')}
           </AppText>
-        </>
+        </View>
       )}
       <View style={styles.backButton}>
         <BackButton color="onHeader" />
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     padding: spacing.card,
     paddingBottom: spacing.card + radii.header,
   },
+  brand: { alignItems: 'center' },
   name: { marginTop: spacing.card, marginBottom: 2 },
   backButton: { position: 'absolute', top: 10, left: spacing.margin },
 });

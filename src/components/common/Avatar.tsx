@@ -18,7 +18,9 @@ function getInitials(name: string): string {
 
 /** A name always gets the same tone. */
 function selectTone(name: string): Tone {
-  const checksum = sumValues([...name].map((character) => character.charCodeAt(0)));
+  const checksum = sumValues(
+    [...name].map((character, index) => character.charCodeAt(0) * (index + 1)),
+  );
   return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'neutral';
 }
 

@@ -9,7 +9,9 @@ export function DetailRow({ label, value }: { label: string; value: string }) {
   return (
     <Row accessible isSpread isWrapping style={styles.row}>
       <AppText variant="secondary">{label}</AppText>
-      <AppText variant="strong">{value}</AppText>
+      <AppText variant="strong" style={styles.value}>
+        {value}
+      </AppText>
     </Row>
   );
 }
@@ -21,4 +23,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.gap,
   },
+  value: { maxWidth: '100%' },
 });

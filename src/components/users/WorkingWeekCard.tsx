@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useWeekdayOptions } from '../../hooks/users/useWeekdayOptions';
 import { radii, spacing } from '../../theme/metrics';
 import type { UserRead } from '../../types/api';
-import { calculateWeeklyMinutes } from '../../utils/users';
+import { calculateWeeklyMinutes, formatWorkingHours } from '../../utils/users';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -28,16 +28,18 @@ function WeekdayCell({ label, isWorkingDay }: { label: string; isWorkingDay: boo
 
 export function WorkingWeekCard({ user }: { user: UserRead }) {
   const { t } = useTranslation();
-  const { formatLocalTime, formatDuration } = useFormat();
+  const formatter = useFormat();
   const weekdays = useWeekdayOptions();
   const workingDays = weekdays.filter(({ value }) => user.workingDays.includes(value));
   const workingDayNames = workingDays.map(({ label }) => label).join(', ') || t('common.none');
   return (
     <Card>
-      <Row gap={0} isSpread isWrapping style={styles.hours}>
-        <AppText variant="header">{`${formatLocalTime(user.shiftStart)} – ${formatLocalTime(user.shiftEnd)}`}</AppText>
+      <Row isSpread isWrapping>
+        <AppText variant="header">{formatWorkingHours(user, formatter)}</AppText>
         <AppText variant="secondary">
-          {t('people.weeklyHours', { duration: formatDuration(calculateWeeklyMinutes(user)) })}
+          {t('people.weeklyHours', {
+            duration: formatter.formatDuration(calculateWeeklyMinutes(user)),
+          })}
         </AppText>
       </Row>
       <Row
@@ -58,7 +60,6 @@ export function WorkingWeekCard({ user }: { user: UserRead }) {
 }
 
 const styles = StyleSheet.create({
-  hours: { columnGap: spacing.gap },
   cell: {
     flex: 1,
     alignItems: 'center',

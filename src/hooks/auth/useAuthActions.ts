@@ -9,7 +9,7 @@ interface AuthActions {
   signIn: (credentials: LoginRequest) => Promise<void>;
   requestPasswordReset: (email: string) => Promise<void>;
   /** Accepts an invitation or completes a reset, and then signs in. */
-  setPassword: (fields: PasswordSetRequest) => Promise<void>;
+  setPassword: (fields: PasswordSetRequest) => Promise<{ isSignedIn: boolean }>;
 }
 
 export function useAuthActions(): AuthActions {
@@ -19,7 +19,16 @@ export function useAuthActions(): AuthActions {
     signIn: ({ email, password }) =>
       createSession(api, { email: email.trim(), password }).then(startSession),
     requestPasswordReset: (email) => requestPasswordReset(api, email.trim()),
-    setPassword: ({ oneTimeToken, password }) =>
-      setPassword(api, { oneTimeToken: normalizeToken(oneTimeToken), password }).then(startSession),
+    async setPassword({ oneTimeToken, password }) {
+      const login = await setPassword(api, {
+        oneTimeToken: normalizeToken(oneTimeToken),
+        password,
+      });
+      // The token is used up, so a failure from here on must not prompt a retry with it.
+      return startSession(login).then(
+        () => ({ isSignedIn: true }),
+        () => ({ isSignedIn: false }),
+      );
+    },
   };
 }

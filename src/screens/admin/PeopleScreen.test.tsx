@@ -19,7 +19,7 @@ test('filters people by a search without accents', async () => {
   expect(screen.queryByText('Maria Garcia')).toBeNull();
 });
 
-test('leaves deactivated people out of the team', async () => {
+test('leaves deactivated people out of the team size', async () => {
   server.accounts.addUser({ active: false });
 
   await openPeople();
@@ -34,6 +34,7 @@ test('lists deactivated people under their filter', async () => {
   await pressControl('radio', 'Deactivated · 1');
 
   expect(screen.getByText('Tom Olsen')).toBeVisible();
+  expect(screen.queryByText('Maria Garcia')).toBeNull();
 });
 
 test('marks an expired certificate', async () => {

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { RejectionBanner } from '../../components/common/RejectionBanner';
 import { SectionHeader } from '../../components/common/SectionHeader';
+import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { CertificateCard } from '../../components/users/CertificateCard';
 import { ActivationButton, PendingInvitationCard } from '../../components/users/UserAccessControls';
 import { UserSummaryCard } from '../../components/users/UserSummaryCard';
-import { UserUnavailableScreen } from '../../components/users/UserUnavailableScreen';
 import { WorkingWeekCard } from '../../components/users/WorkingWeekCard';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
@@ -22,7 +22,7 @@ export function PersonDetailScreen({ navigation, route }: StackScreenProps<'Pers
   const query = useUsers();
   const unsentWrite = useUnsentWrite(userId);
   const user = query.data.find(({ id }) => id === userId);
-  if (!user) return <UserUnavailableScreen query={query} />;
+  if (!user) return <MissingRecordScreen title={t('people.person')} query={query} />;
 
   const isAdmin = currentUser.role === 'admin';
   // An unsent write may create the user, or change the address that the mail would go to.

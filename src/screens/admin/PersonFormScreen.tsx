@@ -8,6 +8,7 @@ import { RejectionBanner } from '../../components/common/RejectionBanner';
 import { SegmentField } from '../../components/forms/ChoiceField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormSection } from '../../components/forms/FormSection';
+import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import {
   buildLanguageOptions,
   CertificateSection,
@@ -15,7 +16,6 @@ import {
   RoleField,
   WorkingWeekSection,
 } from '../../components/users/UserFormFields';
-import { UserUnavailableScreen } from '../../components/users/UserUnavailableScreen';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
@@ -90,9 +90,11 @@ function PersonForm({ user, onSaved }: PersonFormProps) {
 }
 
 export function PersonFormScreen({ navigation, route }: StackScreenProps<'PersonForm'>) {
+  const { t } = useTranslation();
   const query = useUsers();
   const user = query.data.find(({ id }) => id === route.params?.userId);
-  if (route.params && !user) return <UserUnavailableScreen query={query} />;
+  if (route.params && !user)
+    return <MissingRecordScreen title={t('people.person')} query={query} />;
   return (
     <PersonForm
       user={user}

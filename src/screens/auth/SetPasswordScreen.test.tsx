@@ -47,6 +47,15 @@ describe('typed token', () => {
     expect(screen.getByText('That code is wrong, already used or expired.')).toBeVisible();
   });
 
+  test('returns to sign-in when the connection drops after the password is saved', async () => {
+    server.failures['GET /course'] = 'network';
+    await enterInvitationToken(ONE_TIME_TOKEN);
+
+    await submitPassword();
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('SignIn');
+  });
+
   test('marks an incomplete token', async () => {
     await enterInvitationToken('K7QM-2XWD');
 

@@ -4,6 +4,7 @@ import { AuthLayout } from '../../components/auth/AuthLayout';
 import { NewPasswordField } from '../../components/auth/CredentialFields';
 import { Button } from '../../components/common/Button';
 import { TextField } from '../../components/forms/TextField';
+import { useToast } from '../../context/ToastContext';
 import { useAuthActions } from '../../hooks/auth/useAuthActions';
 import { useAuthForm } from '../../hooks/auth/useAuthForm';
 import type { AuthScreenProps } from '../../navigation/AuthNavigator';
@@ -20,11 +21,17 @@ const MESSAGE_KEYS = {
 export function SetPasswordScreen({ navigation, route }: AuthScreenProps<'SetPassword'>) {
   const { source, token = '', email = '' } = route.params;
   const { t } = useTranslation();
+  const showToast = useToast();
   const { setPassword } = useAuthActions();
   const form = useAuthForm({
     initialValues: { oneTimeToken: formatToken(token), password: '' },
     schema: passwordSetSchema,
-    onSubmit: setPassword,
+    async onSubmit(values) {
+      const { isSignedIn } = await setPassword(values);
+      if (isSignedIn) return;
+      showToast({ tone: 'info', message: t('auth.passwordSaved') });
+      navigation.popTo('SignIn');
+    },
   });
 
   return (
