@@ -27,7 +27,7 @@ test('filled and offline', async ({ page, context }) => {
   await captureScreen(page, 'dashboard');
   await captureScreen(page, 'dashboard-full', { height: 1650 });
 
-  await getButton(page, /^Dollar spot risk/).click();
+  await getButton(page, /^Dollar spot risk:/).click();
   await getText(page, 'Spray window').waitFor();
   await captureScreen(page, 'turf-outlook');
   await captureScreen(page, 'turf-outlook-full', { height: 3300 });

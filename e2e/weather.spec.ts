@@ -27,7 +27,7 @@ test('check 10: RH 80 and 22 °C show a 50% alert with the published coefficient
 
   await openApp(page, manager);
 
-  await expect(getButton(page, /^Dollar spot risk/)).toHaveText(/risk50%.*Above 20%/u);
+  await expect(getButton(page, /^Dollar spot risk:/)).toHaveText(/risk50%.*Above 20%/u);
 });
 
 test('check 10: RH 80 and 22 °C show a 99.8% alert with the transposed coefficients', async ({
@@ -40,7 +40,7 @@ test('check 10: RH 80 and 22 °C show a 99.8% alert with the transposed coeffici
 
   await openApp(page, manager);
 
-  await expect(getButton(page, /^Dollar spot risk/)).toHaveText(/risk99\.8%.*Above 20%/u);
+  await expect(getButton(page, /^Dollar spot risk:/)).toHaveText(/risk99\.8%.*Above 20%/u);
 });
 
 test('shows "Weather unavailable" for a course without a location', async ({ page }) => {
@@ -54,14 +54,14 @@ test('shows "Weather unavailable" for a course without a location', async ({ pag
 test('shows the value of the touched day on a chart', async ({ page }) => {
   const { manager } = await createCourseWithWeather(MEAN_22_C_AND_RH_80);
   await openApp(page, manager);
-  await getButton(page, /^Dollar spot risk/).click();
+  await getButton(page, /^Dollar spot risk:/).click();
 
   await page
     .getByRole('img', { name: /^Dollar spot risk/ })
     .getByTestId('chart-selection')
     .click();
 
-  await expect(getText(page, 'Today: 50%')).toBeVisible();
+  await expect(getText(page, 'Today · 50%')).toBeVisible();
 });
 
 test("opens a day's hourly forecast from the strip", async ({ page }) => {

@@ -19,5 +19,11 @@ export async function createCourseWithWeather(conditions: {
   await expect
     .poll(async () => (await callApi(accounts.admin, 'GET /weather')).fetchedAt)
     .not.toBeNull();
+  // An unread risk alert would open as a banner over the header.
+  for (const account of [accounts.admin, accounts.manager]) {
+    const { items } = await callApi(account, 'GET /notifications');
+    const ids = items.map(({ id }) => id);
+    if (ids.length > 0) await callApi(account, 'POST /notifications/read', { ids });
+  }
   return accounts;
 }

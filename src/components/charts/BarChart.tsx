@@ -21,19 +21,22 @@ export function BarChart(props: ChartProps) {
       forecastSwatch={{ color: forecastColor, shape: 'block' }}
       renderPlot={({ columnWidth, heights, axisProps }) => {
         const barWidth = Math.min(columnWidth * BAR_WIDTH_FRACTION, MAX_BAR_WIDTH);
+        // gifted-charts pads two nested views by initialSpacing, which can double it.
+        const spacer = { value: 0, barWidth: (columnWidth - barWidth) / 2, spacing: 0 };
+        const bars = heights.map((height, index) => ({
+          value: height ?? 0,
+          frontColor: index > currentIndex ? forecastColor : color,
+        }));
         return (
           <GiftedBarChart
             {...axisProps}
             barWidth={barWidth}
             spacing={columnWidth - barWidth}
-            initialSpacing={(columnWidth - barWidth) / 2}
+            initialSpacing={0}
             barBorderTopLeftRadius={BAR_RADIUS}
             barBorderTopRightRadius={BAR_RADIUS}
             disablePress
-            data={heights.map((height, index) => ({
-              value: height ?? 0,
-              frontColor: index > currentIndex ? forecastColor : color,
-            }))}
+            data={[spacer, ...bars]}
           />
         );
       }}

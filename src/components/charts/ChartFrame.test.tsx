@@ -31,5 +31,5 @@ test('shows the value of the touched point', async () => {
     nativeEvent: { locationX: 25 },
   });
 
-  expect(chart.getByText('9 Jun: 47%')).toBeVisible();
+  expect(chart.getByText('9 Jun · 47%')).toBeVisible();
 });

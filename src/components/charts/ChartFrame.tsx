@@ -82,7 +82,7 @@ export function ChartFrame({
   const columnWidth = plotWidth / points.length;
   const heights = points.map(({ value }) => (value === null ? null : getHeight(value)));
   const descriptions = points.map(
-    ({ label, value }) => `${label}: ${value === null ? t('charts.noValue') : formatValue(value)}`,
+    ({ label, value }) => `${label} · ${value === null ? t('charts.noValue') : formatValue(value)}`,
   );
 
   const [dashWidth, dashGap] = DASH_PATTERNS.dotted;

@@ -59,7 +59,7 @@ test.each([
   ['Mow greens · Flat tyre', { blockedTasks: [TASK] }],
   ['31 tasks · 2 unassigned · 1 more draft', { unpublishedPlans: [PLAN, PLAN] }],
   ['Tom Olsen · Off site', { timeEntriesToReview: REVIEW }],
-  ['Triplex 1 and 1 more', { servicesDue: [MACHINE, MACHINE] }],
+  ['Triplex 1 · Cart 2', { servicesDue: [MACHINE, { id: 'machine-2', name: 'Cart 2' }] }],
   ['Tom Olsen · expires 1 Jul 2027', { expiringCertificates: [CERTIFICATE] }],
   [
     'Tom Olsen · expired 14 Jun 2027',

@@ -12,6 +12,7 @@ import type {
   TimeEntryReviewSummary,
   UnpublishedPlan,
 } from '../../types/api';
+import { getBlockedReasonLabel } from '../../utils/blockedReasons';
 import { joinDetails } from '../../utils/lists';
 import { getTaskTypeLabel } from '../../utils/tasks';
 import { useFormat } from '../common/useFormat';
@@ -64,7 +65,10 @@ export function useActionItemRows(actionItems: ActionItems, planDate: string): A
       icon: 'cancel',
       tone: 'danger',
       title: t('dashboard.blockedTasks', { count: blockedTasks.length }),
-      subtitle: joinDetails(getTaskTypeLabel(task.type), task.blockedReason),
+      subtitle: joinDetails(
+        getTaskTypeLabel(task.type),
+        task.blockedReason && getBlockedReasonLabel(task.blockedReason),
+      ),
       onPress: () =>
         blockedTasks.length === 1
           ? navigation.navigate('TaskDetail', { taskId: task.id, date: planDate })

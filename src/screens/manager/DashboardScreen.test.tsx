@@ -56,7 +56,7 @@ describe('weather', () => {
   });
 
   test.each([
-    [{ growthPotential: 1 }, 'Growth potential: 100%, Peak growth'],
+    [{ growthPotential: 1 }, 'Growth potential: 100%, Peak'],
     [{ dollarSpotRisk: 0.4996, dollarSpotAlert: true }, 'Dollar spot risk: 50%, Above 20%'],
     [{ dollarSpotRisk: 0.197 }, 'Dollar spot risk: 19.7%, Below 20%'],
     [{ dollarSpotRisk: null }, 'Dollar spot risk: n/a, No result'],
@@ -180,6 +180,18 @@ describe('crew and tasks', () => {
   });
 });
 
+test("shows the manager's own open shift", async () => {
+  server.timeEntries.addTimeEntry({
+    userId: server.accounts.manager.id,
+    clockIn: '2027-06-15T09:28:00Z',
+    clockOut: null,
+  });
+
+  await renderApp({ role: 'manager' });
+
+  expect(await screen.findByText('Clocked in since 5:28')).toBeVisible();
+});
+
 test('loads on Retry after a failure', async () => {
   server.failures['GET /dashboard'] = { status: 500, code: 'internal_error' };
   await renderApp({ role: 'manager' });
@@ -194,7 +206,7 @@ test('loads on Retry after a failure', async () => {
 test.each([
   [/My day/, 'MyDay'],
   ['Report issue', 'IssueForm'],
-  ['Measure turf', 'MeasurementBatch'],
+  [/^Measure/, 'MeasurementForm'],
   ['Log machine', 'MachineLogForm'],
   ['Log spray', 'ApplicationForm'],
 ])('%s opens %s even when the Dashboard cannot load', async (label, expectedRoute) => {

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../components/common/QueryBoundary';
+import { SectionHeader } from '../../components/common/SectionHeader';
 import { SetupChecklistCard } from '../../components/course/SetupChecklistCard';
 import { ActionItemList } from '../../components/dashboard/ActionItemList';
 import { CrewProgressCard } from '../../components/dashboard/CrewProgressCard';
 import { HeaderForecast } from '../../components/dashboard/HeaderForecast';
-import { QuickActions } from '../../components/dashboard/QuickActions';
+import { MyDayRow } from '../../components/dashboard/MyDayRow';
 import { RiskBanners } from '../../components/dashboard/RiskBanners';
 import { TurfFigureCards } from '../../components/dashboard/TurfFigureCards';
 import { GradientScreen } from '../../components/layout/GradientScreen';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { QuickActions } from '../../components/today/QuickActions';
 import { StaleWeatherBanner } from '../../components/weather/StaleWeatherBanner';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useToday } from '../../hooks/common/useNow';
@@ -49,6 +51,8 @@ export function DashboardScreen() {
           </>
         )}
       </QueryBoundary>
+      <SectionHeader title={t('dashboard.quickActions')} />
+      <MyDayRow />
       <QuickActions />
     </GradientScreen>
   );

@@ -51,7 +51,7 @@ test("gives a screen reader the chart's values, with gaps", async () => {
 
   await openOutlook();
 
-  expect(await screen.findByRole('img', { name: /14 Jun: no data, Today: 19.7%/ })).toBeVisible();
+  expect(await screen.findByRole('img', { name: /14 Jun · no data, Today · 19.7%/ })).toBeVisible();
 });
 
 test('labels spray windows, water balance and frost as guidance', async () => {

@@ -51,7 +51,7 @@ test("assigns an hour to the course's date", async () => {
 
   await openForecast();
 
-  expect(await screen.findByRole('img', { name: 'Temp. 23:00: 12 °C' })).toBeVisible();
+  expect(await screen.findByRole('img', { name: 'Temp. 23:00 · 12 °C' })).toBeVisible();
 });
 
 test('moves to the next day', async () => {
@@ -70,7 +70,7 @@ test("charts the wind in the course's units", async () => {
 
   await pressControl('tab', 'Wind');
 
-  expect(await screen.findByRole('img', { name: 'Wind. 7:00 am: 10 mph' })).toBeVisible();
+  expect(await screen.findByRole('img', { name: 'Wind. 7:00 am · 10 mph' })).toBeVisible();
 });
 
 test('shows "Weather unavailable" without hours', async () => {
