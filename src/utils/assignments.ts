@@ -21,7 +21,7 @@ import { isAvailableForTasks, listWorkloads, type Workload } from './workload';
 /** The warnings that a change of assignee or start time is expected to avoid. */
 const AVOIDABLE_WARNINGS: PlanWarning[] = ['assigneeOverlap', 'shiftExceeded', 'machineOverlap'];
 
-export interface Assignment {
+interface Assignment {
   assigneeId: string;
   start: string;
   /** True when nobody has time for the task, so that the assignee is overbooked. */

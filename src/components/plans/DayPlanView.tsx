@@ -7,12 +7,12 @@ import type { TaskRead } from '../../types/api';
 import { indexWarnings, type PlanningData } from '../../utils/daySchedule';
 import type { EditablePlan } from '../../utils/stagedUpdates';
 import { listUnassignedTasks, listWorkloads, sumAvailableMinutes } from '../../utils/workload';
+import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 import { ListRow } from '../common/ListRow';
 import { RejectionBanner } from '../common/RejectionBanner';
 import { Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
-import { SectionHeader } from '../common/SectionHeader';
 import { TextLink } from '../common/TextLink';
 import { CarryOverBanner } from './CarryOverBanner';
 import { CrewWithoutTasks } from './CrewWithoutTasks';
@@ -85,7 +85,9 @@ export function DayPlanView({ plan, data, onOpenSheet }: DayPlanViewProps) {
               onPress={() => setIsFilterOn(!isFilterOn)}
             />
           ) : (
-            <SectionHeader title={t('plans.crew')} />
+            <AppText role="heading" variant="cardTitle">
+              {t('plans.crew')}
+            </AppText>
           )}
           <TextLink label={t('plans.addTask')} onPress={addTask} />
         </Row>

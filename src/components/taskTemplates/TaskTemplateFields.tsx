@@ -23,7 +23,12 @@ export function TaskTemplateFields({ isMowing }: { isMowing: boolean }) {
       <FormSection title={t('taskForm.job')}>
         <TextField name="name" label={t('taskTemplates.name')} />
         <TaskIconField name="icon" label={t('taskTemplates.icon')} />
-        <AreaField name="areaId" label={t('taskForm.area')} isOptional />
+        <AreaField
+          name="areaId"
+          label={t('taskForm.area')}
+          placeholder={t('taskForm.noArea')}
+          isOptional
+        />
         <DurationField name="durationMin" label={t('taskForm.duration')} />
         <CheckboxField
           name="isMowing"
@@ -49,6 +54,7 @@ export function TaskTemplateFields({ isMowing }: { isMowing: boolean }) {
           name="machineCategory"
           label={t('taskTemplates.machineCategory')}
           options={categoryOptions}
+          placeholder={t('taskForm.noMachine')}
           isOptional
         />
         <CheckboxField name="requiresCertificate" label={t('taskTemplates.requiresCertificate')} />

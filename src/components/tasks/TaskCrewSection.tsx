@@ -54,6 +54,7 @@ export function TaskCrewSection({ context }: { context: TaskFormContext }) {
           key={values.assigneeIds[index] ?? index}
           name={`machineIds.${index}`}
           label={getMachineLabel(index)}
+          placeholder={t('taskForm.noMachine')}
           preferredCategory={template?.machineCategory ?? undefined}
           isOptional
         />

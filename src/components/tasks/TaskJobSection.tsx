@@ -56,6 +56,7 @@ export function TaskJobSection({ context }: { context: TaskFormContext }) {
       <AreaField
         name="areaId"
         label={t('taskForm.area')}
+        placeholder={t('taskForm.noArea')}
         isOptional
         onChange={(areaId) => void setValues(applyArea(values, areaId, context))}
       />
