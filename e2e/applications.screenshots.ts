@@ -43,7 +43,7 @@ test('application form in US units with long names', async ({ page }) => {
   });
   const name = 'Broad-spectrum systemic turf fungicide concentrate 720 SC';
   await callApi(admin, `PATCH /products/${products[0].id}`, { name });
-  const record = await logTankMix({ hoursAgo: 2 });
+  const record = await logTankMix({ hoursAgo: 5 });
   await callApi(crew, `PATCH /application-records/${record.id}`, {
     rate: 2.75,
     rateUnit: 'floz/1000ft2',
@@ -55,7 +55,7 @@ test('application form in US units with long names', async ({ page }) => {
 
   await getButton(page, 'Repeat').click();
   await getButton(page, 'Save record').waitFor();
-  await captureScreen(page, 'application-form-long-names', { height: 3300 });
+  await captureScreen(page, 'application-form-long-names', { height: 3500 });
 });
 
 test('application form without products', async ({ page }) => {

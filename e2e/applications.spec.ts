@@ -110,3 +110,17 @@ test('spraying all greens restricts a task on the front nine after the group is 
   await expect(getButton(page, 'Log application')).toBeVisible();
   await expect(getText(page, /^Keep off All greens until/)).toBeVisible();
 });
+
+test('a refused save scrolls to the warning that needs confirming', async ({ page }) => {
+  const { manager, logTankMix } = await createSprayCourse();
+  await logTankMix({ hoursAgo: 240 });
+  await openApp(page, manager);
+  await openScreen(page, 'ApplicationForm');
+  await getButton(page, /Greens fungicide \+/).click();
+
+  await getButton(page, 'Save record').click();
+
+  await expect(
+    page.getByRole('checkbox', { name: 'No spray certificate number' }),
+  ).toBeInViewport();
+});

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import type { ScrollViewInstance } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type ComponentType, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 
 import type { Form } from '../../hooks/forms/useForm';
+import { spacing } from '../../theme/metrics';
 import {
   readAreaTreated,
   type ApplicationContext,
@@ -9,24 +10,34 @@ import {
 } from '../../utils/applications/formValues';
 import { joinAreaNames } from '../../utils/applications/labels';
 import { findRateError } from '../../utils/applications/schema';
+import { listWarnings, requiresAcknowledgement } from '../../utils/applications/warnings';
 import { joinDetails } from '../../utils/lists';
+import { WarningBanner } from '../applications/WarningBanner';
 import { FormScreen } from '../forms/FormScreen';
 import { AreaSection } from './AreaSection';
 import { ProductSection } from './ProductSection';
 import { RegisterSection } from './RegisterSection';
 import { SprayerSection } from './SprayerSection';
 import { TimeSection } from './TimeSection';
-import { WarningSection } from './WarningSection';
 import { WeatherSection } from './WeatherSection';
 
-const LEADING_FIELDS = [
-  'reason',
-  'areaIds',
-  'areaTreated',
-  'products',
-  'waterRate',
-  'water',
-  'tankSize',
+/** fieldNames are the fields whose errors the section shows. */
+const SECTIONS: {
+  Section: ComponentType<{ context: ApplicationContext }>;
+  fieldNames: (keyof ApplicationValues)[];
+}[] = [
+  { Section: AreaSection, fieldNames: ['areaIds', 'areaTreated'] },
+  { Section: ProductSection, fieldNames: ['products'] },
+  { Section: SprayerSection, fieldNames: ['waterRate', 'water', 'tankSize'] },
+  { Section: TimeSection, fieldNames: ['date', 'endTime'] },
+  {
+    Section: WeatherSection,
+    fieldNames: ['wind', 'windDir', 'temperature', 'acknowledgedWarnings'],
+  },
+  {
+    Section: RegisterSection,
+    fieldNames: ['eppoCode', 'regNumber', 'activeIngredient', 'certNo', 'note'],
+  },
 ];
 
 interface ApplicationFormProps {
@@ -49,20 +60,24 @@ export function ApplicationForm({
 }: ApplicationFormProps) {
   const { values, errors, submitCount } = screenProps.form;
   const scrollRef = useRef<ScrollViewInstance>(null);
+  const sectionOffsets = useRef<number[]>([]);
 
-  // The form is several screens long, so a refused save moves to the end that has the error.
-  const scrollToErrors = useEffectEvent(() => {
-    const invalidFields = Object.keys(errors);
-    if (invalidFields.some((name) => LEADING_FIELDS.includes(name)))
-      scrollRef.current?.scrollTo({ y: 0 });
-    else if (invalidFields.length > 0) scrollRef.current?.scrollToEnd();
+  // The form is several screens long, so a refused save scrolls to the first error.
+  const scrollToError = useEffectEvent(() => {
+    const index = SECTIONS.findIndex(({ fieldNames }) => fieldNames.some((name) => errors[name]));
+    const offset = errors.reason ? 0 : sectionOffsets.current[index];
+    if (offset !== undefined) scrollRef.current?.scrollTo({ y: Math.max(offset - spacing.gap, 0) });
   });
   useEffect(() => {
-    if (submitCount > 0) scrollToErrors();
+    if (submitCount > 0) scrollToError();
   }, [submitCount]);
 
   const areaM2 = readAreaTreated(values, context);
   const isRateBlocked = values.products.some((product) => findRateError(product, context));
+  // These do not prevent saving, so they go at the top, where a repeated mix shows them unscrolled.
+  const advisoryWarnings = listWarnings(values, context).filter(
+    (warning) => !requiresAcknowledgement(warning),
+  );
   return (
     <FormScreen
       {...screenProps}
@@ -74,13 +89,24 @@ export function ApplicationForm({
       scrollRef={scrollRef}
     >
       {children}
-      <AreaSection context={context} />
-      <ProductSection context={context} />
-      <SprayerSection context={context} />
-      <TimeSection context={context} />
-      <WeatherSection context={context} />
-      <WarningSection context={context} />
-      <RegisterSection context={context} />
+      {advisoryWarnings.map((warning) => (
+        <WarningBanner key={warning} warning={warning} />
+      ))}
+      {SECTIONS.map(({ Section }, index) => (
+        <View
+          key={index}
+          onLayout={({ nativeEvent }) => {
+            sectionOffsets.current[index] = nativeEvent.layout.y;
+          }}
+          style={styles.section}
+        >
+          <Section context={context} />
+        </View>
+      ))}
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.gap },
+});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme/metrics';
-import { formatAmount } from '../../utils/applications/amounts';
+import { formatDose } from '../../utils/applications/amounts';
 import {
   readAreaTreated,
   readQuantity,
@@ -52,7 +52,7 @@ export function TankLoadTable({ context }: { context: ApplicationContext }) {
             <AppText>{products.get(entry.productId)?.name}</AppText>
           </FlexColumn>
           <AppText variant="strong">
-            {formatAmount(readTotal(entry, areaM2) * share, entry.rateUnit, format)}
+            {formatDose(readTotal(entry, areaM2) * share, entry.rateUnit, format)}
           </AppText>
         </Row>
       ))}

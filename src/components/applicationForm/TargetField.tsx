@@ -30,7 +30,7 @@ export function TargetField({ name, category, qualifyLabel }: TargetFieldProps) 
         selectTextOnFocus
         trailing={
           <IconButton
-            icon="menu-down"
+            icon="format-list-bulleted"
             label={qualifyLabel(listTitle)}
             color="textSecondary"
             onPress={() => setIsOpen(true)}

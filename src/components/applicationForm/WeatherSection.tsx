@@ -15,6 +15,7 @@ import { FieldRow } from '../forms/FieldFrame';
 import { FormSection } from '../forms/FormSection';
 import { PickerField } from '../forms/PickerField';
 import { NumberField } from '../forms/TextField';
+import { WarningCheckboxes } from './WarningCheckboxes';
 
 const MAIN_DIRECTIONS: WindDirection[] = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 /** A forecast further than this from the end of the work does not describe it. */
@@ -33,43 +34,46 @@ export function WeatherSection({ context }: { context: ApplicationContext }) {
   const clearForecastTime = (): void => void setFieldValue('forecastTime', null);
 
   return (
-    <FormSection
-      title={t('applications.form.weatherTitle')}
-      detail={
-        forecastTime
-          ? t('applications.form.weatherSource', { time: formatShortDateTime(forecastTime) })
-          : undefined
-      }
-    >
-      {initialValues.wind === '' && <NoteBox text={t('applications.form.noForecast')} />}
-      {isForecastDistant && (
-        <NoteBox tone="warning" text={t('applications.form.distantForecast')} />
-      )}
-      <FieldRow minFieldWidth={92}>
-        <NumberField
-          name="wind"
-          label={t('applications.fields.wind')}
-          unit={getUnit('speed').symbol}
-          onChangeText={clearForecastTime}
-        />
-        <PickerField
-          name="windDir"
-          label={t('applications.fields.windDir')}
-          placeholder="–"
-          options={[...directions].map((value) => ({
-            value,
-            label: formatWindDirection(value, t),
-          }))}
-          onChange={clearForecastTime}
-        />
-        <NumberField
-          name="temperature"
-          label={t('applications.fields.temperature')}
-          unit={getUnit('temperature').symbol}
-          isSigned
-          onChangeText={clearForecastTime}
-        />
-      </FieldRow>
-    </FormSection>
+    <>
+      <FormSection
+        title={t('applications.form.weatherTitle')}
+        detail={
+          forecastTime
+            ? t('applications.form.weatherSource', { time: formatShortDateTime(forecastTime) })
+            : undefined
+        }
+      >
+        {initialValues.wind === '' && <NoteBox text={t('applications.form.noForecast')} />}
+        {isForecastDistant && (
+          <NoteBox tone="warning" text={t('applications.form.distantForecast')} />
+        )}
+        <FieldRow minFieldWidth={92}>
+          <NumberField
+            name="wind"
+            label={t('applications.fields.wind')}
+            unit={getUnit('speed').symbol}
+            onChangeText={clearForecastTime}
+          />
+          <PickerField
+            name="windDir"
+            label={t('applications.fields.windDir')}
+            placeholder="–"
+            options={[...directions].map((value) => ({
+              value,
+              label: formatWindDirection(value, t),
+            }))}
+            onChange={clearForecastTime}
+          />
+          <NumberField
+            name="temperature"
+            label={t('applications.fields.temperature')}
+            unit={getUnit('temperature').symbol}
+            isSigned
+            onChangeText={clearForecastTime}
+          />
+        </FieldRow>
+      </FormSection>
+      <WarningCheckboxes context={context} />
+    </>
   );
 }

@@ -9,7 +9,14 @@ import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
 
 /** These are left out when empty. Any other empty detail is shown as not recorded. */
-const OPTIONAL_NAMES: DetailName[] = ['machine', 'water', 'supervisor', 'resistanceGroups', 'note'];
+const OPTIONAL_NAMES: DetailName[] = [
+  'reEntry',
+  'machine',
+  'water',
+  'supervisor',
+  'resistanceGroups',
+  'note',
+];
 
 export function ApplicationDetails({ record }: { record: ApplicationRecordRead }) {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useToday } from '../../hooks/common/useNow';
 import { spacing } from '../../theme/metrics';
 import type { RegulatorStatusRead } from '../../types/api';
-import { getLocalDate } from '../../utils/dates';
+import { countDaysBetween, getLocalDate } from '../../utils/dates';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
@@ -14,8 +14,18 @@ import { NoteBox } from '../common/NoteBox';
 import { ProgressBar } from '../common/ProgressBar';
 import { Row } from '../common/Row';
 
+/** A due date within this many days is highlighted. */
+const DUE_SOON_DAYS = 2;
+
+function calculateProgress({ degreeDays, targetDegreeDays }: RegulatorStatusRead): number {
+  return degreeDays / targetDegreeDays;
+}
+
 export function RegulatorProgressCard({ regulators }: { regulators: RegulatorStatusRead[] }) {
   const { t } = useTranslation();
+  const sortedRegulators = [...regulators].sort(
+    (first, second) => calculateProgress(second) - calculateProgress(first),
+  );
   return (
     <Card>
       <AppText role="heading" variant="cardTitle">
@@ -23,7 +33,7 @@ export function RegulatorProgressCard({ regulators }: { regulators: RegulatorSta
       </AppText>
       <View style={styles.list}>
         {regulators.length === 0 && <NoteBox text={t('treatments.noRegulator')} />}
-        {regulators.map((regulator) => (
+        {sortedRegulators.map((regulator) => (
           <RegulatorProgress
             key={`${regulator.tankMixId} ${regulator.productNames}`}
             regulator={regulator}
@@ -41,7 +51,8 @@ function DueBadge({ dueDate }: { dueDate: string | null }) {
   if (dueDate === null) return <Badge label={t('treatments.notDue')} icon="check" tone="success" />;
   if (dueDate <= today) return <Badge label={t('treatments.dueNow')} icon="alert" tone="danger" />;
   const label = t('treatments.dueOn', { date: formatDate(dueDate) });
-  return <Badge label={label} icon="clock-outline" tone="warning" />;
+  const tone = countDaysBetween(today, dueDate) <= DUE_SOON_DAYS ? 'warning' : 'neutral';
+  return <Badge label={label} icon="clock-outline" tone={tone} />;
 }
 
 function RegulatorProgress({ regulator }: { regulator: RegulatorStatusRead }) {
@@ -54,7 +65,7 @@ function RegulatorProgress({ regulator }: { regulator: RegulatorStatusRead }) {
     value: formatNumber(regulator.degreeDays / degreeSize, 0),
     target: formatNumber(regulator.targetDegreeDays / degreeSize, 0),
   });
-  const fraction = regulator.degreeDays / regulator.targetDegreeDays;
+  const fraction = calculateProgress(regulator);
   return (
     <View style={styles.item}>
       <Row isSpread isWrapping>

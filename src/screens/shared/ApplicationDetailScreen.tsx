@@ -10,8 +10,8 @@ import { RestrictionBanner } from '../../components/applications/RestrictionBann
 import { TreatedAreaCard } from '../../components/applications/TreatedAreaCard';
 import { WarningBanner } from '../../components/applications/WarningBanner';
 import { Banner } from '../../components/common/Banner';
-import { EmptyState } from '../../components/common/EmptyState';
 import { RecordHistoryRow } from '../../components/corrections/RecordHistoryRow';
+import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useApplicationRecord } from '../../hooks/applications/useApplicationRecords';
@@ -33,13 +33,7 @@ export function ApplicationDetailScreen({
   const unsentWrite = useUnsentWrite(recordId);
   const record = query.data;
   const title = t('applications.detail.title');
-  if (!record) {
-    return (
-      <ScrollScreen title={title} query={query}>
-        <EmptyState icon="file-remove-outline" tone="neutral" title={t('errors.not_found')} />
-      </ScrollScreen>
-    );
-  }
+  if (!record) return <MissingRecordScreen title={title} query={query} />;
 
   const { amendsId, amendedById } = record;
   const isEffective = !amendedById && !record.voided;
@@ -74,7 +68,8 @@ export function ApplicationDetailScreen({
         <Banner
           tone="neutral"
           icon="account-lock-outline"
-          title={t('applications.detail.managersOnly')}
+          title={t('corrections.lockedTitle')}
+          message={t('corrections.lockedMessage')}
         />
       )}
       <ApplicationSummary record={record} />

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AmendmentNotice } from '../../components/applicationForm/AmendmentNotice';
 import { ApplicationForm } from '../../components/applicationForm/ApplicationForm';
 import { Card } from '../../components/common/Card';
-import { EmptyState } from '../../components/common/EmptyState';
 import { RejectionBanner } from '../../components/common/RejectionBanner';
 import { CorrectionReasonField } from '../../components/corrections/CorrectionReasonField';
-import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { useApplicationEditForm } from '../../hooks/applications/useApplicationEditForm';
 import { useEditedRecord } from '../../hooks/applications/useEditedRecord';
 import { useAreas } from '../../hooks/areas/useAreas';
@@ -24,12 +23,10 @@ export function ApplicationEditScreen(screenProps: ScreenProps) {
   if (recordQuery.data && referenceState.status === 'ready')
     return <RecordForm {...screenProps} record={recordQuery.data} />;
   return (
-    <ScrollScreen
+    <MissingRecordScreen
       title={t('applications.edit.title')}
       query={combineQueryStates(recordQuery, referenceState)}
-    >
-      <EmptyState icon="file-remove-outline" tone="neutral" title={t('errors.not_found')} />
-    </ScrollScreen>
+    />
   );
 }
 

@@ -82,7 +82,7 @@ describe('rate and total', () => {
 
     expect(screen.getByText('Each of 2 full tanks')).toBeVisible();
     expect(screen.getByText('1.6 L')).toBeVisible();
-    expect(screen.getByText('0.8 L')).toBeVisible();
+    expect(screen.getByText('800 mL')).toBeVisible();
   });
 
   test('stores the values of a US course in metric units', async () => {

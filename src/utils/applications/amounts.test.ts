@@ -1,5 +1,5 @@
 import { createQuantityFormatter } from '../quantityFormatter';
-import { formatAmount, formatMaximumRate } from './amounts';
+import { formatAmount, formatDose, formatMaximumRate } from './amounts';
 
 const format = createQuantityFormatter('en', 'metric');
 
@@ -11,6 +11,15 @@ test.each([
   [12.5, 'g/m2', '12.5 kg'],
 ])('shows an amount of %d for a rate in %s as %s', (amount, rateUnit, expected) => {
   expect(formatAmount(amount, rateUnit, format)).toBe(expected);
+});
+
+test.each([
+  [0.0547, 'L/ha', '54.7 mL'],
+  [0.547, 'kg/ha', '547 g'],
+  [0.226796185, 'lb/acre', '8 oz'],
+  [1, 'L/ha', '1 L'],
+])('shows a dose of %d for a rate in %s as %s', (amount, rateUnit, expected) => {
+  expect(formatDose(amount, rateUnit, format)).toBe(expected);
 });
 
 test('rounds a converted maximum down', () => {

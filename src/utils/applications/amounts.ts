@@ -23,6 +23,12 @@ export const AMOUNT_UNITS: Record<RateUnit, DisplayUnit> = {
   'lb/acre': getDisplayUnit('mass', 'us'),
 };
 
+const SMALL_UNITS_BY_SYMBOL: Record<string, DisplayUnit> = {
+  L: getDisplayUnit('smallVolume', 'metric'),
+  kg: getDisplayUnit('smallMass', 'metric'),
+  lb: getDisplayUnit('smallMass', 'us'),
+};
+
 /** Keeps at least three significant digits, so that a small dose never rounds to 0. */
 function countFractionDigits(value: number): number {
   if (value >= 100) return 1;
@@ -45,14 +51,24 @@ export function formatMaximumRate(
   return formatRate(Math.floor(Number(formatInputNumber(rate * scale))) / scale, rateUnit, format);
 }
 
+function formatInUnit(amount: number, unit: DisplayUnit, format: QuantityFormatter): string {
+  const value = convertToDisplay(amount, unit);
+  return `${format.formatNumber(value, countFractionDigits(value))} ${unit.symbol}`;
+}
+
 export function formatAmount(
   amount: number,
   rateUnit: RateUnit,
   format: QuantityFormatter,
 ): string {
+  return formatInUnit(amount, AMOUNT_UNITS[rateUnit], format);
+}
+
+/** As formatAmount, but a dose of less than one L, kg or lb is measured out in mL, g or oz. */
+export function formatDose(amount: number, rateUnit: RateUnit, format: QuantityFormatter): string {
   const unit = AMOUNT_UNITS[rateUnit];
-  const value = convertToDisplay(amount, unit);
-  return `${format.formatNumber(value, countFractionDigits(value))} ${unit.symbol}`;
+  const smallUnit = SMALL_UNITS_BY_SYMBOL[unit.symbol];
+  return formatInUnit(amount, smallUnit && amount < unit.size ? smallUnit : unit, format);
 }
 
 export function formatAmountInput(amount: number | null, rateUnit: RateUnit): string {

@@ -47,7 +47,7 @@ export function formatRecordDetails(
     areaTreated: format.formatQuantity('area', record.areaTreatedM2),
     area: record.areaName,
     time: `${format.formatDateTime(record.startAt)} – ${format.formatTime(record.endAt)}`,
-    reEntry: format.formatDateTime(record.restrictedUntil),
+    reEntry: record.reEntryHours > 0 ? format.formatDateTime(record.restrictedUntil) : '',
     target: record.target,
     method: t(`applications.methods.${record.method}`),
     machine: record.machineName ?? '',

@@ -11,21 +11,16 @@ import type { ApplicationContext, ApplicationValues } from '../../utils/applicat
 import { describeWarning } from '../../utils/applications/labels';
 import { listWarnings, requiresAcknowledgement } from '../../utils/applications/warnings';
 import { toggleValue } from '../../utils/lists';
-import { WarningBanner } from '../applications/WarningBanner';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { FlexColumn } from '../common/Row';
 import { Touchable } from '../common/Touchable';
 
-export function WarningSection({ context }: { context: ApplicationContext }) {
+export function WarningCheckboxes({ context }: { context: ApplicationContext }) {
   const { values } = useFormikContext<ApplicationValues>();
-  return listWarnings(values, context).map((warning) =>
-    requiresAcknowledgement(warning) ? (
-      <WarningCheckbox key={warning} warning={warning} />
-    ) : (
-      <WarningBanner key={warning} warning={warning} />
-    ),
-  );
+  return listWarnings(values, context)
+    .filter(requiresAcknowledgement)
+    .map((warning) => <WarningCheckbox key={warning} warning={warning} />);
 }
 
 function WarningCheckbox({ warning }: { warning: ApplicationWarning }) {
