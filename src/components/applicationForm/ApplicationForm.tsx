@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, type ComponentType, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import { StyleSheet, View, type ScrollViewInstance, type ViewInstance } from 'react-native';
 
 import type { Form } from '../../hooks/forms/useForm';
 import { spacing } from '../../theme/metrics';
@@ -60,13 +60,18 @@ export function ApplicationForm({
 }: ApplicationFormProps) {
   const { values, errors, submitCount } = screenProps.form;
   const scrollRef = useRef<ScrollViewInstance>(null);
-  const sectionOffsets = useRef<number[]>([]);
+  const sectionViews = useRef<(ViewInstance | null)[]>([]);
 
   // The form is several screens long, so a refused save scrolls to the first error.
   const scrollToError = useEffectEvent(() => {
+    const scrollView = scrollRef.current;
+    const contentView = scrollView?.getInnerViewRef();
+    if (!scrollView || !contentView) return;
+    if (errors.reason) return scrollView.scrollTo({ y: 0 });
     const index = SECTIONS.findIndex(({ fieldNames }) => fieldNames.some((name) => errors[name]));
-    const offset = errors.reason ? 0 : sectionOffsets.current[index];
-    if (offset !== undefined) scrollRef.current?.scrollTo({ y: Math.max(offset - spacing.gap, 0) });
+    sectionViews.current[index]?.measureLayout(contentView, (_left, top) =>
+      scrollView.scrollTo({ y: top - spacing.gap }),
+    );
   });
   useEffect(() => {
     if (submitCount > 0) scrollToError();
@@ -95,9 +100,10 @@ export function ApplicationForm({
       {SECTIONS.map(({ Section }, index) => (
         <View
           key={index}
-          onLayout={({ nativeEvent }) => {
-            sectionOffsets.current[index] = nativeEvent.layout.y;
+          ref={(view) => {
+            sectionViews.current[index] = view;
           }}
+          collapsable={false}
           style={styles.section}
         >
           <Section context={context} />
