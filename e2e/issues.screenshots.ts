@@ -9,6 +9,17 @@ import { captureScreen } from './support/screenshots';
 const LONG_DESCRIPTION =
   'Water is pooling behind the back left greenside bunker and running across the cart path towards the halfway house';
 
+// Beside Green 7 of the demo course.
+test.beforeEach(async ({ context }) => {
+  const { lat, lon } = await getDemoIssue('Leaking head, back left');
+  await context.setGeolocation({ latitude: lat, longitude: lon + 0.0001, accuracy: 4 });
+});
+
+async function getDemoIssue(description: string) {
+  const { items } = await callApi(await getDemoAccount('manager'), 'GET /issues');
+  return items.find((issue) => issue.description === description);
+}
+
 async function openDemoMap(page: Page, role = 'crew') {
   await openApp(page, await getDemoAccount(role));
   await openTab(page, 'Map');
@@ -16,8 +27,7 @@ async function openDemoMap(page: Page, role = 'crew') {
 }
 
 async function openDemoIssue(page: Page, description: string) {
-  const { items } = await callApi(await getDemoAccount('manager'), 'GET /issues');
-  const issueId = items.find((issue) => issue.description === description).id;
+  const issueId = (await getDemoIssue(description)).id;
   await openScreen(page, 'IssueDetail', { issueId });
   await getText(page, 'Reported').waitFor();
 }

@@ -1,6 +1,6 @@
 import { reportColors } from '../theme/reportColors';
 
-/** Returns "#0F6B4A" for "0f6b4a", and null for text that is not a six-digit colour. */
+/** Returns six hexadecimal digits in upper case after a number sign, or null for other text. */
 export function parseHexColor(text: string): string | null {
   const digits = /^#?([0-9a-f]{6})$/i.exec(text.trim())?.[1];
   return digits ? `#${digits.toUpperCase()}` : null;

@@ -3,11 +3,9 @@ import { object, string, type Schema } from 'yup';
 import { i18n } from '../i18n';
 import type { IssueRead, IssueTaskCreate } from '../types/api';
 import { getLocalDate, getLocalTime, MINUTES_PER_HOUR, MS_PER_MINUTE } from './dates';
-import { requireDecimal } from './numbers';
-import { buildDecimalSchema, MAX_LENGTHS } from './validation';
+import { MAX_LENGTHS } from './validation';
 
 const START_STEP_MS = 15 * MS_PER_MINUTE;
-const MAX_DURATION_MIN = 24 * MINUTES_PER_HOUR;
 
 interface IssueTaskValues {
   type: string;
@@ -15,19 +13,23 @@ interface IssueTaskValues {
   assigneeId: string | null;
   date: string;
   start: string;
-  durationMin: string;
+  durationMin: number;
 }
 
-/** The task starts at the next quarter of an hour. */
-export function buildIssueTaskValues(issue: IssueRead, timezone: string): IssueTaskValues {
+/** Returns the values of rejectedTask, or of a new task at the next quarter of an hour. */
+export function buildIssueTaskValues(
+  issue: IssueRead,
+  timezone: string,
+  rejectedTask: IssueTaskCreate = {},
+): IssueTaskValues {
   const startMs = Math.ceil(Date.now() / START_STEP_MS) * START_STEP_MS;
   return {
-    type: i18n.t(`issues.task.defaultTypes.${issue.category}`),
-    notes: issue.description,
-    assigneeId: null,
-    date: getLocalDate(startMs, timezone),
-    start: getLocalTime(startMs, timezone),
-    durationMin: String(MINUTES_PER_HOUR),
+    type: rejectedTask.type ?? i18n.t(`issues.task.defaultTypes.${issue.category}`),
+    notes: rejectedTask.notes ?? issue.description,
+    assigneeId: rejectedTask.assigneeId ?? null,
+    date: rejectedTask.date ?? getLocalDate(startMs, timezone),
+    start: rejectedTask.start ?? getLocalTime(startMs, timezone),
+    durationMin: rejectedTask.durationMin ?? MINUTES_PER_HOUR,
   };
 }
 
@@ -41,11 +43,6 @@ export function buildIssueTaskSchema(today: string, isPlanPublished: boolean): S
     date: string()
       .required()
       .test('upcoming', i18n.t('issues.task.pastDate'), (date) => date >= today),
-    durationMin: buildDecimalSchema({
-      minimum: 1,
-      maximum: MAX_DURATION_MIN,
-      isInteger: true,
-    }).required(),
   });
 }
 
@@ -54,7 +51,6 @@ export function readIssueTaskFields(values: IssueTaskValues, issue: IssueRead): 
     ...values,
     type: values.type.trim(),
     notes: values.notes.trim(),
-    durationMin: requireDecimal(values.durationMin),
     areaId: issue.areaId,
   };
 }

@@ -58,8 +58,8 @@ const MAX_TITLE_LENGTH = 60;
 export function getIssueTitle(issue: Pick<IssueCreate, 'category' | 'description'>): string {
   const characters = [...(issue.description?.trim().split('\n')[0] ?? '')];
   if (characters.length === 0) return i18n.t(`issues.categories.${issue.category}`);
-  const title = characters.slice(0, MAX_TITLE_LENGTH).join('').trimEnd();
-  return characters.length > MAX_TITLE_LENGTH ? `${title}…` : title;
+  const title = characters.slice(0, MAX_TITLE_LENGTH).join('');
+  return characters.length > MAX_TITLE_LENGTH ? `${title.replace(/\s+\S*$/, '')}…` : title;
 }
 
 export function filterIssues(issues: IssueRead[], { status, category }: IssueFilter): IssueRead[] {

@@ -41,17 +41,21 @@ export function ReportPreview({ color, logo }: { color: string; logo: MediaRefer
             <MediaImage {...logo} isThumbnail contentFit="contain" style={styles.logo} />
           </View>
         )}
-        <FlexColumn>
-          <AppText variant="cardTitle" style={textStyle}>
-            {t('branding.sampleTitle')}
-          </AppText>
-          <AppText variant="badge" numberOfLines={2} style={textStyle}>
-            {name}
-          </AppText>
-          <AppText variant="caption" style={textStyle}>
-            {month}
-          </AppText>
-        </FlexColumn>
+        <View style={styles.titles}>
+          <View style={styles.reportTitle}>
+            <AppText variant="button" style={textStyle}>
+              {t('branding.sampleTitle')}
+            </AppText>
+            <AppText variant="caption" style={textStyle}>
+              {month}
+            </AppText>
+          </View>
+          <FlexColumn>
+            <AppText variant="badge" numberOfLines={3} style={[textStyle, styles.courseName]}>
+              {name}
+            </AppText>
+          </FlexColumn>
+        </View>
       </Row>
       <View style={styles.table}>
         <SampleTableRow color={color} backgroundColor={color + TABLE_HEADER_ALPHA} />
@@ -69,14 +73,17 @@ const styles = StyleSheet.create({
     borderRadius: spacing.small,
     backgroundColor: reportColors.paper,
   },
-  header: { padding: spacing.card },
+  header: { paddingHorizontal: spacing.gap, paddingVertical: spacing.card },
+  titles: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  reportTitle: { maxWidth: '55%' },
+  courseName: { textAlign: 'right' },
   logoPlate: {
     padding: spacing.tight,
     borderRadius: radii.input,
     backgroundColor: reportColors.paper,
   },
-  logo: { width: 52, height: 52 },
-  table: { paddingHorizontal: spacing.card, paddingVertical: spacing.gap },
+  logo: { width: 44, height: 44 },
+  table: { padding: spacing.gap },
   tableRow: { padding: spacing.small, borderBottomWidth: 1, borderColor: reportColors.rule },
   cell: { height: 5, borderRadius: radii.pill },
 });

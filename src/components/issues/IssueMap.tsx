@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MapHandle, MapPolygon } from '../../adapters/mapView';
@@ -32,8 +32,8 @@ import { ReportIssueButton } from './ReportIssueButton';
 
 const FOCUS_RADIUS_M = 120;
 const AREA_TAP_TOLERANCE_M = 10;
-/** The buttons and a card of the usual height. Google's logo has to stay clear of them. */
-const BOTTOM_CONTROLS_HEIGHT = 190;
+/** The buttons and a card of the usual height. */
+const MIN_BOTTOM_INSET = 180;
 
 interface IssueMapProps {
   issues: SyncedQuery<IssueRead[]>;
@@ -54,6 +54,7 @@ export function IssueMap({ issues, polygons, bounds, focusRequest }: IssueMapPro
   const [filter, setFilter] = useState<IssueFilter>({});
   const [selectedIssueId, setSelectedIssueId] = useState(focusRequest?.issueId);
   const [selectedArea, setSelectedArea] = useState<AreaRead>();
+  const [bottomInset, setBottomInset] = useState(MIN_BOTTOM_INSET);
   const { position, locateUser } = useUserPosition();
 
   const [handledRequest, setHandledRequest] = useState(focusRequest);
@@ -94,6 +95,11 @@ export function IssueMap({ issues, polygons, bounds, focusRequest }: IssueMapPro
     navigation.navigate('IssueDetail', { issueId });
   }
 
+  /** Google's logo has to stay uncovered. The inset never shrinks, since a change moves the map. */
+  function growBottomInset({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setBottomInset((inset) => Math.max(inset, layout.height + spacing.gap));
+  }
+
   async function showUserPosition(): Promise<void> {
     const userPosition = await locateUser();
     if (userPosition) mapRef.current?.showBounds(getBoundsAround(userPosition, FOCUS_RADIUS_M));
@@ -106,7 +112,7 @@ export function IssueMap({ issues, polygons, bounds, focusRequest }: IssueMapPro
         ref={mapRef}
         label={t('map.label')}
         initialBounds={bounds}
-        insets={{ top: top + touchTargets.minimum, bottom: BOTTOM_CONTROLS_HEIGHT }}
+        insets={{ top: top + touchTargets.minimum, bottom: bottomInset }}
         polygons={shadedPolygons}
         markers={buildIssueMarkers(visibleIssues, selectedArea ? undefined : selectedIssue)}
         userPosition={position}
@@ -121,7 +127,7 @@ export function IssueMap({ issues, polygons, bounds, focusRequest }: IssueMapPro
         />
         <RestrictionLegend restrictions={restrictions} />
       </View>
-      <View style={styles.bottomControls}>
+      <View onLayout={growBottomInset} style={styles.bottomControls}>
         <Row style={styles.buttons}>
           <IconButton
             icon="format-list-bulleted"

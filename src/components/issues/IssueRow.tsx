@@ -25,6 +25,8 @@ export function IssueRow({ issue }: { issue: IssueRead }) {
         photoKey ? <MediaImage mediaKey={photoKey} isThumbnail style={styles.photo} /> : null
       }
       badges={<IssueBadges issue={issue} />}
+      // Beside a photo, the text needs the chevron's width.
+      trailing={false}
       onPress={() => navigation.navigate('IssueDetail', { issueId: issue.id })}
     />
   );

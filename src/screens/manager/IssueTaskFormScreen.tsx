@@ -6,9 +6,10 @@ import { DateField, TimeField } from '../../components/forms/DateTimeField';
 import { FieldRow } from '../../components/forms/FieldFrame';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormSection } from '../../components/forms/FormSection';
-import { NumberField, TextField } from '../../components/forms/TextField';
+import { TextField } from '../../components/forms/TextField';
 import { MissingIssueScreen } from '../../components/issues/MissingIssueScreen';
 import { PhotoStrip } from '../../components/media/PhotoStrip';
+import { DurationField } from '../../components/tasks/DurationPicker';
 import { UserField } from '../../components/users/UserField';
 import { useCourse } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
@@ -18,6 +19,7 @@ import { useForm } from '../../hooks/forms/useForm';
 import { useIssueActions } from '../../hooks/issues/useIssueActions';
 import { useIssue } from '../../hooks/issues/useIssues';
 import { useDayPlan } from '../../hooks/plans/useDayPlan';
+import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { IssueRead } from '../../types/api';
 import { combineLocalTime } from '../../utils/dates';
@@ -40,7 +42,10 @@ function IssueTaskForm({ issue }: { issue: IssueRead }) {
   const showToast = useToast();
   const { convertIssue } = useIssueActions();
   const area = useAreas().data.find(({ id }) => id === issue.areaId);
-  const [initialValues] = useState(() => buildIssueTaskValues(issue, timezone));
+  const unsentWrite = useUnsentWrite(issue.id);
+  const rejectedTask =
+    unsentWrite?.route === 'POST /issues/{id}/task' ? unsentWrite.body : undefined;
+  const [initialValues] = useState(() => buildIssueTaskValues(issue, timezone, rejectedTask));
   // The schema depends on the chosen day's plan, so that date is needed before the form exists.
   const [planDate, setPlanDate] = useState(initialValues.date);
   const isPlanPublished = useDayPlan(planDate).data?.status === 'published';
@@ -69,20 +74,15 @@ function IssueTaskForm({ issue }: { issue: IssueRead }) {
         <UserField
           name="assigneeId"
           label={t('issues.task.assignee')}
-          placeholder={t('issues.detail.unassigned')}
+          placeholder={isPlanPublished ? undefined : t('issues.detail.unassigned')}
           hint={t(isPlanPublished ? 'issues.task.publishedHint' : 'issues.task.draftHint')}
           isOptional={!isPlanPublished}
         />
-        <DateField name="date" label={t('issues.task.date')} />
         <FieldRow>
+          <DateField name="date" label={t('issues.task.date')} />
           <TimeField name="start" label={t('issues.task.start')} />
-          <NumberField
-            name="durationMin"
-            label={t('issues.task.duration')}
-            unit="min"
-            keyboardType="number-pad"
-          />
         </FieldRow>
+        <DurationField name="durationMin" label={t('issues.task.duration')} />
       </FormSection>
       <FormSection title={t('issues.task.what')} detail={area?.name}>
         <TextField name="type" label={t('issues.task.type')} />

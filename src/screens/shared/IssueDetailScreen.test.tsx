@@ -118,6 +118,15 @@ test('centres the map on the issue', async () => {
   expect(getBoundsCenter(getMapState().bounds).lat).toBeCloseTo(41.328, 6);
 });
 
+test('shows an issue on the map that was resolved too long ago to be listed', async () => {
+  server.handlers['GET /issues'] = () => ({ items: [], nextCursor: null });
+  await openIssue('crew', server.issues.addIssue({ status: 'resolved' }));
+
+  await pressButton(/Show on map/);
+
+  expect(getMapState().markers).toMatchObject([{ label: 'Resolved: Leaking head' }]);
+});
+
 describe('conversion to a task', () => {
   test("sends a task for the next quarter of an hour with the issue's area and description", async () => {
     const areaId = server.areas.addArea().id;
@@ -166,16 +175,19 @@ describe('conversion to a task', () => {
     expect(screen.getByText('Choose today or a later day.')).toBeVisible();
   });
 
-  test('replaces a rejected conversion', async () => {
+  test('sends a rejected conversion again with the values that were entered', async () => {
     server.failures['POST /issues/{id}/task'] = { status: 422, code: 'task_unassigned' };
     await openIssue('manager');
     await pressButton('Convert to task');
+    await fillField('Task', 'Replace head');
     await pressButton('Add to plan');
     delete server.failures['POST /issues/{id}/task'];
 
     await pressButton('Convert to task');
     await pressButton('Add to plan');
 
-    expect(server.listRequests('POST /issues/{id}/task')).toHaveLength(1);
+    expect(server.listRequests('POST /issues/{id}/task')).toMatchObject([
+      { body: { type: 'Replace head' } },
+    ]);
   });
 });

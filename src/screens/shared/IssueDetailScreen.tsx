@@ -74,7 +74,7 @@ export function IssueDetailScreen({ route, navigation }: StackScreenProps<'Issue
 
   return (
     <ScrollScreen
-      title={t(`issues.categories.${issue.category}`)}
+      title={t(issue.category === 'other' ? 'issues.issue' : `issues.categories.${issue.category}`)}
       subtitle={joinDetails(issue.reporterName, formatAge(issue.createdAt, nowMs))}
       headerAction={<IssueMenu issue={issue} onChangeStatus={openStatusSheet} />}
       query={query}

@@ -7,10 +7,11 @@ import { IssueMap } from '../../components/issues/IssueMap';
 import { UnavailableMapScreen } from '../../components/issues/UnavailableMapScreen';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
-import { useCurrentIssues } from '../../hooks/issues/useIssues';
+import { useCurrentIssues, useIssue } from '../../hooks/issues/useIssues';
 import { TYPICAL_COURSE_RADIUS_M, useCourseMap } from '../../hooks/map/useCourseMap';
 import type { TabRoutes } from '../../navigation/routes';
 import { getBoundsAround } from '../../utils/geometry';
+import { insertRecord } from '../../utils/records';
 
 export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>) {
   const { t } = useTranslation();
@@ -18,7 +19,11 @@ export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>) {
   const isOnline = useIsOnline();
   const isAdmin = useCurrentUser().role === 'admin';
   const courseMap = useCourseMap();
-  const issues = useCurrentIssues();
+  const currentIssues = useCurrentIssues();
+  const focusedIssue = useIssue(route.params?.issueId).data;
+  const issues = focusedIssue
+    ? { ...currentIssues, data: insertRecord(currentIssues.data, focusedIssue) }
+    : currentIssues;
   const [newestIssue] = issues.data;
   const bounds =
     courseMap.bounds ?? (newestIssue && getBoundsAround(newestIssue, TYPICAL_COURSE_RADIUS_M));
