@@ -48,7 +48,7 @@ test.each([
 
   await pressControl('radio', presetName);
 
-  expect(screen.getByText('Spray register')).toHaveStyle({ color: expectedColor });
+  expect(screen.getByText('Hours')).toHaveStyle({ color: expectedColor });
 });
 
 test('uploads a chosen logo', async () => {

@@ -78,7 +78,7 @@ function IssueTaskForm({ issue }: { issue: IssueRead }) {
           hint={t(isPlanPublished ? 'issues.task.publishedHint' : 'issues.task.draftHint')}
           isOptional={!isPlanPublished}
         />
-        <FieldRow>
+        <FieldRow minFieldWidth={140}>
           <DateField name="date" label={t('issues.task.date')} />
           <TimeField name="start" label={t('issues.task.start')} />
         </FieldRow>
