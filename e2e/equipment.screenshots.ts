@@ -58,7 +58,6 @@ test('loading and failed lists', async ({ page }) => {
 });
 
 test('an unsynced machine with a long name', async ({ page, context }) => {
-  await stubError(page, 'POST /machines', 403, 'forbidden');
   await openApp(page, (await createCourse()).admin);
   await openScreen(page, 'Machines');
   await getText(page, 'No machines yet').waitFor();
@@ -72,6 +71,7 @@ test('an unsynced machine with a long name', async ({ page, context }) => {
   await captureScreen(page, 'machines-offline-pending');
   await getButton(page, /Five-gang/).click();
   await captureScreen(page, 'machine-detail-offline');
+  await stubError(page, 'POST /machines', 403, 'forbidden');
   await context.setOffline(false);
   await getText(page, 'This wasn’t accepted').waitFor();
   await captureScreen(page, 'machine-detail-rejected');
@@ -133,6 +133,8 @@ test('measurement form and round', async ({ page }) => {
   await openScreen(page, 'MeasurementBatch');
   await getButton(page, 'Start').click();
   await page.keyboard.type('104\n92\n1010.5\n115\n');
+  await captureScreen(page, 'measurement-batch-scrolled');
+  await getButton(page, /^Measurement:/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'measurement-batch');
 });
 

@@ -15,7 +15,11 @@ export async function saveRecordEdit(queue: WriteQueue, edit: Write): Promise<vo
       ({ rejection, recordId, route }) =>
         rejection && recordId === edit.recordId && mergeableRoutes.includes(route),
     );
-  if (!rejectedWrite) return queue.enqueueWrite(edit);
+  if (!rejectedWrite) {
+    // An edit without changes would only add an empty entry to the audit trail.
+    if (JSON.stringify(edit.body) !== '{}') await queue.enqueueWrite(edit);
+    return;
+  }
 
   if (edit.route.startsWith('DELETE')) {
     await queue.discardRejectedWrite(rejectedWrite.id);

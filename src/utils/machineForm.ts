@@ -1,10 +1,10 @@
 import { object, string, type Schema, type StringSchema } from 'yup';
 
+import { i18n } from '../i18n';
 import type { MachineCategory, MachineCreate, MachineRead } from '../types/api';
 import { formatMeterInput, MAX_METER_HOURS } from './machines';
 import { formatInputNumber, parseDecimal } from './numbers';
 import { buildDecimalSchema, MAX_LENGTHS } from './validation';
-import { i18n } from '../i18n';
 
 export interface MachineFormValues {
   name: string;

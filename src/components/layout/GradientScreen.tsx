@@ -52,7 +52,7 @@ export function GradientScreen({
               <AppText variant="secondary" color="onHeaderSecondary">
                 {overline}
               </AppText>
-              <AppText role="heading" variant="title" color="onHeader">
+              <AppText role="heading" variant="title" color="onHeader" numberOfLines={3}>
                 {title}
               </AppText>
             </FlexColumn>

@@ -2,9 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SyncedQuery } from '../../hooks/sync/useSyncedQuery';
 import type { MachineLogRead } from '../../types/api';
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
-import { QueryBoundary } from '../common/QueryBoundary';
+import { EmptySection } from '../common/EmptySection';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
 import { MachineLogRow } from './MachineLogRow';
@@ -21,11 +19,7 @@ export function RecentMachineLogs({ query }: { query: SyncedQuery<MachineLogRead
           ))}
         </RowGroup>
       ) : (
-        <QueryBoundary query={query}>
-          <Card>
-            <AppText color="textSecondary">{t('machineLogs.empty')}</AppText>
-          </Card>
-        </QueryBoundary>
+        <EmptySection query={query} message={t('machineLogs.empty')} />
       )}
     </>
   );

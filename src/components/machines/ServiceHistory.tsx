@@ -8,11 +8,10 @@ import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
 import type { SyncedQuery } from '../../hooks/sync/useSyncedQuery';
 import type { MachineRead, MachineServiceRead } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
-import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { EmptySection } from '../common/EmptySection';
 import { IconButton } from '../common/IconButton';
 import { NoteBox } from '../common/NoteBox';
-import { QueryBoundary } from '../common/QueryBoundary';
 import { RejectionBanner } from '../common/RejectionBanner';
 import { Row } from '../common/Row';
 import { SectionHeader } from '../common/SectionHeader';
@@ -108,11 +107,7 @@ export function ServiceHistory({ machine, query }: ServiceHistoryProps) {
           <Timeline events={services.map(buildEvent)} />
         </Card>
       ) : (
-        <QueryBoundary query={query}>
-          <Card>
-            <AppText color="textSecondary">{t('machineServices.empty')}</AppText>
-          </Card>
-        </QueryBoundary>
+        <EmptySection query={query} message={t('machineServices.empty')} />
       )}
     </>
   );

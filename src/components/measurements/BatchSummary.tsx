@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useMeasurementFormat } from '../../hooks/measurements/useMeasurementFormat';
 import type { MeasurementTargetRead, MeasurementType } from '../../types/api';
 import { sumValues } from '../../utils/numbers';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
-import { Row } from '../common/Row';
+import { FlexColumn, Row } from '../common/Row';
 import { TargetBadge } from './TargetBadge';
 
 interface BatchSummaryProps {
@@ -22,24 +21,24 @@ export function BatchSummary({ type, values, areaCount, target }: BatchSummaryPr
   const average = values.length > 0 ? sumValues(values) / values.length : null;
   return (
     <>
-      <Row accessible isSpread isWrapping>
-        <View>
+      <Row accessible>
+        <FlexColumn>
           <AppText variant="secondary">{t('measurementBatches.average')}</AppText>
           <AppText variant="title" color={average === null ? 'textSecondary' : 'text'}>
             {average === null ? '–' : formatAverage(type, average)}
           </AppText>
-        </View>
+          {target && (
+            <AppText variant="secondary">
+              {t('measurementTargets.band', { band: formatTarget(target) })}
+            </AppText>
+          )}
+        </FlexColumn>
         <TargetBadge value={average} target={target} isCompact />
       </Row>
       <ProgressBar
         label={t('measurementBatches.progress', { done: values.length, total: areaCount })}
         fraction={values.length / areaCount}
       />
-      {target && (
-        <AppText variant="secondary">
-          {t('measurementTargets.band', { band: formatTarget(target) })}
-        </AppText>
-      )}
     </>
   );
 }

@@ -16,13 +16,7 @@ const MAX_TEXT_LENGTH = 8;
 
 interface MeasurementInputsProps extends Pick<
   InputProps,
-  | 'ref'
-  | 'isInvalid'
-  | 'returnKeyType'
-  | 'submitBehavior'
-  | 'onFocus'
-  | 'onBlur'
-  | 'onSubmitEditing'
+  'ref' | 'isInvalid' | 'submitBehavior' | 'onFocus' | 'onBlur' | 'onSubmitEditing'
 > {
   label: string;
   scale: MeasurementScale;

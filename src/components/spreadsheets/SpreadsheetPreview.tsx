@@ -43,7 +43,7 @@ function CellErrorRow({ error: { rowNumber, column, value, code } }: { error: Ce
   );
 }
 
-/** Lists the file's errors if it has any, and otherwise its rows. The server truncates both. */
+/** Lists the file's errors, or its rows when it is valid. The server truncates both. */
 function PreviewList({ preview }: { preview: SpreadsheetImport }) {
   const { t } = useTranslation();
   const hasErrors = preview.errorCount > 0;

@@ -11,7 +11,7 @@ import {
 import type { QueuedWrite } from '../../sync/writes';
 import type { MachineRead, MachineServiceCreate, MachineServiceRead } from '../../types/api';
 import { insertRecord, removeRecord } from '../../utils/records';
-import { useWriteQueue } from '../sync/useQueuedWrites';
+import { useUnsentWrite, useWriteQueue } from '../sync/useQueuedWrites';
 import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
 
 /** Returns a machine's service history, newest first. */
@@ -43,12 +43,16 @@ export function useMachineServices(machineId: string): SyncedQuery<MachineServic
     },
     [machineId, userId, userName],
   );
-  return useSyncedQuery({
+  // The server answers 404 for a machine that so far exists only in the queue.
+  const isLocalOnly = useUnsentWrite(machineId)?.route === 'POST /machines';
+  const query = useSyncedQuery({
     queryKey: ['machines', machineId, 'services'],
     queryFn: () => fetchMachineServices(api, machineId),
     fallbackData: NO_ITEMS,
     applyWrite,
+    enabled: !isLocalOnly,
   });
+  return isLocalOnly ? { ...query, status: 'ready', error: null } : query;
 }
 
 interface MachineServiceActions {

@@ -64,6 +64,7 @@ function ActivationRow({ product }: { product: ProductRead }) {
       subtitle={t(active ? 'products.deactivateHint' : 'products.reactivateHint')}
       icon="archive-outline"
       tone="neutral"
+      trailing={false}
       onPress={() => toggleActive().catch(showError)}
     />
   );

@@ -69,3 +69,19 @@ test.each([
 
   expect(server.listRequests('PATCH /machines/{id}')[0].body).toEqual(expectedChanges);
 });
+
+test('a rejected service can be edited and sent again', async () => {
+  server.failures['POST /machines/{id}/services'] = { status: 422, code: 'invalid_input' };
+  await openMachine(addMachine());
+  await pressButton('Log service');
+  await fillField('Work done', 'Oil change');
+  await pressButton('Save service');
+  delete server.failures['POST /machines/{id}/services'];
+
+  await openScreen('PendingWrites');
+  await pressButton(/Edit/);
+  await fillField('Hour meter', '95');
+  await pressButton('Save service');
+
+  expect(server.machines.services).toMatchObject([{ hourMeter: 95, note: 'Oil change' }]);
+});

@@ -28,13 +28,14 @@ export function MachineDetailScreen({ route, navigation }: StackScreenProps<'Mac
   const machine = machineQuery.data;
   if (!machine) return <MissingRecordScreen title={t('machines.machine')} query={machineQuery} />;
 
+  const { refetch } = combineQueryStates(machineQuery, servicesQuery, logsQuery);
   return (
     <GradientScreen
       title={machine.name}
       overline={t(`machines.categories.${machine.category}`)}
       headerAction={isAdmin && <MachineMenu machine={machine} />}
       headerContent={<HourMeterPanel machine={machine} />}
-      query={combineQueryStates(machineQuery, servicesQuery, logsQuery)}
+      query={{ ...machineQuery, refetch }}
     >
       <RejectionBanner recordId={machineId} />
       {machine.active && (

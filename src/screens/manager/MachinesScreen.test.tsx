@@ -49,7 +49,7 @@ test('a manager cannot add machines', async () => {
   expect(screen.queryByRole('button', { name: 'Add machine' })).toBeNull();
 });
 
-test('lists a machine added offline as pending sync', async () => {
+async function addMachineOffline() {
   await openMachines();
   await screen.findByText('No machines yet');
   await setOnline(false);
@@ -58,6 +58,18 @@ test('lists a machine added offline as pending sync', async () => {
   await fillField('Name', 'Roller 2');
   await chooseOption('Category', 'Roller');
   await pressButton('Save machine');
+}
+
+test('lists a machine added offline as pending sync', async () => {
+  await addMachineOffline();
 
   expect(await screen.findByRole('button', { name: /Roller 2.*pending sync/ })).toBeVisible();
+});
+
+test('an unsynced machine has an empty service history', async () => {
+  await addMachineOffline();
+
+  await pressButton(/Roller 2/);
+
+  expect(screen.getByText(/^No services yet/)).toBeVisible();
 });

@@ -104,3 +104,13 @@ test('a manager’s deletion sends its reason', async () => {
     reason: 'Logged twice',
   });
 });
+
+test('saving without a change sends nothing', async () => {
+  await openCrewLog('crew');
+
+  await pressButton('Edit');
+  await pressButton('Save log');
+  await screen.findByText('Machine use saved');
+
+  expect(server.listRequests('PATCH /machine-logs/{id}')).toEqual([]);
+});

@@ -95,3 +95,19 @@ test('restores a partial batch after the app is killed', async () => {
 
   expect(await screen.findByLabelText('Green 2')).toHaveDisplayValue('19,5');
 });
+
+test('a rejected batch can be edited and sent again', async () => {
+  server.failures['POST /measurement-batches'] = { status: 422, code: 'implausible_value' };
+  await openMoistureBatch();
+  await fillField('Green 1', '18');
+  await fillField('Green 2', '91');
+  await pressButton('Save');
+  delete server.failures['POST /measurement-batches'];
+
+  await openScreen('PendingWrites');
+  await pressButton(/Edit/);
+  await fillField('Green 2', '19');
+  await pressButton('Save');
+
+  expect(server.measurements.records).toMatchObject([{ value: 18 }, { value: 19 }]);
+});

@@ -1,6 +1,4 @@
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type TextInputInstance } from 'react-native';
 import { lazy } from 'yup';
 
 import { MultiAreaField } from '../../components/areas/AreaField';
@@ -18,6 +16,7 @@ import { BatchSummary } from '../../components/measurements/BatchSummary';
 import { useToast } from '../../context/ToastContext';
 import { useAreas } from '../../hooks/areas/useAreas';
 import { useForm } from '../../hooks/forms/useForm';
+import { useInputSequence } from '../../hooks/forms/useInputSequence';
 import {
   listBatchItems,
   useMeasurementActions,
@@ -66,19 +65,13 @@ function BatchForm({ areas, initialValues, draftName, rejectedWrite }: BatchForm
   const batchAreas = listBatchAreas(form.values, areas);
   const measuredValues = listBatchMeasurements(form.values, scale).map(({ value }) => value);
 
-  const inputsByAreaId = useRef(new Map<string, TextInputInstance | null>());
-  const [focusedAreaId, setFocusedAreaId] = useState<string | null>(null);
-  // Before any input has had focus, findIndex gives -1, so the first area is next.
-  const nextArea = batchAreas[batchAreas.findIndex(({ id }) => id === focusedAreaId) + 1];
-
-  function focusNextArea(): void {
-    if (nextArea) inputsByAreaId.current.get(nextArea.id)?.focus();
-    else Keyboard.dismiss();
-  }
+  const { scrollRef, hasStarted, hasNextInput, registerInput, handleFocus, focusNextInput } =
+    useInputSequence(batchAreas.map(({ id }) => id));
 
   return (
     <FormScreen
       form={form}
+      scrollRef={scrollRef}
       title={t('measurementBatches.title')}
       subtitle={t('measurementBatches.progress', {
         done: measuredValues.length,
@@ -86,13 +79,13 @@ function BatchForm({ areas, initialValues, draftName, rejectedWrite }: BatchForm
       })}
       isSubmitDisabled={measuredValues.length === 0 && form.isValid}
       secondaryAction={
-        nextArea && (
+        hasNextInput && (
           <Button
-            label={t(focusedAreaId ? 'measurementBatches.next' : 'measurementBatches.start')}
+            label={t(hasStarted ? 'measurementBatches.next' : 'measurementBatches.start')}
             icon="arrow-down"
             variant="accent"
             flex={3}
-            onPress={focusNextArea}
+            onPress={focusNextInput}
           />
         )
       }
@@ -123,12 +116,12 @@ function BatchForm({ areas, initialValues, draftName, rejectedWrite }: BatchForm
           {batchAreas.map((area) => (
             <BatchEntryRow
               key={area.id}
-              inputRef={(input) => void inputsByAreaId.current.set(area.id, input)}
+              inputRef={(input) => registerInput(area.id, input)}
               area={area}
               scale={scale}
               target={target}
-              onFocus={() => setFocusedAreaId(area.id)}
-              onSubmit={focusNextArea}
+              onFocus={() => handleFocus(area.id)}
+              onSubmit={focusNextInput}
             />
           ))}
         </RowGroup>

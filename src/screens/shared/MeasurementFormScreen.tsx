@@ -7,11 +7,11 @@ import { Banner } from '../../components/common/Banner';
 import { Card } from '../../components/common/Card';
 import { RejectionBanner } from '../../components/common/RejectionBanner';
 import { CorrectionReasonField } from '../../components/corrections/CorrectionReasonField';
-import { ChipField } from '../../components/forms/ChoiceField';
 import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { MeasurementField } from '../../components/measurements/MeasurementField';
+import { MeasurementTypeTiles } from '../../components/measurements/MeasurementTypeTiles';
 import { TargetGauge } from '../../components/measurements/TargetGauge';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
@@ -20,7 +20,6 @@ import { useMeasurementActions } from '../../hooks/measurements/useMeasurementAc
 import { useMeasurementFormat } from '../../hooks/measurements/useMeasurementFormat';
 import { useMeasurement } from '../../hooks/measurements/useMeasurements';
 import { useMeasurementTarget } from '../../hooks/measurements/useMeasurementTargets';
-import { useMeasurementTypeOptions } from '../../hooks/measurements/useMeasurementTypeOptions';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { MeasurementRead, MeasurementType } from '../../types/api';
 import { isCorrection } from '../../utils/corrections';
@@ -36,7 +35,6 @@ interface MeasurementFormProps {
 function MeasurementForm({ measurement, initialType, onStartBatch }: MeasurementFormProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const typeOptions = useMeasurementTypeOptions();
   const isReasonRequired = isCorrection(useCurrentUser(), measurement);
   const { getScale } = useMeasurementFormat();
   const { createMeasurement, updateMeasurement } = useMeasurementActions();
@@ -79,7 +77,7 @@ function MeasurementForm({ measurement, initialType, onStartBatch }: Measurement
           onPress={() => onStartBatch(scale.type)}
         />
       )}
-      <ChipField name="type" label={t('measurements.type')} options={typeOptions} />
+      <MeasurementTypeTiles />
       <Card>
         <AreaField name="areaId" label={t('measurements.area')} />
         <MeasurementField name="input" label={t('measurements.reading')} scale={scale} />
