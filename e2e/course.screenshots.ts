@@ -1,6 +1,6 @@
 import { test, type Page } from '@playwright/test';
 
-import { callApi, createCourse, getDemoAccount } from './support/accounts';
+import { callApi, getDemoAccount } from './support/accounts';
 import {
   getButton,
   getField,
@@ -15,6 +15,7 @@ import {
   buildGeoJsonFile,
   chooseCourseFile,
   drawVertices,
+  openEmptyCourse,
 } from './support/courseSetup';
 import { stallRequests, stubError } from './support/network';
 import { captureScreen } from './support/screenshots';
@@ -22,10 +23,6 @@ import { captureScreen } from './support/screenshots';
 async function openDemoCourse(page: Page, screenName: string, params?: object) {
   await openApp(page, await getDemoAccount('admin'));
   await openScreen(page, screenName, params);
-}
-
-async function openEmptyCourse(page: Page) {
-  await openApp(page, (await createCourse({ roles: ['admin'] })).admin);
 }
 
 async function captureWithText(page: Page, text: string | RegExp, name: string, height?: number) {

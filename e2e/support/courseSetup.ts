@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from './app';
+import { createCourse } from './accounts';
+import { getButton, openApp } from './app';
+
+/** Opens the app as the only user of a new course, and returns that administrator. */
+export async function openEmptyCourse(page: Page) {
+  const { admin } = await createCourse({ roles: ['admin'] });
+  await openApp(page, admin);
+  return admin;
+}
 
 function buildSquareFeature(properties: object, lon: number, lat: number, halfSide: number) {
   const corners = [
