@@ -1,9 +1,17 @@
 import { join } from 'node:path';
 import { expect, test, type Page } from '@playwright/test';
 
-import { getLocalDate } from '../src/utils/dates';
+import type { LoginResponse } from '../src/types/api';
 import { callApi } from './support/accounts';
-import { chooseOption, getButton, getField, getText, openScreen, openTab } from './support/app';
+import {
+  chooseOption,
+  getButton,
+  getField,
+  getText,
+  openPicker,
+  openScreen,
+  openTab,
+} from './support/app';
 import {
   buildCourseFeatures,
   buildGeoJsonFile,
@@ -11,9 +19,10 @@ import {
   drawVertices,
   openEmptyCourse,
 } from './support/courseSetup';
+import { getCourseDate, listPlans } from './support/plans';
 import { startTapCounter } from './support/taps';
 
-const { EXTERNAL_DATA_DIRECTORY } = process.env;
+const EXTERNAL_DATA_DIRECTORY = process.env.EXTERNAL_DATA_DIRECTORY;
 /** The tap on the file in the system's picker, which the page does not see. */
 const FILE_PICKER_TAP_COUNT = 1;
 const SQUARE_PIXELS = [
@@ -43,6 +52,19 @@ async function inviteCrewFromChecklist(page: Page, name: string) {
   await getButton(page, 'Back').click();
 }
 
+async function addTask(page: Page, taskType: string, assigneeName: string) {
+  await getButton(page, 'Add task').click();
+  await chooseOption(page, 'Task', taskType);
+  await openPicker(page, 'People');
+  await page.getByRole('checkbox', { name: assigneeName }).click();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Add to plan').click();
+}
+
+async function findRecordId(admin: LoginResponse, listRoute: string, name: string) {
+  return (await callApi(admin, listRoute)).items.find((record) => record.name === name).id;
+}
+
 test('a new administrator goes from an empty course to a published first plan', async ({
   page,
 }) => {
@@ -51,20 +73,14 @@ test('a new administrator goes from an empty course to a published first plan', 
   await importCourseFromChecklist(page);
   await inviteCrewFromChecklist(page, 'Ana Ruiz');
   await openTab(page, 'Plan');
-  await getButton(page, 'Add a task for Ana Ruiz').click();
-  await chooseOption(page, 'Task', 'Mow greens');
-  await getButton(page, 'Add to plan').click();
+  await addTask(page, 'Mow greens', 'Ana Ruiz');
   await getButton(page, 'Publish').click();
 
-  const today = getLocalDate(Date.now(), 'America/New_York');
+  const areaId = await findRecordId(admin, 'GET /areas', 'All greens');
+  const assigneeId = await findRecordId(admin, 'GET /users', 'Ana Ruiz');
   await expect
-    .poll(async () => (await callApi(admin, `GET /plans?date=${today}`)).items)
-    .toMatchObject([
-      {
-        status: 'published',
-        tasks: [{ type: 'Mow greens', areaName: 'All greens', assigneeName: 'Ana Ruiz' }],
-      },
-    ]);
+    .poll(() => listPlans(admin, getCourseDate()))
+    .toMatchObject([{ status: 'published', tasks: [{ type: 'Mow greens', areaId, assigneeId }] }]);
 });
 
 for (const [fileName, expectedCounts] of Object.entries({

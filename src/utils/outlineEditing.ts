@@ -8,7 +8,7 @@ import { clampValue } from './numbers';
 
 /** Each vertex is a native map marker, and a phone draws only a few hundred smoothly. */
 export const MAX_VERTEX_COUNT = 300;
-export const MIN_RING_VERTEX_COUNT = 3;
+const MIN_RING_VERTEX_COUNT = 3;
 
 interface Vertex extends Coordinates {
   polygonIndex: number;

@@ -8,10 +8,7 @@ export interface SetupStep {
   isDone: boolean;
 }
 
-export type SetupRecords = Record<
-  'areas' | 'users' | 'machines' | 'products',
-  { active: boolean }[]
->;
+type SetupRecords = Record<'areas' | 'users' | 'machines' | 'products', { active: boolean }[]>;
 
 /** The server gives a new course the app's own green. */
 const DEFAULT_BRAND_COLOR = lightTheme.colors.primary;
