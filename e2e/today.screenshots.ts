@@ -111,6 +111,13 @@ test('Task Detail', async ({ page, context }) => {
   await captureScreen(page, 'task-detail-pending-sync');
 });
 
+test('Task Detail of an issue', async ({ page }) => {
+  await openDemoDay(page);
+  await getText(page, 'Repair bunker').click();
+  await getText(page, 'Reported issue').waitFor();
+  await captureScreen(page, 'task-detail-issue');
+});
+
 test('long names and an upcoming day', async ({ page }) => {
   const { admin, crew } = await createCourse();
   await callApi(crew, 'PATCH /me', { name: 'Maximiliano-Bartolomé Fernández de la Cruz' });

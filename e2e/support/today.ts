@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { LoginResponse } from '../../src/types/api';
 import { getLocalDate } from '../../src/utils/dates';
 import { callApi } from './accounts';
+import { createDraftPlan } from './plans';
 
 const SWIPE_STEP_COUNT = 10;
 
@@ -16,11 +17,7 @@ export async function listTodaysTasks(account: LoginResponse) {
 
 /** Publishes a plan with one task. The defaults are "Mow greens" and the course's date. */
 export async function publishTask(manager: LoginResponse, fields: object, date?: string) {
-  const plan = await callApi(manager, 'POST /plans', {
-    date: date ?? (await getCourseDate(manager)),
-  });
-  const task = { type: 'Mow greens', start: '06:15', durationMin: 150, ...fields };
-  await callApi(manager, `PATCH /plans/${plan.id}`, { upsertTasks: [task] });
+  const plan = await createDraftPlan(manager, date ?? (await getCourseDate(manager)), [fields]);
   await callApi(manager, `POST /plans/${plan.id}/publish`);
 }
 

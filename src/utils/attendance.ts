@@ -1,4 +1,5 @@
 import type { AbsenceRead, TimeEntryRead, UserRead } from '../types/api';
+import { getAbsencePeriod } from './absences';
 import { getIsoWeekday } from './dates';
 import { sortByName } from './search';
 
@@ -33,7 +34,7 @@ export function summarizeAttendance({
   dayEntries,
 }: AttendanceRecords): CrewAttendance {
   const absentIds = absences
-    .filter(({ startDate, endDate }) => startDate <= date && date <= endDate)
+    .filter((absence) => getAbsencePeriod(absence, date) === 'current')
     .map(({ userId }) => userId);
   const scheduledUsers = users.filter(
     ({ id, active, invitationPending, role, workingDays }) =>

@@ -21,11 +21,13 @@ async function resolveWithin<Value>(
 
 /** Resolves with null without permission, with location turned off, or without a timely fix. */
 export async function findClockInPosition(
-  location: Pick<LocationService, 'requestPermission' | 'getCurrentPosition'>,
+  location: LocationService,
 ): Promise<DevicePosition | null> {
   try {
-    const permission = await resolveWithin(location.requestPermission(), PERMISSION_TIMEOUT_MS);
-    if (permission !== 'granted') return null;
+    const isGranted =
+      (await location.getPermission()) === 'granted' ||
+      (await resolveWithin(location.requestPermission(), PERMISSION_TIMEOUT_MS)) === 'granted';
+    if (!isGranted) return null;
     return await resolveWithin(location.getCurrentPosition(), GPS_TIMEOUT_MS);
   } catch {
     // Location is turned off on the phone. The noLocation flag reports that.

@@ -10,6 +10,8 @@ import {
 
 /** From this size on, an area is shown in hectares or acres. */
 const LARGE_AREA_M2 = 20_000;
+/** From this length on, a distance is shown in kilometres or miles. */
+const LONG_DISTANCE_M = 1000;
 
 /** A storedValue is in the API's unit for its kind. */
 export interface QuantityFormatter {
@@ -20,6 +22,8 @@ export interface QuantityFormatter {
   formatQuantity: (kind: QuantityKind, storedValue: number, maxFractionDigits?: number) => string;
   /** "10,840 m²" or "6.6 ha" */
   formatArea: (sizeM2: number) => string;
+  /** "350 m" or "2.1 km" */
+  formatDistance: (distanceM: number) => string;
   /** "14°" */
   formatDegrees: (temperatureC: number) => string;
   /** The text for an input field, in display units. */
@@ -65,6 +69,8 @@ export function createQuantityFormatter(language: string, units: UnitSystem): Qu
     formatNumber,
     formatQuantity,
     formatArea: (sizeM2) => formatQuantity(sizeM2 < LARGE_AREA_M2 ? 'area' : 'largeArea', sizeM2),
+    formatDistance: (distanceM) =>
+      formatQuantity(distanceM < LONG_DISTANCE_M ? 'distance' : 'longDistance', distanceM),
     formatDegrees: (temperatureC) =>
       `${formatNumber(convertToDisplay(temperatureC, getUnit('temperature')), 0)}°`,
     formatQuantityInput(kind, storedValue, fractionDigits) {

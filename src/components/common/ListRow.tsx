@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 
 interface ListRowProps {
   title: string;
+  /** Shown at the end of the title's line, which leaves the full width to the badges. */
+  titleDetail?: ReactNode;
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
@@ -25,6 +27,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  titleDetail,
   subtitle,
   icon,
   tone,
@@ -37,7 +40,10 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <FlexColumn style={styles.text}>
-        <AppText variant="strong">{title}</AppText>
+        <Row isSpread>
+          <AppText variant="strong">{title}</AppText>
+          {titleDetail ? <View>{titleDetail}</View> : null}
+        </Row>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
         {badges ? (
           <Row gap={spacing.tight} isWrapping>

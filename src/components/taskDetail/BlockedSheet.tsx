@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '../../hooks/common/useIsOnline';
 import {
   BLOCKED_REASON_NAMES,
   getStoredBlockedReason,
@@ -38,6 +39,7 @@ interface BlockedSheetProps {
 
 export function BlockedSheet({ onConfirm, ...sheetProps }: BlockedSheetProps) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const [typedReason, setTypedReason] = useState('');
 
   function confirmReason(reason: string): void {
@@ -50,7 +52,7 @@ export function BlockedSheet({ onConfirm, ...sheetProps }: BlockedSheetProps) {
     <Sheet
       {...sheetProps}
       title={t('taskDetail.blockedSheet.title')}
-      subtitle={t('taskDetail.blockedSheet.subtitle')}
+      subtitle={t(`taskDetail.blockedSheet.${isOnline ? 'subtitle' : 'offlineSubtitle'}`)}
       footer={
         <Button
           label={t('taskDetail.blockedSheet.submit')}

@@ -11,6 +11,7 @@ import { joinDetails } from '../../utils/lists';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Row } from '../common/Row';
+import { SyncBadge } from '../common/SyncBadge';
 import { CourseOutline } from '../map/CourseOutline';
 import { TaskTimer } from './TaskTimer';
 
@@ -40,6 +41,9 @@ export function TaskAreaCard({ task, area, pin }: TaskAreaCardProps) {
               )}
             </AppText>
           )}
+          <Row>
+            <SyncBadge recordId={task.id} />
+          </Row>
         </View>
         {startedAt && status === 'inProgress' && <TaskTimer startedAt={startedAt} />}
         {startedAt && finishedAt && (
@@ -54,5 +58,5 @@ export function TaskAreaCard({ task, area, pin }: TaskAreaCardProps) {
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.card, paddingVertical: 14 },
-  area: { flexGrow: 1, flexBasis: 110 },
+  area: { flexGrow: 1, flexBasis: 135, gap: 2 },
 });

@@ -34,7 +34,9 @@ export function TaskInstructionsCard({ machine, notes }: TaskInstructionsCardPro
                   reading: formatQuantity('meterHours', machine.hourMeter),
                 })}
               </AppText>
-              <MachineStatusBadge status={getMachineStatus(machine)} />
+              {getMachineStatus(machine) !== 'ready' && (
+                <MachineStatusBadge status={getMachineStatus(machine)} />
+              )}
             </Row>
           </FlexColumn>
         </Row>

@@ -7,19 +7,12 @@ import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { CourseOutline } from '../map/CourseOutline';
 
-/** From this distance on, it is shown in kilometres or miles. */
-const LONG_DISTANCE_M = 1000;
-
 /** Renders nothing for an entry without a position. */
 export function ClockInPositionCard({ entry }: { entry: TimeEntryRead }) {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormat();
+  const { formatDistance } = useFormat();
   const { lat, lon, accuracyM, boundaryDistanceM } = entry;
   if (lat === null || lon === null) return null;
-
-  function formatDistance(distanceM: number): string {
-    return formatQuantity(distanceM < LONG_DISTANCE_M ? 'distance' : 'longDistance', distanceM);
-  }
 
   function describePosition(): string {
     if (boundaryDistanceM === null) return t('timeEntries.position.noBoundary');

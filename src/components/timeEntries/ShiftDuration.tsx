@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { useCourse } from '../../context/AccountContext';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useNow } from '../../hooks/common/useNow';
@@ -9,10 +11,11 @@ import { isClockedIn } from '../../utils/shifts';
 import { AppText } from '../common/AppText';
 
 function ElapsedDuration({ entry }: { entry: TimeEntryRead }) {
+  const { t } = useTranslation();
   const { timezone } = useCourse();
   const { formatDuration } = useFormat();
   const nowMs = useNow();
-  if (!isClockedIn(entry, timezone, nowMs)) return '–';
+  if (!isClockedIn(entry, timezone, nowMs)) return t('timeEntries.notCounted');
   return formatDuration(Math.max(countMinutesBetween(entry.clockIn, nowMs), 0));
 }
 

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useFormat } from '../../hooks/common/useFormat';
 import type { TimeEntryFlag, TimeEntryRead } from '../../types/api';
+import { joinDetails } from '../../utils/lists';
 import { Badge, type BadgeProps } from '../common/Badge';
 import { Banner } from '../common/Banner';
 import type { IconName } from '../common/Icon';
@@ -30,9 +32,15 @@ function getFlagAppearance(entry: TimeEntryRead, flag: TimeEntryFlag): FlagAppea
 
 export function TimeEntryFlagBadges({ entry }: { entry: TimeEntryRead }) {
   const { t } = useTranslation();
+  const { formatDistance } = useFormat();
   return entry.flags.map((flag) => {
     const { name, ...appearance } = getFlagAppearance(entry, flag);
-    return <Badge key={flag} label={t(`timeEntries.flags.${name}`)} {...appearance} />;
+    const distanceM = flag === 'offSite' ? entry.boundaryDistanceM : null;
+    const label = joinDetails(
+      t(`timeEntries.flags.${name}`),
+      distanceM !== null && formatDistance(distanceM),
+    );
+    return <Badge key={flag} label={label} {...appearance} />;
   });
 }
 

@@ -37,7 +37,8 @@ export function TimeEntryRow({ entry, isDateHidden }: TimeEntryRowProps) {
           <SyncBadge recordId={entry.id} />
         </>
       }
-      trailing={<ShiftDuration entry={entry} variant="label" />}
+      titleDetail={<ShiftDuration entry={entry} variant="label" />}
+      trailing={false}
       onPress={() => navigation.navigate('TimeEntryDetail', { entryId: entry.id })}
     />
   );

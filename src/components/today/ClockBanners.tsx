@@ -2,13 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
+import { useLocationPermission } from '../../hooks/common/useLocationPermission';
 import { useCurrentShift, useOwnRecentEntries } from '../../hooks/timeEntries/useCurrentShift';
 import { Banner } from '../common/Banner';
 import { PermissionBanner } from '../common/PermissionBanner';
 import { RejectionBanner } from '../common/RejectionBanner';
 
+function LocationDeniedBanner() {
+  const { t } = useTranslation();
+  if (useLocationPermission().status !== 'denied') return null;
+  return (
+    <PermissionBanner
+      icon="map-marker-off-outline"
+      title={t('clock.locationDeniedTitle')}
+      message={t('clock.locationDeniedMessage')}
+    />
+  );
+}
+
 /** What the user should know before the next clock-in, and any tap that the server rejected. */
-export function ClockBanners({ isLocationDenied }: { isLocationDenied: boolean }) {
+export function ClockBanners() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormat();
@@ -31,13 +44,7 @@ export function ClockBanners({ isLocationDenied }: { isLocationDenied: boolean }
           onPress={() => navigation.navigate('TimeEntryDetail', { entryId: latestEntry.id })}
         />
       )}
-      {isClockedOut && isLocationDenied && (
-        <PermissionBanner
-          icon="map-marker-off-outline"
-          title={t('clock.locationDeniedTitle')}
-          message={t('clock.locationDeniedMessage')}
-        />
-      )}
+      {isClockedOut && <LocationDeniedBanner />}
     </>
   );
 }

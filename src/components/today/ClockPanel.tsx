@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeInDown, LayoutAnimationConfig } from 'react-native-reanimated';
 
-import type { PermissionStatus } from '../../adapters/permissions';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useLocationPermission } from '../../hooks/common/useLocationPermission';
 import { useClock } from '../../hooks/timeEntries/useClock';
 import { useCurrentShift } from '../../hooks/timeEntries/useCurrentShift';
 import { spacing, touchTargets } from '../../theme/metrics';
@@ -70,16 +70,22 @@ function ShiftPanel({ entry, isLocating, onToggle }: ShiftPanelProps) {
   );
 }
 
-interface ClockPanelProps {
-  permissionStatus: PermissionStatus | null;
-  requestPermission: () => Promise<PermissionStatus>;
+/** Precedes the phone's own permission prompt. */
+function LocationExplanation() {
+  const { t } = useTranslation();
+  if (useLocationPermission().status !== 'undetermined') return null;
+  return (
+    <AppText variant="secondary" color="onHeaderSecondary" isCentered>
+      {t('clock.locationExplanation')}
+    </AppText>
+  );
 }
 
 /** One large button before the day's first shift, and that shift's status from then on. */
-export function ClockPanel({ permissionStatus, requestPermission }: ClockPanelProps) {
+export function ClockPanel() {
   const { t } = useTranslation();
   const { openEntry, closedEntry } = useCurrentShift();
-  const { isLocating, toggleClock } = useClock(requestPermission);
+  const { isLocating, toggleClock } = useClock();
   const entry = openEntry ?? closedEntry;
   return (
     <LayoutAnimationConfig skipEntering>
@@ -106,11 +112,7 @@ export function ClockPanel({ permissionStatus, requestPermission }: ClockPanelPr
             onPress={() => toggleClock(undefined)}
             style={styles.largeButton}
           />
-          {permissionStatus === 'undetermined' && (
-            <AppText variant="secondary" color="onHeaderSecondary" isCentered>
-              {t('clock.locationExplanation')}
-            </AppText>
-          )}
+          <LocationExplanation />
         </Animated.View>
       )}
     </LayoutAnimationConfig>

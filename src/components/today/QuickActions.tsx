@@ -8,7 +8,7 @@ export function QuickActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Row>
+    <Row gap={10}>
       <ActionTile
         label={t('today.reportIssue')}
         icon="camera-outline"
@@ -26,12 +26,6 @@ export function QuickActions() {
         icon="spray"
         tone="success"
         onPress={() => navigation.navigate('ApplicationForm')}
-      />
-      <ActionTile
-        label={t('today.measureTurf')}
-        icon="ruler"
-        tone="warning"
-        onPress={() => navigation.navigate('MeasurementForm')}
       />
     </Row>
   );

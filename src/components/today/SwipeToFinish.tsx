@@ -24,7 +24,7 @@ function FinishAction({ translation }: { translation: SharedValue<number> }) {
     <Animated.View aria-hidden style={[styles.action, { backgroundColor }, fadeStyle]}>
       <Icon name="check-circle" size={28} color="onPrimary" />
       <AppText variant="button" color="onPrimary">
-        {t('taskDetail.markDone')}
+        {t('taskDetail.done')}
       </AppText>
     </Animated.View>
   );
@@ -36,6 +36,8 @@ interface SwipeToFinishProps extends PropsWithChildren {
 }
 
 export function SwipeToFinish({ isEnabled, onFinish, children }: SwipeToFinishProps) {
+  // A pressed card is translucent, and would show the action through itself.
+  const backingStyle = { backgroundColor: useTheme().colors.background, borderRadius: radii.card };
   const swipeable = useRef<SwipeableMethods>(null);
   return (
     <Swipeable
@@ -45,6 +47,7 @@ export function SwipeToFinish({ isEnabled, onFinish, children }: SwipeToFinishPr
       dragOffsetFromLeft={ACTIVATION_OFFSET}
       overshootLeft={false}
       containerStyle={styles.container}
+      childrenContainerStyle={backingStyle}
       renderLeftActions={(_, translation) => <FinishAction translation={translation} />}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();

@@ -3,7 +3,6 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DevicePosition } from '../../adapters/location';
-import type { PermissionStatus } from '../../adapters/permissions';
 import { useCourse } from '../../context/AccountContext';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useToast } from '../../context/ToastContext';
@@ -27,7 +26,7 @@ interface Clock {
   toggleClock: (openEntry: TimeEntryRead | undefined) => void;
 }
 
-export function useClock(requestPermission: () => Promise<PermissionStatus>): Clock {
+export function useClock(): Clock {
   const { t } = useTranslation();
   const { boundary } = useCourse();
   const { location } = useAdapters();
@@ -53,10 +52,7 @@ export function useClock(requestPermission: () => Promise<PermissionStatus>): Cl
     const fields = { id: randomUUID(), clockIn };
     const summary = buildSummary(t('timeEntries.clockIn'), clockIn);
     setIsLocating(true);
-    const positionRequest = findClockInPosition({
-      requestPermission,
-      getCurrentPosition: () => location.getCurrentPosition(),
-    });
+    const positionRequest = findClockInPosition(location);
     try {
       await queue.enqueueWrite(
         buildClockIn(fields, summary),

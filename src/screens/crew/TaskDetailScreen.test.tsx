@@ -128,6 +128,15 @@ test('blocks a task with a typed reason', async () => {
   expect(task.blockedReason).toBe('Tree across the path');
 });
 
+test('says offline that the managers are not notified yet', async () => {
+  await openTask();
+  await setOnline(false);
+
+  await pressButton('Blocked');
+
+  expect(screen.getByText(/Your managers hear once you’re connected/)).toBeVisible();
+});
+
 test('requires a reason to block a task', async () => {
   await openTask();
   await pressButton('Blocked');

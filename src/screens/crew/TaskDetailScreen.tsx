@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/common/Banner';
 import { EmptyState } from '../../components/common/EmptyState';
-import { SyncBadge } from '../../components/common/SyncBadge';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { TaskActions } from '../../components/taskDetail/TaskActions';
 import { TaskContent } from '../../components/taskDetail/TaskContent';
@@ -13,7 +11,6 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useToday } from '../../hooks/common/useNow';
 import { useDayPlan } from '../../hooks/plans/useDayPlan';
 import type { StackScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme/metrics';
 import { joinDetails } from '../../utils/lists';
 import { getTaskTypeLabel } from '../../utils/tasks';
 import { findNextTask, listAssignedTasks } from '../../utils/workday';
@@ -57,12 +54,7 @@ export function TaskDetailScreen({ route, navigation }: StackScreenProps<'TaskDe
         `${formatRelativeDate(date)} ${formatLocalTime(task.start)}`,
         formatDuration(task.durationMin),
       )}
-      headerAction={
-        <View style={styles.badges}>
-          <TaskStatusBadge status={task.status} />
-          <SyncBadge recordId={task.id} />
-        </View>
-      }
+      headerAction={<TaskStatusBadge status={task.status} />}
       query={plan}
       actions={!isFuture && <TaskActions task={task} continueAction={continueAction} />}
     >
@@ -78,7 +70,3 @@ export function TaskDetailScreen({ route, navigation }: StackScreenProps<'TaskDe
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  badges: { maxWidth: '42%', alignItems: 'flex-end', gap: spacing.tight },
-});

@@ -10,6 +10,7 @@ import {
   server,
   setOnline,
 } from '../../../dev/testing/renderApp';
+import { navigationRef } from '../../navigation/navigationRef';
 
 const NO_PLAN_TEXT = 'No plan published for today yet.';
 const YESTERDAY_AFTERNOON = new Date('2027-06-14T19:00:00Z');
@@ -115,6 +116,19 @@ test("moves to the next day at the course's midnight", async () => {
   await advanceTime(30_000);
 
   expect(await screen.findByText('Mow greens')).toBeVisible();
+});
+
+test.each([
+  ['Report issue', 'IssueForm'],
+  ['Log machine', 'MachineLogForm'],
+  ['Log spray', 'ApplicationForm'],
+  ['Record a measurement', 'MeasurementForm'],
+])('%s opens %s', async (label, expectedName) => {
+  await renderApp({ role: 'crew' });
+
+  await pressButton(label);
+
+  expect(navigationRef.getCurrentRoute().name).toBe(expectedName);
 });
 
 test('opens an upcoming published day', async () => {

@@ -1,4 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
 import { RestrictionBanner } from '../../components/applications/RestrictionBanner';
+import { Button } from '../../components/common/Button';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { GradientScreen } from '../../components/layout/GradientScreen';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
@@ -11,7 +15,6 @@ import { UpcomingDays } from '../../components/today/UpcomingDays';
 import { CurrentConditions } from '../../components/weather/CurrentConditions';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useGreeting } from '../../hooks/common/useGreeting';
-import { useLocationPermission } from '../../hooks/common/useLocationPermission';
 import { useToday } from '../../hooks/common/useNow';
 import { useSevenDayPlans } from '../../hooks/plans/useSevenDayPlans';
 import { useRefetchActiveQueries } from '../../hooks/sync/useRefetchActiveQueries';
@@ -20,12 +23,13 @@ import { addLocalDays } from '../../utils/dates';
 
 /** The crew's first tab, and a manager's MyDay. */
 export function TodayScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatDate } = useFormat();
   const greeting = useGreeting();
   const today = useToday();
   const day = useOwnDay(today);
   const upcomingPlans = useSevenDayPlans(addLocalDays(today, 1)).data;
-  const { status: permissionStatus, requestPermission } = useLocationPermission();
   const refetch = useRefetchActiveQueries();
   return (
     <GradientScreen
@@ -35,19 +39,25 @@ export function TodayScreen() {
       headerContent={
         <>
           <CurrentConditions />
-          <ClockPanel permissionStatus={permissionStatus} requestPermission={requestPermission} />
+          <ClockPanel />
         </>
       }
       query={{ ...day, refetch }}
     >
       <RestrictionBanner />
-      <ClockBanners isLocationDenied={permissionStatus === 'denied'} />
+      <ClockBanners />
       <DayNotice notice={day.notice} />
       <QuickActions />
       <QueryBoundary query={day}>
         <TaskList day={day} />
       </QueryBoundary>
       <UpcomingDays plans={upcomingPlans} />
+      <Button
+        label={t('today.measureTurf')}
+        icon="ruler"
+        variant="outline"
+        onPress={() => navigation.navigate('MeasurementForm')}
+      />
     </GradientScreen>
   );
 }

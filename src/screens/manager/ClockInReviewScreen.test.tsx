@@ -16,6 +16,18 @@ test('lists an entry with its flag', async () => {
   expect(await screen.findByRole('button', { name: /Tom Olsen.*No location/ })).toBeVisible();
 });
 
+test('shows how far from the course a clock-in was', async () => {
+  server.timeEntries.addTimeEntry({
+    flags: ['offSite'],
+    boundaryDistanceM: 350,
+    needsReview: true,
+  });
+
+  await openReviewList();
+
+  expect(await screen.findByText('Off site · 350 m')).toBeVisible();
+});
+
 test('removes an entry that was approved offline', async () => {
   server.timeEntries.addTimeEntry({ flags: ['offSite'], needsReview: true });
   await openReviewList();

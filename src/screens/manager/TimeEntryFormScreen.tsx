@@ -7,7 +7,7 @@ import { Row } from '../../components/common/Row';
 import { CorrectionReasonField } from '../../components/corrections/CorrectionReasonField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormSection } from '../../components/forms/FormSection';
-import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { ShiftTimesSection } from '../../components/timeEntries/ShiftTimesSection';
 import { useCourse } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
@@ -83,6 +83,6 @@ export function TimeEntryFormScreen({ route }: StackScreenProps<'TimeEntryForm'>
   const { t } = useTranslation();
   const query = useTimeEntry(entryId);
   if (entryId && !query.data)
-    return <ScrollScreen title={t('timeEntries.form.editTitle')} query={query} />;
+    return <MissingRecordScreen title={t('timeEntries.form.editTitle')} query={query} />;
   return <TimeEntryForm key={entryId} entry={query.data} userId={userId} />;
 }

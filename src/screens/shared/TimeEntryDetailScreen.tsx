@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
 import { RejectionBanner } from '../../components/common/RejectionBanner';
 import { DeleteRecordSheet } from '../../components/corrections/DeleteRecordSheet';
 import { RecordHistoryRow } from '../../components/corrections/RecordHistoryRow';
+import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { ClockInPositionCard } from '../../components/timeEntries/ClockInPositionCard';
 import { ShiftSummaryCard } from '../../components/timeEntries/ShiftSummaryCard';
@@ -33,13 +33,7 @@ export function TimeEntryDetailScreen({ route, navigation }: StackScreenProps<'T
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   const entry = query.data;
 
-  if (!entry) {
-    return (
-      <ScrollScreen title={t('timeEntries.title')} query={query}>
-        <EmptyState icon="clock-remove-outline" tone="neutral" title={t('errors.not_found')} />
-      </ScrollScreen>
-    );
-  }
+  if (!entry) return <MissingRecordScreen title={t('timeEntries.title')} query={query} />;
 
   function closeScreen(confirmation: string): void {
     showToast({ message: confirmation });
