@@ -29,7 +29,7 @@ interface ActionItemRow {
 }
 
 /**
- * Returns a row for each kind of action item that has any. A row describes the first item of its
+ * Returns one row per non-empty kind of action item. A row describes the first item of its
  * kind. planDate is the date of the blocked tasks.
  */
 export function useActionItemRows(actionItems: ActionItems, planDate: string): ActionItemRow[] {
