@@ -1,4 +1,5 @@
 import { useFormikContext } from 'formik';
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -15,14 +16,24 @@ import type {
 import { buildProductValues } from '../../utils/applications/initialValues';
 import { listCommonTargets } from '../../utils/applications/labels';
 import { MAX_PRODUCTS_PER_TANK } from '../../utils/applications/schema';
+import { joinDetails } from '../../utils/lists';
+import { PRODUCT_STYLES } from '../../utils/products';
 import { getDefaultRateUnit } from '../../utils/rateUnits';
 import { sortByName } from '../../utils/search';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
+import type { Option } from '../common/OptionList';
 import { PickerSheet } from '../common/PickerSheet';
 import { FieldError } from '../forms/FieldFrame';
-import { buildProductOption } from '../products/ProductField';
 import { ProductCard } from './ProductCard';
+
+function buildProductOption(
+  { id, name, category, activeIngredient }: ProductRead,
+  t: TFunction,
+): Option<string> {
+  const description = joinDetails(t(`products.categories.${category}`), activeIngredient);
+  return { value: id, label: name, description, ...PRODUCT_STYLES[category] };
+}
 
 /** A tank mix takes several products. A saved record has one, which can be exchanged. */
 export function ProductSection({ context }: { context: ApplicationContext }) {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { ApplicationFormParams } from '../../navigation/groups/sprays';
 import type { ApplicationValues } from '../../utils/applications/formValues';
@@ -28,8 +28,15 @@ export function useInitialApplicationValues(
   const recentTanks = useRecentTankMixes();
   const repeatedTank = useTankMix(params.repeatedTankMixId);
   const rejectedWrite = useUnsentWrite(params.rejectedTankMixId);
-  const referenceState = combineQueryStates(useProducts(), useAreas());
+  const products = useProducts();
+  const referenceState = combineQueryStates(products, useAreas());
   const [values, setValues] = useState<ApplicationValues>();
+
+  // The form accepted a rejected tank mix, so the cached product limits may be out of date.
+  const { refetch: refetchProducts } = products;
+  useEffect(() => {
+    if (params.rejectedTankMixId) void refetchProducts();
+  }, [params.rejectedTankMixId, refetchProducts]);
 
   function buildValues(): ApplicationValues {
     if (rejectedWrite?.route === 'POST /tank-mixes')

@@ -193,15 +193,24 @@ describe('saving', () => {
 
     expect(screen.queryByText(/^The crew has not been warned yet/)).toBeNull();
   });
+});
 
-  test('sends a rejected tank mix again after it is corrected', async () => {
+describe('a tank mix rejected after its product’s maximum was lowered', () => {
+  beforeEach(async () => {
     await course.startApplication('8');
+    course.fungicide.maxRatePerHa = 6;
     server.failures['POST /tank-mixes'] = { status: 422, code: 'rate_exceeds_maximum' };
     await pressButton('Save record');
     delete server.failures['POST /tank-mixes'];
-
     await openScreen('PendingWrites');
     await pressButton(/^Edit/);
+  });
+
+  test('shows the new maximum', async () => {
+    expect(await screen.findByText('Rate is above the 6 L/ha maximum.')).toBeVisible();
+  });
+
+  test('is sent again once corrected', async () => {
     await fillField(RATE_LABEL, '6');
 
     expect(await saveApplication()).toMatchObject([{ products: [{ rate: 6, totalQty: 3 }] }]);
