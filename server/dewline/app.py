@@ -5,9 +5,9 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from dewline.api import ROUTERS
+from dewline.body_limits import BodyLimitMiddleware
 from dewline.database import create_database_engine, create_session_factory
 from dewline.drafting.language_model import LanguageModel
 from dewline.errors import ErrorResponse, add_error_handlers
@@ -20,9 +20,6 @@ from dewline.notifications.streams import StreamRegistry
 from dewline.scheduler import run_scheduler
 from dewline.settings import Settings
 from dewline.weather.provider import WeatherProvider
-
-# The largest upload is a 20 MB import file; the remainder is for multipart framing.
-MAX_REQUEST_BYTES = 21 * 1024 * 1024
 
 
 def create_app(
@@ -71,7 +68,7 @@ def create_app(
     app.state.mail_sender = mail_sender
     app.state.streams = streams
     app.state.language_model = language_model
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BYTES)
+    app.add_middleware(BodyLimitMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
