@@ -110,14 +110,14 @@ test('a round of three green speeds takes four taps besides the digits', async (
   await getButton(page, 'Start').click();
   await page.keyboard.type('106');
   await getButton(page, 'Next').click();
-  await page.keyboard.type('99');
+  await page.keyboard.type('910.5');
   await getButton(page, 'Next').click();
   await page.keyboard.type('11');
   await getButton(page, 'Save').click();
 
   await pollItems(crew, 'GET /measurements').toMatchObject([
     { areaName: 'Green 3', value: 11 },
-    { areaName: 'Green 2', value: 9.75 },
+    { areaName: 'Green 2', value: 9.875 },
     { areaName: 'Green 1', value: 10.5 },
   ]);
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useMeasurementFormat } from '../../hooks/measurements/useMeasurementFormat';
 import type { MeasurementTargetRead, MeasurementType } from '../../types/api';
@@ -21,20 +22,22 @@ export function BatchSummary({ type, values, areaCount, target }: BatchSummaryPr
   const average = values.length > 0 ? sumValues(values) / values.length : null;
   return (
     <>
-      <Row accessible>
-        <FlexColumn>
-          <AppText variant="secondary">{t('measurementBatches.average')}</AppText>
-          <AppText variant="title" color={average === null ? 'textSecondary' : 'text'}>
-            {average === null ? '–' : formatAverage(type, average)}
-          </AppText>
-          {target && (
-            <AppText variant="secondary">
-              {t('measurementTargets.band', { band: formatTarget(target) })}
+      <View accessible>
+        <Row>
+          <FlexColumn>
+            <AppText variant="secondary">{t('measurementBatches.average')}</AppText>
+            <AppText variant="title" color={average === null ? 'textSecondary' : 'text'}>
+              {average === null ? '–' : formatAverage(type, average)}
             </AppText>
-          )}
-        </FlexColumn>
-        <TargetBadge value={average} target={target} isCompact />
-      </Row>
+          </FlexColumn>
+          <TargetBadge value={average} target={target} isCompact />
+        </Row>
+        {target && (
+          <AppText variant="secondary">
+            {t('measurementTargets.band', { band: formatTarget(target) })}
+          </AppText>
+        )}
+      </View>
       <ProgressBar
         label={t('measurementBatches.progress', { done: values.length, total: areaCount })}
         fraction={values.length / areaCount}

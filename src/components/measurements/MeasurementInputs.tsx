@@ -35,7 +35,8 @@ export function MeasurementInputs({
 }: MeasurementInputsProps) {
   const { t } = useTranslation();
   const inchesRef = useRef<TextInputInstance>(null);
-  const inputProps = { selectTextOnFocus: true, maxLength: MAX_TEXT_LENGTH, ...otherProps };
+  // No selectTextOnFocus: it runs late, and would overwrite a digit typed just after a focus move.
+  const inputProps = { maxLength: MAX_TEXT_LENGTH, ...otherProps };
 
   if (scale.type !== 'greenSpeedFt') {
     return (

@@ -56,7 +56,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignSelf: 'stretch',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 2,
     paddingHorizontal: 2,
     paddingVertical: 10,
