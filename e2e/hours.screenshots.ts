@@ -12,10 +12,10 @@ async function openDemoReviewList(page) {
 
 test('review of an off-site clock-in', async ({ page }) => {
   await openDemoReviewList(page);
-  await getText(page, 'Off site').waitFor();
+  await getText(page, /^Off site/).waitFor();
   await captureScreen(page, 'clock-in-review');
 
-  await getText(page, 'Off site').click();
+  await getText(page, /^Off site/).click();
   await captureScreen(page, 'time-entry-off-site');
 });
 

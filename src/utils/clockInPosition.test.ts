@@ -10,6 +10,7 @@ test('finds no position when location is turned off', async () => {
 
 test('finds no position when the permission prompt is unanswered for 30 s', async () => {
   const location = new FakeLocation();
+  location.permission = 'undetermined';
   location.requestPermission = () => new Promise(() => {});
 
   const request = findClockInPosition(location);
