@@ -7,10 +7,10 @@ from dewline.drafting.language_model import OpenAiCompatibleModel
 from dewline.mail.smtp import SmtpMailSender
 from dewline.notifications.push_sender import PostgresPushSender
 from dewline.notifications.streams import StreamRegistry
-from dewline.settings import ProductionSettings
+from dewline.settings import read_production_settings
 from dewline.weather.open_meteo import OpenMeteoProvider
 
-settings = ProductionSettings()
+settings = read_production_settings()
 
 language_model = None
 if settings.llm_api_url and settings.llm_model:

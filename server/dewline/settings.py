@@ -1,10 +1,11 @@
 """Settings, read from environment variables. .env.example describes each one."""
 
+import sys
 from pathlib import Path
 from typing import Annotated, Literal, Self
 
 from fastapi import Depends, Request
-from pydantic import SecretStr, model_validator
+from pydantic import SecretStr, ValidationError, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -44,6 +45,18 @@ class ProductionSettings(Settings):
         if self.llm_api_url and not self.llm_model:
             raise ValueError("LLM_MODEL is required when LLM_API_URL is set")
         return self
+
+
+def read_production_settings() -> ProductionSettings:
+    """Return the settings, or exit with one line per missing or invalid variable."""
+    try:
+        return ProductionSettings()
+    except ValidationError as error:
+        lines = [
+            ": ".join([*(str(name).upper() for name in detail["loc"]), detail["msg"]])
+            for detail in error.errors()
+        ]
+        sys.exit("\n".join(lines))
 
 
 async def get_settings(request: Request) -> Settings:

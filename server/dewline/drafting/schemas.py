@@ -25,7 +25,7 @@ class DraftRequest(ApiModel):
 
 
 class SuggestionRead(ApiModel):
-    """A task that is not stored. With an issueId, accept it through POST /issues/{id}/task."""
+    """A task that is not stored. To accept it, send it in its plan's upsertTasks."""
 
     id: UUID
     plan_id: UUID
