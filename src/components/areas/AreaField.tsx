@@ -22,7 +22,7 @@ interface AreaOptionFilter {
 }
 
 /** Returns an option for each active area and group, and for any of selectedIds. */
-function useAreaOptions({
+export function useAreaOptions({
   selectedIds = [],
   isSelectable = () => true,
 }: AreaOptionFilter & { selectedIds?: (string | null)[] } = {}): Option<string>[] {
