@@ -1,3 +1,7 @@
+import asyncio
+from collections.abc import Iterator
+from contextlib import contextmanager
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dewline.notifications.streams import StreamRegistry, StreamSignal
@@ -15,3 +19,13 @@ class FakePushSender:
             raise ConnectionError("FakePushSender.is_failing is true")
         for push_token in push_tokens:
             self.streams.send_signal(push_token, StreamSignal.NOTIFICATION)
+
+
+class ClosingStreamRegistry(StreamRegistry):
+    """Ends each stream after its first event, since TestClient waits for the end of a body."""
+
+    @contextmanager
+    def subscribe(self, push_token: str) -> Iterator[asyncio.Queue[StreamSignal]]:
+        with super().subscribe(push_token) as signals:
+            signals.put_nowait(StreamSignal.CLOSE)
+            yield signals

@@ -1,11 +1,9 @@
-import asyncio
-from contextlib import nullcontext
 
 import pytest
 from sqlalchemy import delete
 
+from dev.fake_push import ClosingStreamRegistry
 from dewline.auth.models import AttemptCounter
-from dewline.notifications.streams import StreamSignal
 from tests.support.course_records import CourseRecords
 
 
@@ -21,14 +19,7 @@ def other_records(factory):
 
 @pytest.fixture(autouse=True)
 def finite_streams(client, monkeypatch):
-    """The test client returns a response only once its body has ended."""
-
-    def subscribe_closed(_push_token):
-        signals = asyncio.Queue()
-        signals.put_nowait(StreamSignal.CLOSE)
-        return nullcontext(signals)
-
-    monkeypatch.setattr(client.app.state.streams, "subscribe", subscribe_closed)
+    monkeypatch.setattr(client.app.state, "streams", ClosingStreamRegistry())
 
 
 @pytest.fixture(autouse=True)

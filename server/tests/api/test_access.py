@@ -2,14 +2,8 @@ import json
 
 import pytest
 
-from tests.support.operations import (
-    OPENAPI,
-    OPERATIONS,
-    PLACEHOLDER_PATTERN,
-    resolve_template,
-    send_operation,
-    send_request,
-)
+from dev.operations import OPERATIONS, PLACEHOLDER_PATTERN
+from tests.support.operations import OPENAPI, resolve_template, send_operation, send_request
 
 ROLES = ["anonymous", "crew", "manager", "admin"]
 PRIVATE_ROUTES = [route for route, item in OPERATIONS.items() if item.role != "anonymous"]

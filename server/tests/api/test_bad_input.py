@@ -4,8 +4,9 @@ import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
+from dev.operations import OPERATIONS
 from tests.support.course_files import build_kml, build_placemark, build_zip
-from tests.support.operations import OPENAPI, OPERATIONS, resolve_template, send_request
+from tests.support.operations import OPENAPI, resolve_template, send_request
 from tests.support.schema_values import build_strategy, list_edge_values
 from tests.support.spreadsheets import build_workbook
 

@@ -1,6 +1,7 @@
 """One record of each kind on a course, created on first use. A crew member owns the logs."""
 
 from functools import cached_property
+from uuid import uuid4
 
 from dev.accounts import DEV_PASSWORD
 from tests.support import plans
@@ -28,6 +29,7 @@ class CourseRecords:
         self.area_id = str(self.area.id)
         self.user_id = self.crew.id
         self.email = self.crew.user.email
+        self.unused_name = uuid4().hex
 
     def post_record(self, url, **fields):
         return self.admin.post(url, json=fields).raise_for_status().json()
