@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { Coordinates } from '../../src/adapters/location';
 import type { MapViewProps } from '../../src/adapters/mapView';
-import type { Bounds } from '../../src/utils/geometry';
+import type { Bounds } from '../../src/utils/map/geometry';
 import { MAP_TEST_ID } from '../fakes/FakeMapView';
 
 /** Returns the props of the map on screen, and the bounds that it shows. */

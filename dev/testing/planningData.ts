@@ -1,5 +1,5 @@
 import type { TaskRead, UserRead } from '../../src/types/api';
-import type { PlanningData } from '../../src/utils/daySchedule';
+import type { PlanningData } from '../../src/utils/plans/daySchedule';
 import { AccountStore } from '../fakes/server/accounts';
 import { PlanStore } from '../fakes/server/plans';
 import { TODAY } from './clock';

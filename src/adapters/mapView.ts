@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 
 import type { IconName } from '../components/common/Icon';
 import type { PinTone, PolygonVariant } from '../theme/mapColors';
-import type { Bounds, Geometry } from '../utils/geometry';
+import type { Bounds, Geometry } from '../utils/map/geometry';
 import type { Coordinates } from './location';
 
 export interface MapPolygon {

@@ -7,7 +7,7 @@ import {
 } from '../hooks/common/useStoredState';
 import type { PlanUpdate } from '../types/api';
 import { logError } from '../utils/logError';
-import { countChanges } from '../utils/stagedUpdates';
+import { countChanges } from '../utils/plans/stagedUpdates';
 import { useRequiredContext } from './useRequiredContext';
 
 type UpdatesByDate = Record<string, PlanUpdate>;

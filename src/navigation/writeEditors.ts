@@ -1,7 +1,7 @@
 import type { QueuedWrite } from '../sync/writes';
 import type { CourseUpdate } from '../types/api';
-import { MEASUREMENT_TYPES } from '../utils/measurements';
-import { findPlanDate } from '../utils/planIds';
+import { MEASUREMENT_TYPES } from '../utils/measurements/measurements';
+import { findPlanDate } from '../utils/plans/planIds';
 import type { StackRoutes } from './routes';
 
 type EditorRoute = {

@@ -9,7 +9,7 @@ import type {
 } from '../types/api';
 import type { QueryParams, ResponseBody } from '../types/apiRoutes';
 import { isNotFound } from '../utils/apiError';
-import { getIssueTitle } from '../utils/issues';
+import { getIssueTitle } from '../utils/issues/issues';
 import type { ApiClient } from './apiClient';
 
 export function fetchIssues(

@@ -1,6 +1,6 @@
 import type { Write } from '../sync/writes';
 import type { PlanRead, PlanUpdate, TaskRead, TaskStatusUpdate } from '../types/api';
-import { listUpdatedTaskIds } from '../utils/stagedUpdates';
+import { listUpdatedTaskIds } from '../utils/plans/stagedUpdates';
 import type { ApiClient } from './apiClient';
 
 export async function fetchDayPlans(

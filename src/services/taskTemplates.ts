@@ -1,6 +1,6 @@
 import type { Write } from '../sync/writes';
 import type { TaskTemplateCreate, TaskTemplateRead, TaskTemplateUpdate } from '../types/api';
-import { getTaskTypeLabel } from '../utils/tasks';
+import { getTaskTypeLabel } from '../utils/tasks/tasks';
 import type { ApiClient } from './apiClient';
 
 export async function fetchTaskTemplates(api: ApiClient): Promise<TaskTemplateRead[]> {

@@ -2,11 +2,11 @@ import type { IconName } from '../components/common/Icon';
 import { i18n } from '../i18n';
 import type { Tone } from '../theme/colors';
 import type { NotificationRead } from '../types/api';
-import { getBlockedReasonLabel } from './blockedReasons';
 import type { DateFormatter } from './dateFormatter';
 import { getLocalDate, MS_PER_HOUR } from './dates';
 import { joinDetails } from './lists';
-import { getTaskTypeLabel } from './tasks';
+import { getBlockedReasonLabel } from './tasks/blockedReasons';
+import { getTaskTypeLabel } from './tasks/tasks';
 
 const MAX_ALERT_AGE_MS = 24 * MS_PER_HOUR;
 const MAX_ALERT_COUNT = 5;

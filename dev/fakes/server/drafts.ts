@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { DraftCapabilitiesRead, DraftRead, SuggestionRead } from '../../../src/types/api';
-import { derivePlanId } from '../../../src/utils/planIds';
+import { derivePlanId } from '../../../src/utils/plans/planIds';
 import { TODAY } from '../../testing/clock';
 import { COURSE_ID } from './course';
 import type { RouteHandlers } from './handlers';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { MeasurementRead, MeasurementTargetRead } from '../../../src/types/api';
-import { MEASUREMENT_TYPES } from '../../../src/utils/measurements';
+import { MEASUREMENT_TYPES } from '../../../src/utils/measurements/measurements';
 import { NOW } from '../../testing/clock';
 import { buildApiError, buildPage, deleteRecord, getRecord, type RouteHandlers } from './handlers';
 

@@ -6,7 +6,7 @@ import {
   applyTaskStatus,
   buildEmptyPlan,
   listCoveredDates,
-} from '../../../src/utils/planUpdates';
+} from '../../../src/utils/plans/planUpdates';
 import { NOW, TODAY } from '../../testing/clock';
 import { COURSE_ID } from './course';
 import { buildPage, getRecord, type RouteHandlers } from './handlers';

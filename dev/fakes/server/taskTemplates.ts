@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { TaskTemplateRead } from '../../../src/types/api';
-import { DEFAULT_TEMPLATE_FIELDS } from '../../../src/utils/taskTemplates';
+import { DEFAULT_TEMPLATE_FIELDS } from '../../../src/utils/tasks/taskTemplates';
 import { buildPage, getRecord, type RouteHandlers } from './handlers';
 
 export class TaskTemplateStore {

@@ -17,7 +17,7 @@ import {
   getBoundsCenter,
   listPolygons,
   type Bounds,
-} from '../../utils/geometry';
+} from '../../utils/map/geometry';
 import type { Coordinates } from '../location';
 import type { MapMarker, MapPolygon, MapViewProps } from '../mapView';
 

@@ -15,9 +15,9 @@ import {
   buildReassignmentEdit,
   listReassignments,
   type AbsenceFormValues,
-} from '../../utils/absenceForm';
-import type { PlanningData } from '../../utils/daySchedule';
-import { getPlanState } from '../../utils/stagedUpdates';
+} from '../../utils/plans/absenceForm';
+import type { PlanningData } from '../../utils/plans/daySchedule';
+import { getPlanState } from '../../utils/plans/stagedUpdates';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { ConfirmSheet } from '../common/ConfirmSheet';

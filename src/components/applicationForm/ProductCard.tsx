@@ -21,8 +21,8 @@ import {
 } from '../../utils/applications/formValues';
 import { findRateError } from '../../utils/applications/schema';
 import { joinDetails } from '../../utils/lists';
-import { PRODUCT_STYLES } from '../../utils/products';
-import { getRateUnitSymbol } from '../../utils/rateUnits';
+import { PRODUCT_STYLES } from '../../utils/products/products';
+import { getRateUnitSymbol } from '../../utils/products/rateUnits';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';

@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { spacing, touchTargets } from '../../theme/metrics';
 import type { ProductRead, RateUnit } from '../../types/api';
 import { formatMaximumRate } from '../../utils/applications/amounts';
-import { getRateUnitSymbol, RATE_UNITS_BY_PRODUCT_UNIT } from '../../utils/rateUnits';
+import { getRateUnitSymbol, RATE_UNITS_BY_PRODUCT_UNIT } from '../../utils/products/rateUnits';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { PickerSheet } from '../common/PickerSheet';

@@ -12,8 +12,8 @@ import {
   type ApplicationContext,
   type ApplicationValues,
 } from '../../utils/applications/formValues';
+import { calculateRestrictionEnd } from '../../utils/applications/restrictions';
 import { countMinutesBetween, getLocalDate, getLocalTime } from '../../utils/dates';
-import { calculateRestrictionEnd } from '../../utils/restrictions';
 import { NoteBox } from '../common/NoteBox';
 import { TextLink } from '../common/TextLink';
 import { DateField, TimeField } from '../forms/DateTimeField';

@@ -9,7 +9,7 @@ import { radii, spacing } from '../../theme/metrics';
 import type { ApplicationRecordRead } from '../../types/api';
 import { formatRecordDetails } from '../../utils/applications/recordDetails';
 import { joinDetails } from '../../utils/lists';
-import { PRODUCT_STYLES } from '../../utils/products';
+import { PRODUCT_STYLES } from '../../utils/products/products';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';

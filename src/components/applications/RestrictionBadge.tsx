@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useRestrictions } from '../../hooks/applications/useRestrictions';
 import { useFormat } from '../../hooks/common/useFormat';
+import { findRestriction } from '../../utils/applications/restrictions';
 import type { Instant } from '../../utils/dates';
-import { findRestriction } from '../../utils/restrictions';
 import { Badge } from '../common/Badge';
 
 interface RestrictionBadgeProps {

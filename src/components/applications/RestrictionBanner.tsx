@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useRestrictions } from '../../hooks/applications/useRestrictions';
 import { useFormat } from '../../hooks/common/useFormat';
+import { listActiveRestrictions, type Restriction } from '../../utils/applications/restrictions';
 import type { Instant } from '../../utils/dates';
 import { groupItems } from '../../utils/lists';
 import { matchesFilterValue } from '../../utils/recordFilters';
-import { listActiveRestrictions, type Restriction } from '../../utils/restrictions';
 import { Banner } from '../common/Banner';
 
 interface RestrictionBannerProps {

@@ -5,7 +5,7 @@ import { useToast } from '../../context/ToastContext';
 import { useAreaActions } from '../../hooks/areas/useAreaActions';
 import { useErrorToast } from '../../hooks/common/useErrorToast';
 import type { AreaRead } from '../../types/api';
-import { isGroup } from '../../utils/areas';
+import { isGroup } from '../../utils/areas/areas';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 

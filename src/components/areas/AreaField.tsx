@@ -5,7 +5,7 @@ import { useAreas } from '../../hooks/areas/useAreas';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useFormField } from '../../hooks/forms/useFormField';
 import type { AreaRead } from '../../types/api';
-import { isGroup, sortAreas } from '../../utils/areas';
+import { isGroup, sortAreas } from '../../utils/areas/areas';
 import { joinDetails } from '../../utils/lists';
 import type { Option } from '../common/OptionList';
 import {

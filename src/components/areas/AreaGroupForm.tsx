@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
 import { useForm } from '../../hooks/forms/useForm';
-import { matchesAreaFilter } from '../../utils/areaFilters';
-import { buildGroupSchema } from '../../utils/areaForms';
-import { sortAreas, sumSizesM2 } from '../../utils/areas';
+import { matchesAreaFilter } from '../../utils/areas/areaFilters';
+import { buildGroupSchema } from '../../utils/areas/areaForms';
+import { sortAreas, sumSizesM2 } from '../../utils/areas/areas';
 import { groupItems, joinDetails } from '../../utils/lists';
 import { Chip } from '../common/Chip';
 import { RejectionBanner } from '../common/RejectionBanner';

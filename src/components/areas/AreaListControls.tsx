@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { AreaRead } from '../../types/api';
-import { matchesAreaFilter, type AreaFilter } from '../../utils/areaFilters';
-import { AREA_KINDS } from '../../utils/areas';
+import { matchesAreaFilter, type AreaFilter } from '../../utils/areas/areaFilters';
+import { AREA_KINDS } from '../../utils/areas/areas';
 import { CountChips } from '../common/CountChips';
 import type { Option } from '../common/OptionList';
 import { SearchInput } from '../common/SearchInput';

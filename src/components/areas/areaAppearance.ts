@@ -1,6 +1,6 @@
 import type { Tone } from '../../theme/colors';
 import type { AreaKind, AreaRead } from '../../types/api';
-import { isGroup } from '../../utils/areas';
+import { isGroup } from '../../utils/areas/areas';
 import type { IconName } from '../common/Icon';
 
 interface AreaAppearance {

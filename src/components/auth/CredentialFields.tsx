@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MIN_PASSWORD_LENGTH } from '../../utils/credentials';
+import { MIN_PASSWORD_LENGTH } from '../../utils/users/credentials';
 import { PasswordField, TextField } from '../forms/TextField';
 
 type CredentialFieldProps = Omit<ComponentProps<typeof TextField>, 'label'>;

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useCourse } from '../../context/AccountContext';
 import { useFormat } from '../../hooks/common/useFormat';
-import { formatCoordinates } from '../../utils/coordinateText';
-import { getCourseLocation } from '../../utils/courseForms';
+import { getCourseLocation } from '../../utils/course/courseForms';
+import { formatCoordinates } from '../../utils/map/coordinateText';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Divider } from '../common/RowGroup';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useSetupProgress } from '../../hooks/course/useSetupProgress';
 import { spacing } from '../../theme/metrics';
-import type { SetupStep } from '../../utils/setupSteps';
+import type { SetupStep } from '../../utils/course/setupSteps';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCourse } from '../../context/AccountContext';
 import { useTimezones } from '../../hooks/course/useTimezones';
-import { formatTimezone } from '../../utils/courseForms';
+import { formatTimezone } from '../../utils/course/courseForms';
 import { PickerField } from '../forms/PickerField';
 
 /** The course's and the phone's timezones come first, and are on offer offline too. */

@@ -1,5 +1,5 @@
 import type { Tone } from '../../theme/colors';
-import type { SetupStepName } from '../../utils/setupSteps';
+import type { SetupStepName } from '../../utils/course/setupSteps';
 import type { IconName } from '../common/Icon';
 
 interface SettingsSection {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CourseImportResult } from '../../types/api';
-import { buildCoursePolygons } from '../../utils/coursePolygons';
-import { getFramingBounds } from '../../utils/outlineFraming';
+import { buildCoursePolygons } from '../../utils/map/coursePolygons';
+import { getFramingBounds } from '../../utils/map/outlineFraming';
 import { SetupMap } from '../outlines/SetupMap';
 
 export function ImportMap({ preview: { boundary, areas } }: { preview: CourseImportResult }) {

@@ -5,7 +5,7 @@ import { useCourse } from '../../context/AccountContext';
 import { useToday } from '../../hooks/common/useNow';
 import { spacing } from '../../theme/metrics';
 import type { WeatherDayRead } from '../../types/api';
-import { listWeekAhead } from '../../utils/weather';
+import { listWeekAhead } from '../../utils/weather/weather';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { FlexColumn, Row } from '../common/Row';

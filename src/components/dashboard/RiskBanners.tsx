@@ -6,7 +6,7 @@ import { useNextMorning } from '../../hooks/weather/useNextMorning';
 import { useWeatherText } from '../../hooks/weather/useWeatherText';
 import type { WeatherDayRead } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
-import { findWeatherDay } from '../../utils/weather';
+import { findWeatherDay } from '../../utils/weather/weather';
 import { Banner } from '../common/Banner';
 
 /** The risks that have no card on the Dashboard. Each appears only while it applies. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Draft } from '../../hooks/drafting/useDraft';
 import type { PlanScope } from '../../types/api';
-import type { PlanningData } from '../../utils/daySchedule';
+import type { PlanningData } from '../../utils/plans/daySchedule';
 import { Banner } from '../common/Banner';
 import { Skeleton } from '../common/Skeleton';
 import { SuggestionCard } from './SuggestionCard';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useIssueEvents } from '../../hooks/issues/useIssueEvents';
 import type { IssueEventKind, IssueRead } from '../../types/api';
-import { STATUS_APPEARANCES } from '../../utils/issues';
+import { STATUS_APPEARANCES } from '../../utils/issues/issues';
 import { joinDetails } from '../../utils/lists';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { IssueRead } from '../../types/api';
-import { STATUS_APPEARANCES } from '../../utils/issues';
+import { STATUS_APPEARANCES } from '../../utils/issues/issues';
 import { Badge } from '../common/Badge';
 import { SyncBadge } from '../common/SyncBadge';
 

@@ -7,7 +7,7 @@ import {
   filterIssues,
   ISSUE_STATUSES,
   type IssueFilter,
-} from '../../utils/issues';
+} from '../../utils/issues/issues';
 import { Chip, ChipScroller } from '../common/Chip';
 import { PickerSheet } from '../common/PickerSheet';
 

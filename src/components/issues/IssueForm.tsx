@@ -18,14 +18,14 @@ import {
   buildIssueValues,
   buildNewIssueValues,
   readIssueFields,
-} from '../../utils/issueForm';
+} from '../../utils/issues/issueForm';
 import {
   buildCategoryOptions,
   ISSUE_PRIORITIES,
   isUrgent,
   MAX_PHOTO_COUNT,
-} from '../../utils/issues';
-import { findNearestArea } from '../../utils/nearestArea';
+} from '../../utils/issues/issues';
+import { findNearestArea } from '../../utils/issues/nearestArea';
 import { CorrectionReasonField } from '../corrections/CorrectionReasonField';
 import { ChipField, SegmentField } from '../forms/ChoiceField';
 import { FormScreen } from '../forms/FormScreen';

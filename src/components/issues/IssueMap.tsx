@@ -13,15 +13,15 @@ import type { SyncedQuery } from '../../hooks/sync/useSyncedQuery';
 import { mapColors } from '../../theme/mapColors';
 import { radii, spacing, touchTargets } from '../../theme/metrics';
 import type { AreaRead, IssueRead } from '../../types/api';
-import { setPolygonVariant } from '../../utils/coursePolygons';
-import { getBoundsAround, type Bounds } from '../../utils/geometry';
 import {
   buildIssueMarkers,
   filterIssues,
   sortByUrgency,
   type IssueFilter,
-} from '../../utils/issues';
-import { findNearestArea } from '../../utils/nearestArea';
+} from '../../utils/issues/issues';
+import { findNearestArea } from '../../utils/issues/nearestArea';
+import { setPolygonVariant } from '../../utils/map/coursePolygons';
+import { getBoundsAround, type Bounds } from '../../utils/map/geometry';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
 import { LightStatusBar } from '../layout/LightStatusBar';

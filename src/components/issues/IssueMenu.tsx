@@ -8,7 +8,7 @@ import { useErrorToast } from '../../hooks/common/useErrorToast';
 import { useIssueActions } from '../../hooks/issues/useIssueActions';
 import type { IssueRead, IssueStatus } from '../../types/api';
 import { canChangeRecord } from '../../utils/corrections';
-import { getIssueTitle, STATUS_APPEARANCES } from '../../utils/issues';
+import { getIssueTitle, STATUS_APPEARANCES } from '../../utils/issues/issues';
 import { ActionSheet } from '../common/ActionSheet';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { IconButton } from '../common/IconButton';

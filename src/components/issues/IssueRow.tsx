@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useNow } from '../../hooks/common/useNow';
 import { radii } from '../../theme/metrics';
 import type { IssueRead } from '../../types/api';
-import { getIssueTitle } from '../../utils/issues';
+import { getIssueTitle } from '../../utils/issues/issues';
 import { joinDetails } from '../../utils/lists';
 import { ListRow } from '../common/ListRow';
 import { MediaImage } from '../media/MediaImage';

@@ -5,7 +5,7 @@ import { useToast } from '../../context/ToastContext';
 import { useForm } from '../../hooks/forms/useForm';
 import { useIssueActions } from '../../hooks/issues/useIssueActions';
 import type { IssueRead, IssueStatus } from '../../types/api';
-import { getIssueTitle } from '../../utils/issues';
+import { getIssueTitle } from '../../utils/issues/issues';
 import { MAX_LENGTHS } from '../../utils/validation';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';

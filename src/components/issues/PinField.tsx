@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useFormField } from '../../hooks/forms/useFormField';
 import type { IssuePinState } from '../../hooks/issues/useIssuePin';
 import { spacing } from '../../theme/metrics';
-import type { IssuePin } from '../../utils/issuePin';
+import type { IssuePin } from '../../utils/issues/issuePin';
 import { joinDetails } from '../../utils/lists';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

@@ -9,8 +9,8 @@ import { useIsOnline } from '../../hooks/common/useIsOnline';
 import type { IssuePinState } from '../../hooks/issues/useIssuePin';
 import { useCourseMap } from '../../hooks/map/useCourseMap';
 import { spacing } from '../../theme/metrics';
-import { getBoundsAround, isWithinBounds, WORLD_BOUNDS } from '../../utils/geometry';
-import type { IssuePin } from '../../utils/issuePin';
+import type { IssuePin } from '../../utils/issues/issuePin';
+import { getBoundsAround, isWithinBounds, WORLD_BOUNDS } from '../../utils/map/geometry';
 import { IconButton } from '../common/IconButton';
 import { OutlineMap } from '../map/OutlineMap';
 

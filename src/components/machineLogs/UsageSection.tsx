@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useFormField } from '../../hooks/forms/useFormField';
 import { spacing } from '../../theme/metrics';
-import { calculateTypedMinutes, type MachineLogFormValues } from '../../utils/machineLogForm';
-import { isImplausibleDuration } from '../../utils/machineLogs';
+import {
+  calculateTypedMinutes,
+  type MachineLogFormValues,
+} from '../../utils/machines/machineLogForm';
+import { isImplausibleDuration } from '../../utils/machines/machineLogs';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';

@@ -5,7 +5,11 @@ import { useFormField } from '../../hooks/forms/useFormField';
 import { useMachines } from '../../hooks/machines/useMachines';
 import type { MachineCategory, MachineRead } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
-import { getMachineStatus, MACHINE_ICONS, MACHINE_STATUS_STYLES } from '../../utils/machines';
+import {
+  getMachineStatus,
+  MACHINE_ICONS,
+  MACHINE_STATUS_STYLES,
+} from '../../utils/machines/machines';
 import { sortByName } from '../../utils/search';
 import type { Option } from '../common/OptionList';
 import { PickerField, type PickerFieldProps } from '../forms/PickerField';

@@ -5,7 +5,7 @@ import { useToast } from '../../context/ToastContext';
 import { useErrorToast } from '../../hooks/common/useErrorToast';
 import { useMachineActions } from '../../hooks/machines/useMachineActions';
 import type { MachineRead, MachineUpdate } from '../../types/api';
-import { MACHINE_STATUS_STYLES } from '../../utils/machines';
+import { MACHINE_STATUS_STYLES } from '../../utils/machines/machines';
 import { HeaderMenu } from '../layout/HeaderMenu';
 
 export function MachineMenu({ machine }: { machine: MachineRead }) {

@@ -5,7 +5,11 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
 import type { MachineRead } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
-import { getMachineStatus, MACHINE_ICONS, MACHINE_STATUS_STYLES } from '../../utils/machines';
+import {
+  getMachineStatus,
+  MACHINE_ICONS,
+  MACHINE_STATUS_STYLES,
+} from '../../utils/machines/machines';
 import { ListRow } from '../common/ListRow';
 import { SyncBadge } from '../common/SyncBadge';
 import { MachineStatusBadge } from './MachineStatusBadge';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { MACHINE_STATUS_STYLES, type MachineStatus } from '../../utils/machines';
+import { MACHINE_STATUS_STYLES, type MachineStatus } from '../../utils/machines/machines';
 import { Badge } from '../common/Badge';
 
 export function MachineStatusBadge({ status }: { status: MachineStatus }) {

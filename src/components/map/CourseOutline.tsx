@@ -8,15 +8,15 @@ import { useAreas } from '../../hooks/areas/useAreas';
 import { useCourseMap } from '../../hooks/map/useCourseMap';
 import { useMapFrame } from '../../hooks/map/useMapFrame';
 import { spacing, touchTargets } from '../../theme/metrics';
-import { listMemberIds } from '../../utils/areas';
-import { setPolygonVariant } from '../../utils/coursePolygons';
+import { listMemberIds } from '../../utils/areas/areas';
+import { setPolygonVariant } from '../../utils/map/coursePolygons';
 import {
   expandBounds,
   getBoundsAround,
   getGeometryBounds,
   mergeBounds,
-} from '../../utils/geometry';
-import { createProjection } from '../../utils/mapProjection';
+} from '../../utils/map/geometry';
+import { createProjection } from '../../utils/map/mapProjection';
 import { getMarkerPlacement, MarkerSymbol } from './MarkerSymbol';
 import { OutlineShapes } from './OutlineShapes';
 

@@ -4,7 +4,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import type { MapMarker } from '../../adapters/mapView';
 import { mapColors, pinColors } from '../../theme/mapColors';
 import { touchTargets } from '../../theme/metrics';
-import type { Point } from '../../utils/mapProjection';
+import type { Point } from '../../utils/map/mapProjection';
 import { Icon } from '../common/Icon';
 
 const SIZE = touchTargets.minimum;

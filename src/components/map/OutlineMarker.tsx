@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import type { MapMarker, MapViewProps } from '../../adapters/mapView';
-import { offsetPosition, type Projection } from '../../utils/mapProjection';
+import { offsetPosition, type Projection } from '../../utils/map/mapProjection';
 import { Touchable } from '../common/Touchable';
 import { getMarkerPlacement, MarkerSymbol } from './MarkerSymbol';
 

@@ -5,8 +5,8 @@ import Svg, { Circle, G, Path, Polyline } from 'react-native-svg';
 import type { Coordinates } from '../../adapters/location';
 import type { MapPolygon, MapViewProps } from '../../adapters/mapView';
 import { mapColors, polygonStyles } from '../../theme/mapColors';
-import { convertToCoordinates, listPolygons, type Geometry } from '../../utils/geometry';
-import { measureOffsetM, type Projection } from '../../utils/mapProjection';
+import { convertToCoordinates, listPolygons, type Geometry } from '../../utils/map/geometry';
+import { measureOffsetM, type Projection } from '../../utils/map/mapProjection';
 
 /** Returns SVG path data in metres from origin. */
 function buildPathData(geometry: Geometry, origin: Coordinates): string {

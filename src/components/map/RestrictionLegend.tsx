@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { polygonStyles } from '../../theme/mapColors';
 import { radii, spacing, touchTargets } from '../../theme/metrics';
-import type { Restriction } from '../../utils/restrictions';
+import type { Restriction } from '../../utils/applications/restrictions';
 import { RestrictionBanner } from '../applications/RestrictionBanner';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';

@@ -4,8 +4,12 @@ import { StyleSheet, useWindowDimensions, View, type TextInputInstance } from 'r
 import { useFormField } from '../../hooks/forms/useFormField';
 import { spacing } from '../../theme/metrics';
 import type { AreaRead, MeasurementTargetRead } from '../../types/api';
-import type { BatchEntry } from '../../utils/measurementBatchForm';
-import { EMPTY_INPUT, parseInputValue, type MeasurementScale } from '../../utils/measurementInput';
+import type { BatchEntry } from '../../utils/measurements/measurementBatchForm';
+import {
+  EMPTY_INPUT,
+  parseInputValue,
+  type MeasurementScale,
+} from '../../utils/measurements/measurementInput';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
 import { FieldError } from '../forms/FieldFrame';

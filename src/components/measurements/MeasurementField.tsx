@@ -1,5 +1,5 @@
 import { useFormField } from '../../hooks/forms/useFormField';
-import type { MeasurementInput, MeasurementScale } from '../../utils/measurementInput';
+import type { MeasurementInput, MeasurementScale } from '../../utils/measurements/measurementInput';
 import { FieldFrame, type FieldProps } from '../forms/FieldFrame';
 import { MeasurementInputs } from './MeasurementInputs';
 

@@ -6,8 +6,8 @@ import {
   isFeetComplete,
   type MeasurementInput,
   type MeasurementScale,
-} from '../../utils/measurementInput';
-import { MEASUREMENT_RANGES } from '../../utils/measurements';
+} from '../../utils/measurements/measurementInput';
+import { MEASUREMENT_RANGES } from '../../utils/measurements/measurements';
 import { Input, type InputProps } from '../common/Input';
 import { FlexColumn, Row } from '../common/Row';
 import { SIGNED_KEYBOARD } from '../forms/TextField';

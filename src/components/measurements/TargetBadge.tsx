@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { MeasurementTargetRead } from '../../types/api';
-import { getTargetStatus, type TargetStatus } from '../../utils/measurements';
+import { getTargetStatus, type TargetStatus } from '../../utils/measurements/measurements';
 import { Badge, type BadgeProps } from '../common/Badge';
 
 const BADGE_STYLES: Record<TargetStatus, Omit<BadgeProps, 'label'>> = {

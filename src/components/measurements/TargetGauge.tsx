@@ -5,7 +5,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useMeasurementFormat } from '../../hooks/measurements/useMeasurementFormat';
 import { radii, spacing } from '../../theme/metrics';
 import type { MeasurementTargetRead } from '../../types/api';
-import { getTargetStatus } from '../../utils/measurements';
+import { getTargetStatus } from '../../utils/measurements/measurements';
 import { clampValue } from '../../utils/numbers';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';

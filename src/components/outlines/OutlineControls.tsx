@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
 import type { OutlineEditor } from '../../hooks/outlines/useOutlineEditor';
 import { typography } from '../../theme/typography';
-import { MAX_VERTEX_COUNT } from '../../utils/outlineEditing';
+import { MAX_VERTEX_COUNT } from '../../utils/map/outlineEditing';
 import { AppText } from '../common/AppText';
 import { FlexColumn, Row } from '../common/Row';
 import { FieldError } from '../forms/FieldFrame';

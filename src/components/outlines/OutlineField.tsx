@@ -6,8 +6,8 @@ import { useLocationPermission } from '../../hooks/common/useLocationPermission'
 import { useCourseMap } from '../../hooks/map/useCourseMap';
 import { useDevicePosition } from '../../hooks/map/useDevicePosition';
 import { useOutlineEditor } from '../../hooks/outlines/useOutlineEditor';
-import type { Geometry } from '../../utils/geometry';
-import { getFramingBounds } from '../../utils/outlineFraming';
+import type { Geometry } from '../../utils/map/geometry';
+import { getFramingBounds } from '../../utils/map/outlineFraming';
 import { EmptyState } from '../common/EmptyState';
 import { OutlineControls } from './OutlineControls';
 import { SetupMap } from './SetupMap';

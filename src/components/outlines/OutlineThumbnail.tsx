@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { MapPolygon } from '../../adapters/mapView';
 import { radii } from '../../theme/metrics';
-import { createProjection } from '../../utils/mapProjection';
-import { getFramingBounds } from '../../utils/outlineFraming';
+import { createProjection } from '../../utils/map/mapProjection';
+import { getFramingBounds } from '../../utils/map/outlineFraming';
 import { OutlineShapes } from '../map/OutlineShapes';
 
 /** A square picture of one outline. */

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useToday } from '../../hooks/common/useNow';
 import { useEarlierPlans } from '../../hooks/plans/useEarlierPlans';
-import { findUnfinishedWork } from '../../utils/planCopies';
-import type { EditablePlan } from '../../utils/stagedUpdates';
+import { findUnfinishedWork } from '../../utils/plans/planCopies';
+import type { EditablePlan } from '../../utils/plans/stagedUpdates';
 import { Banner } from '../common/Banner';
 
 /** Reminds the manager, on a draft, of the work that an ended day left unfinished. */

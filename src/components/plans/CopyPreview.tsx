@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat';
 import { joinDetails } from '../../utils/lists';
 import { sumValues } from '../../utils/numbers';
-import type { DayCopy } from '../../utils/planCopies';
-import { countAssignees, listUnassignedTasks, sumDurations } from '../../utils/workload';
+import type { DayCopy } from '../../utils/plans/planCopies';
+import { countAssignees, listUnassignedTasks, sumDurations } from '../../utils/plans/workload';
 import { Banner } from '../common/Banner';
 
 /** Says what a copy will add, and where it differs from its source. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { isAvailableForTasks, type Workload } from '../../utils/workload';
+import { isAvailableForTasks, type Workload } from '../../utils/plans/workload';
 import { Chip } from '../common/Chip';
 import type { IconName } from '../common/Icon';
 import { Row } from '../common/Row';

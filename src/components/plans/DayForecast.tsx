@@ -1,7 +1,7 @@
 import { useFormat } from '../../hooks/common/useFormat';
 import { useWeather } from '../../hooks/weather/useWeather';
 import { spacing } from '../../theme/metrics';
-import { findWeatherDay } from '../../utils/weather';
+import { findWeatherDay } from '../../utils/weather/weather';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
 import { WeatherIcon } from '../weather/WeatherIcon';

@@ -4,9 +4,13 @@ import { useTranslation } from 'react-i18next';
 import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
 
 import type { TaskRead } from '../../types/api';
-import { indexWarnings, type PlanningData } from '../../utils/daySchedule';
-import type { EditablePlan } from '../../utils/stagedUpdates';
-import { listUnassignedTasks, listWorkloads, sumAvailableMinutes } from '../../utils/workload';
+import { indexWarnings, type PlanningData } from '../../utils/plans/daySchedule';
+import type { EditablePlan } from '../../utils/plans/stagedUpdates';
+import {
+  listUnassignedTasks,
+  listWorkloads,
+  sumAvailableMinutes,
+} from '../../utils/plans/workload';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 import { ListRow } from '../common/ListRow';

@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useToday } from '../../hooks/common/useNow';
 import { radii } from '../../theme/metrics';
 import { joinDetails } from '../../utils/lists';
-import { getPlanState, type EditablePlan } from '../../utils/stagedUpdates';
+import { getPlanState, type EditablePlan } from '../../utils/plans/stagedUpdates';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';

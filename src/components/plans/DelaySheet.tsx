@@ -12,10 +12,10 @@ import {
   DELAY_CAUSES,
   listUnstartedTasks,
   selectDelayCause,
-} from '../../utils/planDelay';
-import { getPlanState, type EditablePlan } from '../../utils/stagedUpdates';
-import { findWeatherDay } from '../../utils/weather';
-import { countAssignees } from '../../utils/workload';
+} from '../../utils/plans/planDelay';
+import { getPlanState, type EditablePlan } from '../../utils/plans/stagedUpdates';
+import { countAssignees } from '../../utils/plans/workload';
+import { findWeatherDay } from '../../utils/weather/weather';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../hooks/common/useFormat';
 import { spacing } from '../../theme/metrics';
-import { getTaskNames, type PlanningData } from '../../utils/daySchedule';
 import { joinDetails } from '../../utils/lists';
-import type { FlaggedTask } from '../../utils/planPublishing';
-import { getTaskTypeLabel } from '../../utils/tasks';
+import { getTaskNames, type PlanningData } from '../../utils/plans/daySchedule';
+import type { FlaggedTask } from '../../utils/plans/planPublishing';
+import { getTaskTypeLabel } from '../../utils/tasks/tasks';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';

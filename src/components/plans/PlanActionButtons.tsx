@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../hooks/common/useNow';
 import type { Draft } from '../../hooks/drafting/useDraft';
-import type { PlanningData } from '../../utils/daySchedule';
-import { getPlanState, type PlanRange } from '../../utils/stagedUpdates';
+import type { PlanningData } from '../../utils/plans/daySchedule';
+import { getPlanState, type PlanRange } from '../../utils/plans/stagedUpdates';
 import { Button } from '../common/Button';
 import { DraftButton } from '../drafting/DraftButton';
 import { DiscardChangesButton } from './DiscardChangesButton';

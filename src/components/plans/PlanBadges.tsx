@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
 import { useWeather } from '../../hooks/weather/useWeather';
-import type { EditablePlan } from '../../utils/stagedUpdates';
-import { findWeatherDay } from '../../utils/weather';
-import { listUnassignedTasks } from '../../utils/workload';
+import type { EditablePlan } from '../../utils/plans/stagedUpdates';
+import { listUnassignedTasks } from '../../utils/plans/workload';
+import { findWeatherDay } from '../../utils/weather/weather';
 import { Badge } from '../common/Badge';
 import { Row } from '../common/Row';
 import { SyncBadge } from '../common/SyncBadge';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getPlanState, type EditablePlan, type PlanState } from '../../utils/stagedUpdates';
+import { getPlanState, type EditablePlan, type PlanState } from '../../utils/plans/stagedUpdates';
 import { Badge, type BadgeProps } from '../common/Badge';
 
 export const PLAN_STATE_APPEARANCES: Record<PlanState, Omit<BadgeProps, 'label'>> = {

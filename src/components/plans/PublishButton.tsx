@@ -5,10 +5,14 @@ import { useToast } from '../../context/ToastContext';
 import { useErrorToast } from '../../hooks/common/useErrorToast';
 import { usePlanActions } from '../../hooks/plans/usePlanActions';
 import { usePublishedToast } from '../../hooks/plans/usePublishedToast';
-import type { PlanningData } from '../../utils/daySchedule';
-import { isPublishable, listFlaggedTasks, type FlaggedTask } from '../../utils/planPublishing';
-import type { PlanRange } from '../../utils/stagedUpdates';
-import { listUnassignedTasks } from '../../utils/workload';
+import type { PlanningData } from '../../utils/plans/daySchedule';
+import {
+  isPublishable,
+  listFlaggedTasks,
+  type FlaggedTask,
+} from '../../utils/plans/planPublishing';
+import type { PlanRange } from '../../utils/plans/stagedUpdates';
+import { listUnassignedTasks } from '../../utils/plans/workload';
 import { Button } from '../common/Button';
 import { FlaggedTasksSheet } from './FlaggedTasksSheet';
 

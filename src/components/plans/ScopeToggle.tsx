@@ -6,7 +6,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { radii, touchTargets } from '../../theme/metrics';
 import { typography } from '../../theme/typography';
 import type { PlanScope } from '../../types/api';
-import { PLAN_SCOPES } from '../../utils/planIds';
+import { PLAN_SCOPES } from '../../utils/plans/planIds';
 
 const { fontFamily, fontSize } = typography.label;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStagedUpdates } from '../../context/StagedUpdatesContext';
 import { useFormat } from '../../hooks/common/useFormat';
 import { joinDetails } from '../../utils/lists';
-import { countChanges } from '../../utils/stagedUpdates';
+import { countChanges } from '../../utils/plans/stagedUpdates';
 import { Banner } from '../common/Banner';
 
 interface StagedChangesBannersProps {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { PlanWarning } from '../../utils/planWarnings';
+import type { PlanWarning } from '../../utils/plans/planWarnings';
 import { Badge } from '../common/Badge';
 import type { IconName } from '../common/Icon';
 

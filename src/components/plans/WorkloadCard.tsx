@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useWorkloadLabel } from '../../hooks/plans/useWorkloadLabel';
 import { spacing } from '../../theme/metrics';
-import type { Workload } from '../../utils/workload';
+import type { Workload } from '../../utils/plans/workload';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { IconButton } from '../common/IconButton';

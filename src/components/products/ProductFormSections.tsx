@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useCourse } from '../../context/AccountContext';
 import type { ProductUnit } from '../../types/api';
-import { TRINEXAPAC_PRESET, type ProductFormValues } from '../../utils/productForm';
-import { PRODUCT_CATEGORIES, PRODUCT_STYLES } from '../../utils/products';
+import { TRINEXAPAC_PRESET, type ProductFormValues } from '../../utils/products/productForm';
+import { PRODUCT_CATEGORIES, PRODUCT_STYLES } from '../../utils/products/products';
 import {
   getDefaultRateUnit,
   getRateUnitSymbol,
   RATE_UNITS_BY_PRODUCT_UNIT,
-} from '../../utils/rateUnits';
+} from '../../utils/products/rateUnits';
 import { Banner } from '../common/Banner';
 import { SegmentField } from '../forms/ChoiceField';
 import { FieldRow } from '../forms/FieldFrame';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useProductFormat } from '../../hooks/products/useProductFormat';
 import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
 import type { ProductRead } from '../../types/api';
-import { PRODUCT_STYLES } from '../../utils/products';
+import { PRODUCT_STYLES } from '../../utils/products/products';
 import { ListRow } from '../common/ListRow';
 import { SyncBadge } from '../common/SyncBadge';
 

@@ -6,7 +6,7 @@ import {
   BLOCKED_REASON_NAMES,
   getStoredBlockedReason,
   type BlockedReasonName,
-} from '../../utils/blockedReasons';
+} from '../../utils/tasks/blockedReasons';
 import { MAX_LENGTHS } from '../../utils/validation';
 import { ActionTile } from '../common/ActionTile';
 import type { BadgeProps } from '../common/Badge';

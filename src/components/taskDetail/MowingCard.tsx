@@ -4,7 +4,7 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { spacing } from '../../theme/metrics';
 import type { TaskRead } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
-import { formatCutDirection } from '../../utils/tasks';
+import { formatCutDirection } from '../../utils/tasks/tasks';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { DetailRow } from '../common/DetailRow';

@@ -5,7 +5,7 @@ import type { Coordinates } from '../../adapters/location';
 import { useFormat } from '../../hooks/common/useFormat';
 import { spacing } from '../../theme/metrics';
 import type { AreaRead, TaskRead } from '../../types/api';
-import { isGroup } from '../../utils/areas';
+import { isGroup } from '../../utils/areas/areas';
 import { countMinutesBetween } from '../../utils/dates';
 import { joinDetails } from '../../utils/lists';
 import { AppText } from '../common/AppText';

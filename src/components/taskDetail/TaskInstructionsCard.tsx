@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat';
 import { spacing } from '../../theme/metrics';
 import type { MachineRead } from '../../types/api';
-import { getMachineStatus, MACHINE_ICONS } from '../../utils/machines';
+import { getMachineStatus, MACHINE_ICONS } from '../../utils/machines/machines';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';

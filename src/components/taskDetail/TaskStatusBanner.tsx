@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
 import type { TaskRead } from '../../types/api';
-import { getBlockedReasonLabel } from '../../utils/blockedReasons';
+import { getBlockedReasonLabel } from '../../utils/tasks/blockedReasons';
 import { Banner } from '../common/Banner';
 
 /** Says why a task is blocked, or when it was finished. */

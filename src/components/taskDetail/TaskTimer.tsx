@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useNow } from '../../hooks/common/useNow';
-import { formatStopwatch } from '../../utils/workday';
+import { formatStopwatch } from '../../utils/tasks/workday';
 import { AppText } from '../common/AppText';
 
 const TICK_INTERVAL_MS = 1000;

@@ -5,7 +5,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useFormField } from '../../hooks/forms/useFormField';
 import { radii, spacing } from '../../theme/metrics';
 import type { TaskIcon } from '../../types/api';
-import { TASK_APPEARANCES } from '../../utils/tasks';
+import { TASK_APPEARANCES } from '../../utils/tasks/tasks';
 import { IconTile } from '../common/IconTile';
 import { Row } from '../common/Row';
 import { Touchable } from '../common/Touchable';

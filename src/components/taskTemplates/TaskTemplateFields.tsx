@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
-import { MACHINE_CATEGORIES, MACHINE_ICONS } from '../../utils/machines';
+import { MACHINE_CATEGORIES, MACHINE_ICONS } from '../../utils/machines/machines';
 import { AreaField } from '../areas/AreaField';
 import { CheckboxField } from '../forms/CheckboxField';
 import { FormSection } from '../forms/FormSection';

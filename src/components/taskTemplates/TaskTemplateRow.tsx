@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat';
 import type { TaskTemplateRead } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
-import { getTaskTypeLabel, TASK_APPEARANCES } from '../../utils/tasks';
+import { getTaskTypeLabel, TASK_APPEARANCES } from '../../utils/tasks/tasks';
 import { Badge } from '../common/Badge';
 import { ListRow } from '../common/ListRow';
 import { SyncBadge } from '../common/SyncBadge';

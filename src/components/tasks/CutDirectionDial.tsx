@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../context/ThemeContext';
 import { radii } from '../../theme/metrics';
-import { formatCutDirection } from '../../utils/tasks';
+import { formatCutDirection } from '../../utils/tasks/tasks';
 
 export const DEGREES_PER_HOUR = 30;
 

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormField } from '../../hooks/forms/useFormField';
 import { radii, touchTargets } from '../../theme/metrics';
-import { CUT_DIRECTION_COUNT, formatCutDirection } from '../../utils/tasks';
+import { CUT_DIRECTION_COUNT, formatCutDirection } from '../../utils/tasks/tasks';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { FieldFrame, type FieldProps } from '../forms/FieldFrame';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
 import type { CleanupPass, TaskRead } from '../../types/api';
-import { formatCutDirection } from '../../utils/tasks';
+import { formatCutDirection } from '../../utils/tasks/tasks';
 import { SegmentField } from '../forms/ChoiceField';
 import { FormSection } from '../forms/FormSection';
 import { NumberField } from '../forms/TextField';

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useWorkloadLabel } from '../../hooks/plans/useWorkloadLabel';
 import type { UserRead } from '../../types/api';
-import { applyAssignees } from '../../utils/taskDefaults';
+import { listWorkloads } from '../../utils/plans/workload';
+import { applyAssignees } from '../../utils/tasks/taskDefaults';
 import {
   findSelectedTemplate,
   type TaskFormContext,
   type TaskFormValues,
-} from '../../utils/taskForm';
-import { listWorkloads } from '../../utils/workload';
+} from '../../utils/tasks/taskForm';
 import { FormSection } from '../forms/FormSection';
 import { MachineField } from '../machines/MachineField';
 import { MultiUserField } from '../users/UserField';

@@ -9,17 +9,17 @@ import { useForm } from '../../hooks/forms/useForm';
 import { useEarlierPlans } from '../../hooks/plans/useEarlierPlans';
 import { usePlanActions } from '../../hooks/plans/usePlanActions';
 import type { PlanUpdate } from '../../types/api';
-import { getBlockedReasonLabel } from '../../utils/blockedReasons';
-import type { PlanningData } from '../../utils/daySchedule';
-import type { NewTask } from '../../utils/planUpdates';
-import type { EditablePlan } from '../../utils/stagedUpdates';
-import { findFormLastCut } from '../../utils/taskDefaults';
+import type { PlanningData } from '../../utils/plans/daySchedule';
+import type { NewTask } from '../../utils/plans/planUpdates';
+import type { EditablePlan } from '../../utils/plans/stagedUpdates';
+import { getBlockedReasonLabel } from '../../utils/tasks/blockedReasons';
+import { findFormLastCut } from '../../utils/tasks/taskDefaults';
 import {
   buildTaskFormUpdate,
   buildTaskFormValues,
   buildTaskSchema,
   findSelectedTemplate,
-} from '../../utils/taskForm';
+} from '../../utils/tasks/taskForm';
 import { Banner } from '../common/Banner';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { IconButton } from '../common/IconButton';

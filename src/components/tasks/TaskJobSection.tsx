@@ -1,13 +1,13 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { applyArea, applyTemplate } from '../../utils/taskDefaults';
+import { applyArea, applyTemplate } from '../../utils/tasks/taskDefaults';
 import {
   CUSTOM_TEMPLATE_ID,
   type TaskFormContext,
   type TaskFormValues,
-} from '../../utils/taskForm';
-import { getTaskTypeLabel, sortTemplates, TASK_APPEARANCES } from '../../utils/tasks';
+} from '../../utils/tasks/taskForm';
+import { getTaskTypeLabel, sortTemplates, TASK_APPEARANCES } from '../../utils/tasks/tasks';
 import { MAX_LENGTHS } from '../../utils/validation';
 import { AreaField } from '../areas/AreaField';
 import type { Option } from '../common/OptionList';

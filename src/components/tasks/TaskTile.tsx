@@ -1,5 +1,5 @@
 import { useTaskTemplates } from '../../hooks/taskTemplates/useTaskTemplates';
-import { getTaskAppearance } from '../../utils/tasks';
+import { getTaskAppearance } from '../../utils/tasks/tasks';
 import { IconTile } from '../common/IconTile';
 import { CutDirectionDial } from './CutDirectionDial';
 

@@ -1,7 +1,11 @@
 import { useFormikContext } from 'formik';
 
 import { spacing } from '../../theme/metrics';
-import { listFormWarnings, type TaskFormContext, type TaskFormValues } from '../../utils/taskForm';
+import {
+  listFormWarnings,
+  type TaskFormContext,
+  type TaskFormValues,
+} from '../../utils/tasks/taskForm';
 import { Row } from '../common/Row';
 import { WarningBadges } from '../plans/WarningBadges';
 

@@ -7,7 +7,7 @@ import type { ColorName } from '../../theme/colors';
 import type { TextVariant } from '../../theme/typography';
 import type { TimeEntryRead } from '../../types/api';
 import { countMinutesBetween } from '../../utils/dates';
-import { isClockedIn } from '../../utils/shifts';
+import { isClockedIn } from '../../utils/timeEntries/shifts';
 import { AppText } from '../common/AppText';
 
 function ElapsedDuration({ entry }: { entry: TimeEntryRead }) {

@@ -5,7 +5,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/common/useFormat';
 import { radii, spacing } from '../../theme/metrics';
 import type { TimeEntryRead } from '../../types/api';
-import { isMissingClockOut } from '../../utils/shifts';
+import { isMissingClockOut } from '../../utils/timeEntries/shifts';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Badge } from '../common/Badge';

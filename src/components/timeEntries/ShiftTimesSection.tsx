@@ -11,7 +11,7 @@ import {
   endsOnNextDay,
   readShiftTimes,
   type TimeEntryFormValues,
-} from '../../utils/timeEntryForm';
+} from '../../utils/timeEntries/timeEntryForm';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { DateField, TimeField } from '../forms/DateTimeField';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useToday } from '../../hooks/common/useNow';
 import type { WeatherDayRead } from '../../types/api';
-import { BROWN_PATCH_WARNING_INDEX, roundBrownPatchIndex } from '../../utils/turfOutlook';
-import { listWeekAhead } from '../../utils/weather';
+import { BROWN_PATCH_WARNING_INDEX, roundBrownPatchIndex } from '../../utils/weather/turfOutlook';
+import { listWeekAhead } from '../../utils/weather/weather';
 import { DailyAlertCard } from './DailyAlertCard';
 
 export function BrownPatchCard({ days }: { days: WeatherDayRead[] }) {

@@ -11,8 +11,8 @@ import {
   DOLLAR_SPOT_ALERT_PERCENT,
   findDollarSpotPeak,
   roundRiskPercent,
-} from '../../utils/turfOutlook';
-import { findWeatherDay, listWeekAhead } from '../../utils/weather';
+} from '../../utils/weather/turfOutlook';
+import { findWeatherDay, listWeekAhead } from '../../utils/weather/weather';
 import { LineChart } from '../charts/LineChart';
 import { OutlookCard } from './OutlookCard';
 

@@ -5,8 +5,8 @@ import { useNextMorning } from '../../hooks/weather/useNextMorning';
 import { useWeatherText } from '../../hooks/weather/useWeatherText';
 import type { WeatherDayRead } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
-import { FROST_TEMPERATURE_C } from '../../utils/turfOutlook';
-import { findWeatherDay, listWeekAhead } from '../../utils/weather';
+import { FROST_TEMPERATURE_C } from '../../utils/weather/turfOutlook';
+import { findWeatherDay, listWeekAhead } from '../../utils/weather/weather';
 import { DailyAlertCard } from './DailyAlertCard';
 
 export function FrostCard({ days }: { days: WeatherDayRead[] }) {

@@ -7,8 +7,8 @@ import { useDailySeries } from '../../hooks/weather/useDailySeries';
 import { useTurfFigures } from '../../hooks/weather/useTurfFigures';
 import { useWeatherText } from '../../hooks/weather/useWeatherText';
 import type { GrassType, WeatherDayRead } from '../../types/api';
-import { convertToPercent, getGrowthLevel } from '../../utils/turfOutlook';
-import { findWeatherDay } from '../../utils/weather';
+import { convertToPercent, getGrowthLevel } from '../../utils/weather/turfOutlook';
+import { findWeatherDay } from '../../utils/weather/weather';
 import { LineChart } from '../charts/LineChart';
 import { OutlookCard } from './OutlookCard';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useNextMorning } from '../../hooks/weather/useNextMorning';
 import type { WeatherDayRead } from '../../types/api';
-import { listWeekAhead } from '../../utils/weather';
+import { listWeekAhead } from '../../utils/weather/weather';
 import { DailyAlertCard } from './DailyAlertCard';
 
 const DAY_THRESHOLD_C = 30;

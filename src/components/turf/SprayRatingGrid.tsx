@@ -14,7 +14,7 @@ import {
   DAYTIME_START_HOUR,
   isDaytime,
   type LocalWeatherHour,
-} from '../../utils/weatherHours';
+} from '../../utils/weather/weatherHours';
 import { ChartAxisLabels } from '../charts/ChartAxisLabels';
 import { ChartLegend } from '../charts/ChartLegend';
 import { AppText } from '../common/AppText';

@@ -7,7 +7,7 @@ import {
   GOOD_SPRAY_WIND_KPH,
   MAX_SPRAY_WIND_KPH,
   type LocalWeatherHour,
-} from '../../utils/weatherHours';
+} from '../../utils/weather/weatherHours';
 import { OutlookCard } from './OutlookCard';
 import { SprayRatingGrid } from './SprayRatingGrid';
 

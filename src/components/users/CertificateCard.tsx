@@ -4,7 +4,11 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useToday } from '../../hooks/common/useNow';
 import type { Tone } from '../../theme/colors';
 import type { UserRead } from '../../types/api';
-import { getCertificateStatus, isRenewalDue, type CertificateStatus } from '../../utils/users';
+import {
+  getCertificateStatus,
+  isRenewalDue,
+  type CertificateStatus,
+} from '../../utils/users/users';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { CertificateBadge } from './UserBadges';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { UserStatus } from '../../utils/users';
+import type { UserStatus } from '../../utils/users/users';
 import { Badge, type BadgeProps } from '../common/Badge';
 
 const STATUS_APPEARANCES: Record<UserStatus, Omit<BadgeProps, 'label'>> = {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWeekdayOptions } from '../../hooks/users/useWeekdayOptions';
 import { i18n } from '../../i18n';
 import type { Language, Role } from '../../types/api';
-import { LANGUAGES, ROLES } from '../../utils/users';
+import { LANGUAGES, ROLES } from '../../utils/users/users';
 import type { IconName } from '../common/Icon';
 import type { Option } from '../common/OptionList';
 import { MultiChipField } from '../forms/ChoiceField';

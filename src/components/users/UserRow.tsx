@@ -10,7 +10,7 @@ import {
   getCertificateStatus,
   getUserStatus,
   isRenewalDue,
-} from '../../utils/users';
+} from '../../utils/users/users';
 import { Avatar } from '../common/Avatar';
 import { ListRow } from '../common/ListRow';
 import { SyncBadge } from '../common/SyncBadge';

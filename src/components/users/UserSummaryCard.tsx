@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme/metrics';
 import type { UserRead } from '../../types/api';
-import { getUserStatus } from '../../utils/users';
+import { getUserStatus } from '../../utils/users/users';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { DetailRow } from '../common/DetailRow';

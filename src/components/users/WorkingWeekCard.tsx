@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useWeekdayOptions } from '../../hooks/users/useWeekdayOptions';
 import { radii, spacing } from '../../theme/metrics';
 import type { UserRead } from '../../types/api';
-import { calculateWeeklyMinutes, formatWorkingHours } from '../../utils/users';
+import { calculateWeeklyMinutes, formatWorkingHours } from '../../utils/users/users';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';

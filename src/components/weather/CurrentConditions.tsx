@@ -7,7 +7,7 @@ import { useWeather } from '../../hooks/weather/useWeather';
 import { useWeatherText } from '../../hooks/weather/useWeatherText';
 import { spacing, touchTargets } from '../../theme/metrics';
 import { joinDetails } from '../../utils/lists';
-import { isWeatherStale } from '../../utils/weather';
+import { isWeatherStale } from '../../utils/weather/weather';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';

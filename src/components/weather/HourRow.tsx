@@ -6,7 +6,7 @@ import { useWeatherText } from '../../hooks/weather/useWeatherText';
 import { spacing } from '../../theme/metrics';
 import type { SprayRating } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
-import { isDaytime, type LocalWeatherHour } from '../../utils/weatherHours';
+import { isDaytime, type LocalWeatherHour } from '../../utils/weather/weatherHours';
 import { AppText } from '../common/AppText';
 import { Badge, type BadgeProps } from '../common/Badge';
 import { FlexColumn, Row } from '../common/Row';

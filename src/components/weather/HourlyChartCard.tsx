@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
 import { useWeatherText } from '../../hooks/weather/useWeatherText';
-import { FROST_TEMPERATURE_C } from '../../utils/turfOutlook';
 import { convertToDisplay } from '../../utils/units';
+import { FROST_TEMPERATURE_C } from '../../utils/weather/turfOutlook';
 import {
   GOOD_SPRAY_WIND_KPH,
   MAX_SPRAY_WIND_KPH,
   type LocalWeatherHour,
-} from '../../utils/weatherHours';
+} from '../../utils/weather/weatherHours';
 import { BarChart } from '../charts/BarChart';
 import { LineChart } from '../charts/LineChart';
 import { Card } from '../common/Card';

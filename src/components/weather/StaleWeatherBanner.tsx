@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useNow } from '../../hooks/common/useNow';
 import type { WeatherRead } from '../../types/api';
-import { isWeatherStale } from '../../utils/weather';
+import { isWeatherStale } from '../../utils/weather/weather';
 import { Banner } from '../common/Banner';
 
 export function StaleWeatherBanner({ weather }: { weather: WeatherRead }) {

@@ -6,7 +6,7 @@ import { fetchApplicationRecord, fetchApplicationRecords } from '../../services/
 import type { QueuedWrite } from '../../sync/writes';
 import type { ApplicationRecordRead } from '../../types/api';
 import type { QueryParams } from '../../types/apiRoutes';
-import { hasSharedMember } from '../../utils/areas';
+import { hasSharedMember } from '../../utils/areas/areas';
 import { getLocalDate } from '../../utils/dates';
 import { matchesRecordFilter } from '../../utils/recordFilters';
 import { useAreas } from '../areas/useAreas';

@@ -7,7 +7,7 @@ import {
   buildTankValues,
   repeatTankMix,
 } from '../../utils/applications/initialValues';
-import { getFreshConditions } from '../../utils/weather';
+import { getFreshConditions } from '../../utils/weather/weather';
 import { useAreas } from '../areas/useAreas';
 import { useNow } from '../common/useNow';
 import { useProducts } from '../products/useProducts';

@@ -7,7 +7,7 @@ import {
   buildTankRestrictions,
   listActiveRestrictions,
   type Restriction,
-} from '../../utils/restrictions';
+} from '../../utils/applications/restrictions';
 import { useAreas } from '../areas/useAreas';
 import { useNow } from '../common/useNow';
 import { useProducts } from '../products/useProducts';

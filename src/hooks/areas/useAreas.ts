@@ -4,7 +4,7 @@ import { useApi } from '../../context/SessionContext';
 import { fetchAreas } from '../../services/areas';
 import type { QueuedWrite } from '../../sync/writes';
 import type { AreaCreate, AreaRead, AreaUpdate } from '../../types/api';
-import { isGroup, sumSizesM2 } from '../../utils/areas';
+import { isGroup, sumSizesM2 } from '../../utils/areas/areas';
 import { indexById, insertRecord } from '../../utils/records';
 import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
 

@@ -3,7 +3,7 @@ import { useAuthentication } from '../../context/SessionContext';
 import { ApiClient } from '../../services/apiClient';
 import { createSession, requestPasswordReset, setPassword } from '../../services/auth';
 import type { LoginRequest, PasswordSetRequest } from '../../types/api';
-import { normalizeToken } from '../../utils/credentials';
+import { normalizeToken } from '../../utils/users/credentials';
 
 interface AuthActions {
   signIn: (credentials: LoginRequest) => Promise<void>;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { matchesAreaFilter } from '../../utils/areaFilters';
+import { matchesAreaFilter } from '../../utils/areas/areaFilters';
+import type { SetupStepName } from '../../utils/course/setupSteps';
 import { joinDetails } from '../../utils/lists';
-import type { SetupStepName } from '../../utils/setupSteps';
 import { useAreas } from '../areas/useAreas';
 import { useMachines } from '../machines/useMachines';
 import { useProducts } from '../products/useProducts';

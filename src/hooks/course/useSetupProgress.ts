@@ -1,5 +1,5 @@
 import { useCourse } from '../../context/AccountContext';
-import { listSetupSteps, type SetupStep } from '../../utils/setupSteps';
+import { listSetupSteps, type SetupStep } from '../../utils/course/setupSteps';
 import { useAreas } from '../areas/useAreas';
 import { useMachines } from '../machines/useMachines';
 import { useProducts } from '../products/useProducts';

@@ -12,9 +12,9 @@ import type {
   TimeEntryReviewSummary,
   UnpublishedPlan,
 } from '../../types/api';
-import { getBlockedReasonLabel } from '../../utils/blockedReasons';
 import { joinDetails } from '../../utils/lists';
-import { getTaskTypeLabel } from '../../utils/tasks';
+import { getBlockedReasonLabel } from '../../utils/tasks/blockedReasons';
+import { getTaskTypeLabel } from '../../utils/tasks/tasks';
 import { useFormat } from '../common/useFormat';
 import { useToday } from '../common/useNow';
 

@@ -6,8 +6,8 @@ import { useApi } from '../../context/SessionContext';
 import { useToast } from '../../context/ToastContext';
 import { fetchDraft, fetchDraftCapabilities } from '../../services/drafts';
 import type { SuggestionRead, UnscheduledRead } from '../../types/api';
-import { buildSuggestedTask } from '../../utils/planUpdates';
-import type { PlanRange } from '../../utils/stagedUpdates';
+import { buildSuggestedTask } from '../../utils/plans/planUpdates';
+import type { PlanRange } from '../../utils/plans/stagedUpdates';
 import { useErrorToast } from '../common/useErrorToast';
 import { useTaskAddition } from '../plans/useTaskAddition';
 

@@ -1,6 +1,6 @@
 import type { QueuedWrite } from '../../sync/writes';
 import type { AreaRead, IssueRead, IssueUpdate, UserRead } from '../../types/api';
-import { findNearestArea } from '../../utils/nearestArea';
+import { findNearestArea } from '../../utils/issues/nearestArea';
 import { insertRecord, removeRecord, updateRecord } from '../../utils/records';
 
 /** Supplies the fields that the server adds to an issue. */

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
 import type { DevicePosition } from '../../adapters/location';
-import type { IssueFormValues } from '../../utils/issueForm';
-import { isRefinement, type IssuePin } from '../../utils/issuePin';
+import type { IssueFormValues } from '../../utils/issues/issueForm';
+import { isRefinement, type IssuePin } from '../../utils/issues/issuePin';
 import { logError } from '../../utils/logError';
 import { useLocationPermission } from '../common/useLocationPermission';
 import type { Form } from '../forms/useForm';

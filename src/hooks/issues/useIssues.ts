@@ -7,7 +7,7 @@ import type { IssueRead } from '../../types/api';
 import type { QueryParams } from '../../types/apiRoutes';
 import { isNotFound } from '../../utils/apiError';
 import { addLocalDays, combineLocalTime, getLocalDate } from '../../utils/dates';
-import { filterIssues, RESOLVED_ISSUE_DAY_COUNT } from '../../utils/issues';
+import { filterIssues, RESOLVED_ISSUE_DAY_COUNT } from '../../utils/issues/issues';
 import { matchesRecordFilter } from '../../utils/recordFilters';
 import { useAreas } from '../areas/useAreas';
 import { useToday } from '../common/useNow';

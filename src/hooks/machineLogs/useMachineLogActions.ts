@@ -8,7 +8,7 @@ import {
 import { saveRecordEdit } from '../../sync/recordEdits';
 import type { MachineLogRead } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
-import type { MachineLogFields } from '../../utils/machineLogForm';
+import type { MachineLogFields } from '../../utils/machines/machineLogForm';
 import { pickChangedFields } from '../../utils/records';
 import { useFormat } from '../common/useFormat';
 import { useMachines } from '../machines/useMachines';

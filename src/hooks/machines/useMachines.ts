@@ -2,7 +2,7 @@ import { useApi } from '../../context/SessionContext';
 import { fetchMachines } from '../../services/machines';
 import type { QueuedWrite } from '../../sync/writes';
 import type { MachineCreate, MachineRead } from '../../types/api';
-import { deriveServiceState } from '../../utils/machines';
+import { deriveServiceState } from '../../utils/machines/machines';
 import { insertRecord, updateRecord } from '../../utils/records';
 import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
 

@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 
 import type { MapPolygon } from '../../adapters/mapView';
 import { useCourse } from '../../context/AccountContext';
-import { buildCoursePolygons } from '../../utils/coursePolygons';
+import { buildCoursePolygons } from '../../utils/map/coursePolygons';
 import {
   expandBounds,
   getBoundsAround,
   getGeometryBounds,
   type Bounds,
-} from '../../utils/geometry';
+} from '../../utils/map/geometry';
 import { useAreas } from '../areas/useAreas';
 
 const COURSE_MARGIN_M = 50;

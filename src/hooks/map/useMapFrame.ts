@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
 import type { MapViewProps } from '../../adapters/mapView';
-import type { Point, Size } from '../../utils/mapProjection';
+import type { Point, Size } from '../../utils/map/mapProjection';
 
 interface MapFrame {
   /** The part of the view that insets leave uncovered. */

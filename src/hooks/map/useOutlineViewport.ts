@@ -2,7 +2,7 @@ import { useImperativeHandle, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 import type { MapViewProps } from '../../adapters/mapView';
-import { getBoundsCenter } from '../../utils/geometry';
+import { getBoundsCenter } from '../../utils/map/geometry';
 import {
   centerBounds,
   createProjection,
@@ -10,7 +10,7 @@ import {
   zoomBounds,
   type Point,
   type Projection,
-} from '../../utils/mapProjection';
+} from '../../utils/map/mapProjection';
 import { useMapFrame } from './useMapFrame';
 
 export interface OutlineViewport {

@@ -11,7 +11,7 @@ import { saveRecordEdit } from '../../sync/recordEdits';
 import type { QueuedWrite } from '../../sync/writes';
 import type { MeasurementCreate, MeasurementRead, MeasurementType } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
-import type { MeasurementFields } from '../../utils/measurementForms';
+import type { MeasurementFields } from '../../utils/measurements/measurementForms';
 import { pickChangedFields } from '../../utils/records';
 import { useAreas } from '../areas/useAreas';
 import { useWriteQueue } from '../sync/useQueuedWrites';

@@ -1,7 +1,11 @@
 import { useCourse } from '../../context/AccountContext';
 import type { MeasurementTargetRead, MeasurementType } from '../../types/api';
-import type { MeasurementScale } from '../../utils/measurementInput';
-import { getMeasurementUnit, READING_FRACTION_DIGITS, splitFeet } from '../../utils/measurements';
+import type { MeasurementScale } from '../../utils/measurements/measurementInput';
+import {
+  getMeasurementUnit,
+  READING_FRACTION_DIGITS,
+  splitFeet,
+} from '../../utils/measurements/measurements';
 import { convertToDisplay, type DisplayUnit } from '../../utils/units';
 import { useFormat } from '../common/useFormat';
 

@@ -9,7 +9,7 @@ import {
 import { saveRecordEdit } from '../../sync/recordEdits';
 import type { QueuedWrite } from '../../sync/writes';
 import type { MeasurementTargetRead, MeasurementType } from '../../types/api';
-import { MEASUREMENT_TYPES } from '../../utils/measurements';
+import { MEASUREMENT_TYPES } from '../../utils/measurements/measurements';
 import { useWriteQueue } from '../sync/useQueuedWrites';
 import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
 

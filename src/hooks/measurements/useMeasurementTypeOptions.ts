@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Option } from '../../components/common/OptionList';
 import type { MeasurementType } from '../../types/api';
-import { MEASUREMENT_ICONS, MEASUREMENT_TYPES } from '../../utils/measurements';
+import { MEASUREMENT_ICONS, MEASUREMENT_TYPES } from '../../utils/measurements/measurements';
 
 export function useMeasurementTypeOptions(): Option<MeasurementType>[] {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { fetchMeasurement, fetchMeasurements } from '../../services/measurements
 import type { QueuedWrite } from '../../sync/writes';
 import type { AreaRead, MeasurementCreate, MeasurementRead, UserRead } from '../../types/api';
 import type { QueryParams } from '../../types/apiRoutes';
-import { hasSharedMember, listMemberIds } from '../../utils/areas';
+import { hasSharedMember, listMemberIds } from '../../utils/areas/areas';
 import { getLocalDate } from '../../utils/dates';
 import { matchesFilterValue, matchesRecordFilter } from '../../utils/recordFilters';
 import { indexById, insertRecord, removeRecord, updateRecord } from '../../utils/records';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import type { Coordinates } from '../../adapters/location';
-import type { Geometry } from '../../utils/geometry';
+import type { Geometry } from '../../utils/map/geometry';
 import {
   addVertex,
   buildOutlineGeometry,
@@ -11,8 +11,8 @@ import {
   MAX_VERTEX_COUNT,
   moveVertex,
   type OutlineDraft,
-} from '../../utils/outlineEditing';
-import { findOutlineProblem, type OutlineProblem } from '../../utils/outlineValidation';
+} from '../../utils/map/outlineEditing';
+import { findOutlineProblem, type OutlineProblem } from '../../utils/map/outlineValidation';
 import { useFormField } from '../forms/useFormField';
 
 export interface OutlineEditor {

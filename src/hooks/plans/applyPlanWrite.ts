@@ -5,7 +5,7 @@ import {
   applyTaskStatus,
   buildEmptyPlan,
   listCoveredDates,
-} from '../../utils/planUpdates';
+} from '../../utils/plans/planUpdates';
 
 interface PlanWeek {
   courseId: string;

@@ -1,5 +1,5 @@
 import { addLocalDays, DAYS_PER_WEEK } from '../../utils/dates';
-import type { EditablePlan } from '../../utils/stagedUpdates';
+import type { EditablePlan } from '../../utils/plans/stagedUpdates';
 import { useEditablePlans } from './useEditablePlans';
 
 /** Returns the plans of the seven days before date, in date order. A day not yet loaded is empty. */

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 
 import { useCourse } from '../../context/AccountContext';
 import { useStagedUpdates } from '../../context/StagedUpdatesContext';
-import { listCoveredDates } from '../../utils/planUpdates';
-import { buildEditablePlan, type EditablePlan } from '../../utils/stagedUpdates';
+import { listCoveredDates } from '../../utils/plans/planUpdates';
+import { buildEditablePlan, type EditablePlan } from '../../utils/plans/stagedUpdates';
 import type { SyncedQuery } from '../sync/useSyncedQuery';
 import { useDayPlan } from './useDayPlan';
 import { useSevenDayPlans } from './useSevenDayPlans';

@@ -3,7 +3,7 @@ import { useStagedUpdates } from '../../context/StagedUpdatesContext';
 import { buildPlanCreation, buildPlanPublication, buildPlanUpdate } from '../../services/plans';
 import { listChangedIds, type QueuedWrite } from '../../sync/writes';
 import type { PlanRead, PlanUpdate } from '../../types/api';
-import { buildEmptyPlan } from '../../utils/planUpdates';
+import { buildEmptyPlan } from '../../utils/plans/planUpdates';
 import {
   countChanges,
   getPlanState,
@@ -11,7 +11,7 @@ import {
   pickPlanChanges,
   type PlanEdit,
   type PlanRange,
-} from '../../utils/stagedUpdates';
+} from '../../utils/plans/stagedUpdates';
 import { useFormat } from '../common/useFormat';
 import { useWriteQueue } from '../sync/useQueuedWrites';
 

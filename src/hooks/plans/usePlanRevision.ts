@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../context/ToastContext';
-import { applyPlanUpdate } from '../../utils/planUpdates';
-import type { PlanEdit } from '../../utils/stagedUpdates';
-import { listUnassignedTasks } from '../../utils/workload';
+import { applyPlanUpdate } from '../../utils/plans/planUpdates';
+import type { PlanEdit } from '../../utils/plans/stagedUpdates';
+import { listUnassignedTasks } from '../../utils/plans/workload';
 import { usePlanActions } from './usePlanActions';
 import { usePublishedToast } from './usePublishedToast';
 

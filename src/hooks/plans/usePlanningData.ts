@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useCourse } from '../../context/AccountContext';
-import type { PlanningData } from '../../utils/daySchedule';
+import type { PlanningData } from '../../utils/plans/daySchedule';
 import { useAbsences } from '../absences/useAbsences';
 import { useRestrictions } from '../applications/useRestrictions';
 import { useAreas } from '../areas/useAreas';

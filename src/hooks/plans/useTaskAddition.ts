@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../context/ToastContext';
 import type { TaskRead } from '../../types/api';
-import { buildTaskUpsert } from '../../utils/planUpdates';
-import type { EditablePlan } from '../../utils/stagedUpdates';
+import { buildTaskUpsert } from '../../utils/plans/planUpdates';
+import type { EditablePlan } from '../../utils/plans/stagedUpdates';
 import { useErrorToast } from '../common/useErrorToast';
 import { usePlanActions } from './usePlanActions';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { buildTaskStatusUpdate } from '../../services/plans';
 import type { TaskRead, TaskStatus } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
-import { getTaskTypeLabel } from '../../utils/tasks';
+import { getTaskTypeLabel } from '../../utils/tasks/tasks';
 import { useWriteQueue } from '../sync/useQueuedWrites';
 
 /** The status 'blocked' requires blockedReason. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Workload } from '../../utils/workload';
+import type { Workload } from '../../utils/plans/workload';
 import { useFormat } from '../common/useFormat';
 
 /** The returned function gives "7 h 30 min of 8 h", or the reason why the user is not at work. */

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useCourse } from '../../context/AccountContext';
 import { joinDetails } from '../../utils/lists';
-import { getMaxRate, type ProductLimits } from '../../utils/products';
-import { getRateUnitSymbol } from '../../utils/rateUnits';
+import { getMaxRate, type ProductLimits } from '../../utils/products/products';
+import { getRateUnitSymbol } from '../../utils/products/rateUnits';
 import { useFormat } from '../common/useFormat';
 
 const RATE_FRACTION_DIGITS = 4;

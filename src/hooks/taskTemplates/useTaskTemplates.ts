@@ -3,7 +3,7 @@ import { fetchTaskTemplates } from '../../services/taskTemplates';
 import type { QueuedWrite } from '../../sync/writes';
 import type { TaskTemplateRead } from '../../types/api';
 import { insertRecord, updateRecord } from '../../utils/records';
-import { DEFAULT_TEMPLATE_FIELDS } from '../../utils/taskTemplates';
+import { DEFAULT_TEMPLATE_FIELDS } from '../../utils/tasks/taskTemplates';
 import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
 
 function applyTemplateWrite(templates: TaskTemplateRead[], write: QueuedWrite): TaskTemplateRead[] {

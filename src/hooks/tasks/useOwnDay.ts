@@ -4,7 +4,7 @@ import { useCourse, useCurrentUser } from '../../context/AccountContext';
 import type { TaskRead } from '../../types/api';
 import { NetworkError } from '../../utils/apiError';
 import { getLocalDate } from '../../utils/dates';
-import { listAssignedTasks } from '../../utils/workday';
+import { listAssignedTasks } from '../../utils/tasks/workday';
 import { useIsOnline } from '../common/useIsOnline';
 import { useToday } from '../common/useNow';
 import { useDayPlan } from '../plans/useDayPlan';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../context/ToastContext';
 import type { TaskRead, TaskStatus } from '../../types/api';
 import { playSuccessHaptic } from '../../utils/haptics';
-import { getTaskTypeLabel } from '../../utils/tasks';
+import { getTaskTypeLabel } from '../../utils/tasks/tasks';
 import { useErrorToast } from '../common/useErrorToast';
 import { useTaskStatus } from '../plans/useTaskStatus';
 

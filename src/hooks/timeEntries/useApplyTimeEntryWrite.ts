@@ -9,9 +9,9 @@ import type {
   TimeEntryRead,
   UserRead,
 } from '../../types/api';
-import { evaluateGeofence } from '../../utils/geofence';
 import { insertRecord, removeRecord, updateRecord } from '../../utils/records';
-import { deriveShiftFields, type StoredShift } from '../../utils/shifts';
+import { evaluateGeofence } from '../../utils/timeEntries/geofence';
+import { deriveShiftFields, type StoredShift } from '../../utils/timeEntries/shifts';
 import type { ApplyWrite } from '../sync/useSyncedQuery';
 import { useUsers } from '../users/useUsers';
 

@@ -1,4 +1,4 @@
-import { summarizeAttendance, type CrewAttendance } from '../../utils/attendance';
+import { summarizeAttendance, type CrewAttendance } from '../../utils/timeEntries/attendance';
 import { useAbsences } from '../absences/useAbsences';
 import { useToday } from '../common/useNow';
 import { combineQueryStates } from '../sync/queryState';

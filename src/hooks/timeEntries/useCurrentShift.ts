@@ -1,7 +1,7 @@
 import { useCourse, useCurrentUser } from '../../context/AccountContext';
 import type { TimeEntryRead } from '../../types/api';
 import { getLocalDate } from '../../utils/dates';
-import { isClockedIn } from '../../utils/shifts';
+import { isClockedIn } from '../../utils/timeEntries/shifts';
 import { useNow } from '../common/useNow';
 import type { SyncedQuery } from '../sync/useSyncedQuery';
 import { useTimeEntries } from './useTimeEntries';

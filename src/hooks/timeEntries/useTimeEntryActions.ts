@@ -10,7 +10,7 @@ import {
 import { saveRecordEdit } from '../../sync/recordEdits';
 import type { TimeEntryRead } from '../../types/api';
 import { pickChangedFields } from '../../utils/records';
-import { readShiftTimes, type TimeEntryFormValues } from '../../utils/timeEntryForm';
+import { readShiftTimes, type TimeEntryFormValues } from '../../utils/timeEntries/timeEntryForm';
 import { useWriteQueue } from '../sync/useQueuedWrites';
 import { useUsers } from '../users/useUsers';
 import { useShiftSummary } from './useShiftSummary';

@@ -4,7 +4,7 @@ import { fetchUsers } from '../../services/users';
 import type { QueuedWrite } from '../../sync/writes';
 import type { UserCreate, UserRead } from '../../types/api';
 import { insertRecord, updateRecord } from '../../utils/records';
-import { DEFAULT_USER_FIELDS } from '../../utils/users';
+import { DEFAULT_USER_FIELDS } from '../../utils/users/users';
 import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
 
 function buildUnsyncedUser(id: string, fields: UserCreate): UserRead {

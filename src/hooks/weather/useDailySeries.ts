@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ChartPoint } from '../../components/charts/ChartFrame';
 import type { WeatherDayRead } from '../../types/api';
 import { addLocalDays, DAYS_PER_WEEK, listLocalDates } from '../../utils/dates';
-import { findWeatherDay } from '../../utils/weather';
+import { findWeatherDay } from '../../utils/weather/weather';
 import { useFormat } from '../common/useFormat';
 import { useToday } from '../common/useNow';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCourse } from '../../context/AccountContext';
-import { getNextMorningDate } from '../../utils/turfOutlook';
+import { getNextMorningDate } from '../../utils/weather/turfOutlook';
 import { useNow, useToday } from '../common/useNow';
 
 /** The morning that overnight risks refer to: today's until 10:00, then tomorrow's. */

@@ -8,7 +8,7 @@ import {
   getGrowthLevel,
   roundRiskPercent,
   type GrowthLevel,
-} from '../../utils/turfOutlook';
+} from '../../utils/weather/turfOutlook';
 import { useWeatherText } from './useWeatherText';
 
 const GROWTH_BADGES: Record<GrowthLevel, Omit<BadgeProps, 'label'>> = {

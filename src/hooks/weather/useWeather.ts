@@ -5,8 +5,8 @@ import { useApi } from '../../context/SessionContext';
 import { fetchWeather, fetchWeatherHours } from '../../services/weather';
 import type { WeatherHourRead, WeatherRead } from '../../types/api';
 import { addLocalDays, DAYS_PER_WEEK, MS_PER_MINUTE } from '../../utils/dates';
-import { NO_WEATHER } from '../../utils/weather';
-import { localizeHour, type LocalWeatherHour } from '../../utils/weatherHours';
+import { NO_WEATHER } from '../../utils/weather/weather';
+import { localizeHour, type LocalWeatherHour } from '../../utils/weather/weatherHours';
 import { useToday } from '../common/useNow';
 import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
 

@@ -3,7 +3,7 @@ import { IssueTaskFormScreen } from '../../screens/manager/IssueTaskFormScreen';
 import { IssueDetailScreen } from '../../screens/shared/IssueDetailScreen';
 import { IssueFormScreen } from '../../screens/shared/IssueFormScreen';
 import { IssueListScreen } from '../../screens/shared/IssueListScreen';
-import type { IssueFilter } from '../../utils/issues';
+import type { IssueFilter } from '../../utils/issues/issues';
 import { Stack, type ScreenGroups } from '../stack';
 
 export type IssuesRoutes = {

@@ -13,7 +13,7 @@ import { useSettingsSummaries } from '../../hooks/course/useSettingsSummaries';
 import { useSetupProgress } from '../../hooks/course/useSetupProgress';
 import type { StackScreenProps } from '../../navigation/routes';
 import { radii, spacing } from '../../theme/metrics';
-import type { SetupStepName } from '../../utils/setupSteps';
+import type { SetupStepName } from '../../utils/course/setupSteps';
 
 const TILE_ORDER: SetupStepName[] = [
   'people',

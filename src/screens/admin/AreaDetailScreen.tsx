@@ -9,7 +9,7 @@ import { ListScreen } from '../../components/layout/ListScreen';
 import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { useAreas } from '../../hooks/areas/useAreas';
 import type { StackScreenProps } from '../../navigation/routes';
-import { isGroup, listRelatedAreas } from '../../utils/areas';
+import { isGroup, listRelatedAreas } from '../../utils/areas/areas';
 import { joinDetails } from '../../utils/lists';
 
 export function AreaDetailScreen({ navigation, route }: StackScreenProps<'AreaDetail'>) {

@@ -7,7 +7,7 @@ import { useToast } from '../../context/ToastContext';
 import { useAreaActions, type AreaFields } from '../../hooks/areas/useAreaActions';
 import { useAreas } from '../../hooks/areas/useAreas';
 import type { StackScreenProps } from '../../navigation/routes';
-import { isGroup } from '../../utils/areas';
+import { isGroup } from '../../utils/areas/areas';
 
 /** Creates or edits an area or a group. */
 export function AreaFormScreen({ route: { params } }: StackScreenProps<'AreaForm'>) {

@@ -10,8 +10,8 @@ import { useAreas } from '../../hooks/areas/useAreas';
 import { useFormat } from '../../hooks/common/useFormat';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { AreaRead } from '../../types/api';
-import { filterAreas, type AreaFilter } from '../../utils/areaFilters';
-import { sumSizesM2 } from '../../utils/areas';
+import { filterAreas, type AreaFilter } from '../../utils/areas/areaFilters';
+import { sumSizesM2 } from '../../utils/areas/areas';
 import { joinDetails } from '../../utils/lists';
 
 export function AreasScreen({ navigation }: StackScreenProps<'Areas'>) {

@@ -17,8 +17,8 @@ import { useToast } from '../../context/ToastContext';
 import { useCourseActions } from '../../hooks/course/useCourseActions';
 import { useForm } from '../../hooks/forms/useForm';
 import { useDraftImages } from '../../hooks/media/useDraftImages';
-import { parseHexColor } from '../../utils/brandColor';
-import { buildBrandingSchema, getBranding } from '../../utils/brandingForm';
+import { parseHexColor } from '../../utils/course/brandColor';
+import { buildBrandingSchema, getBranding } from '../../utils/course/brandingForm';
 import { pickChangedFields } from '../../utils/records';
 
 export function BrandingScreen() {

@@ -7,8 +7,8 @@ import { useCourse } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
 import { useCourseActions } from '../../hooks/course/useCourseActions';
 import { useForm } from '../../hooks/forms/useForm';
-import { buildOutlineGeometry, type OutlineDraft } from '../../utils/outlineEditing';
-import { buildOutlineSchema } from '../../utils/outlineValidation';
+import { buildOutlineGeometry, type OutlineDraft } from '../../utils/map/outlineEditing';
+import { buildOutlineSchema } from '../../utils/map/outlineValidation';
 
 export function CourseBoundaryScreen() {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import { useToast } from '../../context/ToastContext';
 import { useCourseActions } from '../../hooks/course/useCourseActions';
 import { useForm } from '../../hooks/forms/useForm';
 import { useWeekdayOptions } from '../../hooks/users/useWeekdayOptions';
-import { courseSchema } from '../../utils/courseForms';
+import { courseSchema } from '../../utils/course/courseForms';
 import { joinDetails } from '../../utils/lists';
 import { pickChangedFields } from '../../utils/records';
 import { getDisplayUnit } from '../../utils/units';

@@ -15,9 +15,9 @@ import { useCourseActions } from '../../hooks/course/useCourseActions';
 import { usePositionRequest } from '../../hooks/course/usePositionRequest';
 import { useForm } from '../../hooks/forms/useForm';
 import { useCourseMap } from '../../hooks/map/useCourseMap';
-import { formatCoordinates, parseCoordinates } from '../../utils/coordinateText';
-import { getCourseLocation, locationSchema } from '../../utils/courseForms';
-import { getBoundsAround, WORLD_BOUNDS } from '../../utils/geometry';
+import { getCourseLocation, locationSchema } from '../../utils/course/courseForms';
+import { formatCoordinates, parseCoordinates } from '../../utils/map/coordinateText';
+import { getBoundsAround, WORLD_BOUNDS } from '../../utils/map/geometry';
 
 const PIN_VIEW_RADIUS_M = 600;
 

@@ -17,7 +17,7 @@ import { useToast } from '../../context/ToastContext';
 import { useErrorToast } from '../../hooks/common/useErrorToast';
 import type { StackScreenProps } from '../../navigation/routes';
 import { radii, spacing } from '../../theme/metrics';
-import { formatToken } from '../../utils/credentials';
+import { formatToken } from '../../utils/users/credentials';
 
 const STEPS = [
   { id: 'open', icon: 'cellphone' },

@@ -17,8 +17,8 @@ import {
   buildMachineFields,
   buildMachineFormValues,
   MACHINE_SCHEMA,
-} from '../../utils/machineForm';
-import { MACHINE_CATEGORIES, MACHINE_ICONS } from '../../utils/machines';
+} from '../../utils/machines/machineForm';
+import { MACHINE_CATEGORIES, MACHINE_ICONS } from '../../utils/machines/machines';
 import { pickChangedFields } from '../../utils/records';
 
 function MachineForm({ machine }: { machine: MachineRead | undefined }) {

@@ -11,7 +11,7 @@ import { UserRow } from '../../components/users/UserRow';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useUsers } from '../../hooks/users/useUsers';
 import type { StackScreenProps } from '../../navigation/routes';
-import { filterUsers, getUserStatus, type UserStatus } from '../../utils/users';
+import { filterUsers, getUserStatus, type UserStatus } from '../../utils/users/users';
 
 const STATUSES: UserStatus[] = ['active', 'invited', 'deactivated'];
 

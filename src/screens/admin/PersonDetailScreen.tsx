@@ -13,7 +13,7 @@ import { useCurrentUser } from '../../context/AccountContext';
 import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
 import { useUsers } from '../../hooks/users/useUsers';
 import type { StackScreenProps } from '../../navigation/routes';
-import { getUserStatus } from '../../utils/users';
+import { getUserStatus } from '../../utils/users/users';
 
 export function PersonDetailScreen({ navigation, route }: StackScreenProps<'PersonDetail'>) {
   const { userId } = route.params;

@@ -24,8 +24,8 @@ import { useUserActions, type Invitation } from '../../hooks/users/useUserAction
 import { useUsers } from '../../hooks/users/useUsers';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { UserRead } from '../../types/api';
-import { buildUserValues, parseUserValues, userSchema } from '../../utils/userForm';
-import { DEFAULT_USER_FIELDS } from '../../utils/users';
+import { buildUserValues, parseUserValues, userSchema } from '../../utils/users/userForm';
+import { DEFAULT_USER_FIELDS } from '../../utils/users/users';
 
 interface PersonFormProps {
   /** Without a user, the form invites one. */

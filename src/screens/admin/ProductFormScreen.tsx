@@ -21,7 +21,7 @@ import {
   buildProductFields,
   buildProductFormValues,
   PRODUCT_SCHEMA,
-} from '../../utils/productForm';
+} from '../../utils/products/productForm';
 import { pickChangedFields } from '../../utils/records';
 
 function ProductForm({ product }: { product: ProductRead | undefined }) {

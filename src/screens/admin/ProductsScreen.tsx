@@ -11,7 +11,7 @@ import { useProducts } from '../../hooks/products/useProducts';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { ProductCategory, ProductRead } from '../../types/api';
 import { groupItems } from '../../utils/lists';
-import { PRODUCT_CATEGORIES } from '../../utils/products';
+import { PRODUCT_CATEGORIES } from '../../utils/products/products';
 import { matchesSearch, sortByName } from '../../utils/search';
 
 type Section = ProductCategory | 'inactive';

@@ -6,7 +6,7 @@ import { Button } from '../../components/common/Button';
 import { useAuthActions } from '../../hooks/auth/useAuthActions';
 import { useAuthForm } from '../../hooks/auth/useAuthForm';
 import type { AuthScreenProps } from '../../navigation/AuthNavigator';
-import { passwordResetSchema } from '../../utils/credentials';
+import { passwordResetSchema } from '../../utils/users/credentials';
 
 export function PasswordResetScreen({ navigation, route }: AuthScreenProps<'PasswordReset'>) {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { useToast } from '../../context/ToastContext';
 import { useAuthActions } from '../../hooks/auth/useAuthActions';
 import { useAuthForm } from '../../hooks/auth/useAuthForm';
 import type { AuthScreenProps } from '../../navigation/AuthNavigator';
-import { formatToken, passwordSetSchema } from '../../utils/credentials';
+import { formatToken, passwordSetSchema } from '../../utils/users/credentials';
 
 const TOKEN_PLACEHOLDER = 'XXXX-XXXX-XXXX';
 const MESSAGE_KEYS = {

@@ -15,7 +15,7 @@ import { useAuthForm } from '../../hooks/auth/useAuthForm';
 import { useStoredWriteCount } from '../../hooks/auth/useStoredWriteCount';
 import type { AuthScreenProps } from '../../navigation/AuthNavigator';
 import { spacing, touchTargets } from '../../theme/metrics';
-import { signInSchema } from '../../utils/credentials';
+import { signInSchema } from '../../utils/users/credentials';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation();

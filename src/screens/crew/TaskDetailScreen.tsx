@@ -12,8 +12,8 @@ import { useToday } from '../../hooks/common/useNow';
 import { useDayPlan } from '../../hooks/plans/useDayPlan';
 import type { StackScreenProps } from '../../navigation/routes';
 import { joinDetails } from '../../utils/lists';
-import { getTaskTypeLabel } from '../../utils/tasks';
-import { findNextTask, listAssignedTasks } from '../../utils/workday';
+import { getTaskTypeLabel } from '../../utils/tasks/tasks';
+import { findNextTask, listAssignedTasks } from '../../utils/tasks/workday';
 
 export function TaskDetailScreen({ route, navigation }: StackScreenProps<'TaskDetail'>) {
   const { taskId, date } = route.params;

@@ -13,9 +13,9 @@ import { combineQueryStates } from '../../hooks/sync/queryState';
 import { useUsers } from '../../hooks/users/useUsers';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { AbsenceRead } from '../../types/api';
-import { getAbsencePeriod, sortAbsences } from '../../utils/absences';
 import { countDaysBetween } from '../../utils/dates';
 import { joinDetails } from '../../utils/lists';
+import { getAbsencePeriod, sortAbsences } from '../../utils/plans/absences';
 
 export function AbsencesScreen({ navigation }: StackScreenProps<'Absences'>) {
   const { t } = useTranslation();

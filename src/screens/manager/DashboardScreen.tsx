@@ -18,7 +18,7 @@ import { useToday } from '../../hooks/common/useNow';
 import { useDashboard } from '../../hooks/dashboard/useDashboard';
 import { useWeatherText } from '../../hooks/weather/useWeatherText';
 import { joinDetails } from '../../utils/lists';
-import { findWeatherDay } from '../../utils/weather';
+import { findWeatherDay } from '../../utils/weather/weather';
 
 export function DashboardScreen() {
   const { t } = useTranslation();

@@ -23,12 +23,12 @@ import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { IssueRead } from '../../types/api';
 import { combineLocalTime } from '../../utils/dates';
-import { getIssueTitle } from '../../utils/issues';
+import { getIssueTitle } from '../../utils/issues/issues';
 import {
   buildIssueTaskSchema,
   buildIssueTaskValues,
   readIssueTaskFields,
-} from '../../utils/issueTaskForm';
+} from '../../utils/issues/issueTaskForm';
 
 export function IssueTaskFormScreen({ route }: StackScreenProps<'IssueTaskForm'>) {
   const query = useIssue(route.params.issueId);

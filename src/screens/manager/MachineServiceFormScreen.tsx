@@ -17,8 +17,8 @@ import { useMachineServiceActions } from '../../hooks/machines/useMachineService
 import { useRejectedWrite } from '../../hooks/sync/useRejectedWrite';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { MachineRead } from '../../types/api';
-import { buildServiceSchema } from '../../utils/machineForm';
-import { formatMeterInput } from '../../utils/machines';
+import { buildServiceSchema } from '../../utils/machines/machineForm';
+import { formatMeterInput } from '../../utils/machines/machines';
 import { formatInputNumber, parseDecimal, requireDecimal } from '../../utils/numbers';
 
 function MachineServiceForm({ machine, writeId }: { machine: MachineRead; writeId?: string }) {

@@ -11,7 +11,7 @@ import { useCurrentUser } from '../../context/AccountContext';
 import { useMachines } from '../../hooks/machines/useMachines';
 import type { StackScreenProps } from '../../navigation/routes';
 import { groupItems } from '../../utils/lists';
-import { getMachineStatus, type MachineStatus } from '../../utils/machines';
+import { getMachineStatus, type MachineStatus } from '../../utils/machines/machines';
 import { matchesSearch, sortByName } from '../../utils/search';
 
 const STATUS_ORDER: MachineStatus[] = [

@@ -20,8 +20,12 @@ import {
 } from '../../hooks/measurements/useMeasurementTargets';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { MeasurementType } from '../../types/api';
-import { buildTargetSchema } from '../../utils/measurementForms';
-import { buildInput, parseInputValue, requireInputValue } from '../../utils/measurementInput';
+import { buildTargetSchema } from '../../utils/measurements/measurementForms';
+import {
+  buildInput,
+  parseInputValue,
+  requireInputValue,
+} from '../../utils/measurements/measurementInput';
 
 function TargetForm({ type }: { type: MeasurementType }) {
   const { t } = useTranslation();

@@ -30,7 +30,7 @@ import type { TabRoutes } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
 import { getWeekStart } from '../../utils/dates';
 import { joinDetails } from '../../utils/lists';
-import type { PlanRange } from '../../utils/stagedUpdates';
+import type { PlanRange } from '../../utils/plans/stagedUpdates';
 
 /** How often today's task statuses are refreshed while the editor is in front. */
 const LIVE_STATUS_INTERVAL_MS = 15_000;

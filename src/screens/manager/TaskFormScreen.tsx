@@ -7,8 +7,8 @@ import { useEditablePlan } from '../../hooks/plans/useEditablePlans';
 import { usePlanningData } from '../../hooks/plans/usePlanningData';
 import { combineQueryStates } from '../../hooks/sync/queryState';
 import type { StackScreenProps } from '../../navigation/routes';
-import { buildSuggestedTask } from '../../utils/planUpdates';
-import { buildBlankTask } from '../../utils/taskDefaults';
+import { buildSuggestedTask } from '../../utils/plans/planUpdates';
+import { buildBlankTask } from '../../utils/tasks/taskDefaults';
 
 export function TaskFormScreen({ route }: StackScreenProps<'TaskForm'>) {
   const { t } = useTranslation();

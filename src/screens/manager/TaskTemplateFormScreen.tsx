@@ -21,8 +21,8 @@ import {
   buildTemplateSchema,
   parseTemplateFormValues,
   type TemplateFormValues,
-} from '../../utils/taskTemplateForm';
-import { DEFAULT_TEMPLATE_FIELDS } from '../../utils/taskTemplates';
+} from '../../utils/tasks/taskTemplateForm';
+import { DEFAULT_TEMPLATE_FIELDS } from '../../utils/tasks/taskTemplates';
 
 interface TaskTemplateFormProps {
   title: string;

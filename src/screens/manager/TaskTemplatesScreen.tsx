@@ -10,7 +10,7 @@ import { useTaskTemplates } from '../../hooks/taskTemplates/useTaskTemplates';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { TaskTemplateRead } from '../../types/api';
 import { matchesSearch } from '../../utils/search';
-import { getTaskTypeLabel, sortTemplates } from '../../utils/tasks';
+import { getTaskTypeLabel, sortTemplates } from '../../utils/tasks/tasks';
 
 const SECTIONS = ['routine', 'asNeeded', 'inactive'] as const;
 

@@ -21,7 +21,7 @@ import {
   buildCorrectionValues,
   buildTimeEntrySchema,
   type TimeEntryFormValues,
-} from '../../utils/timeEntryForm';
+} from '../../utils/timeEntries/timeEntryForm';
 
 const REASON_NAMES = ['forgotClockIn', 'forgotClockOut', 'phone'] as const;
 

@@ -19,7 +19,7 @@ import { combineQueryStates } from '../../hooks/sync/queryState';
 import { useWeather, useWeatherHours } from '../../hooks/weather/useWeather';
 import { useWeatherText } from '../../hooks/weather/useWeatherText';
 import { joinDetails } from '../../utils/lists';
-import { findWeatherDay } from '../../utils/weather';
+import { findWeatherDay } from '../../utils/weather/weather';
 
 export function TurfOutlookScreen() {
   const { t } = useTranslation();

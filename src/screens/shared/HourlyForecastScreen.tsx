@@ -21,7 +21,7 @@ import { useWeatherText } from '../../hooks/weather/useWeatherText';
 import type { StackScreenProps } from '../../navigation/routes';
 import { addLocalDays } from '../../utils/dates';
 import { joinDetails } from '../../utils/lists';
-import { findWeatherDay } from '../../utils/weather';
+import { findWeatherDay } from '../../utils/weather/weather';
 
 export function HourlyForecastScreen({ navigation, route }: StackScreenProps<'HourlyForecast'>) {
   const { date } = route.params;

@@ -10,7 +10,7 @@ import {
   server,
   setOnline,
 } from '../../../dev/testing/renderApp';
-import { getBoundsCenter } from '../../utils/geometry';
+import { getBoundsCenter } from '../../utils/map/geometry';
 
 async function openIssue(role, issue = server.issues.addIssue()) {
   await renderApp({ role });

@@ -26,7 +26,7 @@ import { useNow } from '../../hooks/common/useNow';
 import { useIssue } from '../../hooks/issues/useIssues';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { IssueStatus } from '../../types/api';
-import { getIssueTitle } from '../../utils/issues';
+import { getIssueTitle } from '../../utils/issues/issues';
 import { joinDetails } from '../../utils/lists';
 
 export function IssueDetailScreen({ route, navigation }: StackScreenProps<'IssueDetail'>) {

@@ -13,7 +13,7 @@ import {
   RESOLVED_ISSUE_DAY_COUNT,
   sortByUrgency,
   type IssueFilter,
-} from '../../utils/issues';
+} from '../../utils/issues/issues';
 
 export function IssueListScreen({ route }: StackScreenProps<'IssueList'>) {
   const { t } = useTranslation();

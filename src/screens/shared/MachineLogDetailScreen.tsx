@@ -14,8 +14,8 @@ import { useMachineLogActions } from '../../hooks/machineLogs/useMachineLogActio
 import { useMachineLog } from '../../hooks/machineLogs/useMachineLogs';
 import { useMachine } from '../../hooks/machines/useMachines';
 import type { StackScreenProps } from '../../navigation/routes';
-import { MACHINE_ICONS } from '../../utils/machines';
-import { getTaskTypeLabel } from '../../utils/tasks';
+import { MACHINE_ICONS } from '../../utils/machines/machines';
+import { getTaskTypeLabel } from '../../utils/tasks/tasks';
 
 export function MachineLogDetailScreen({
   route,

@@ -25,8 +25,12 @@ import {
   buildMachineLogFields,
   buildMachineLogFormValues,
   buildMachineLogSchema,
-} from '../../utils/machineLogForm';
-import { formatMeterInput, getMachineStatus, MACHINE_STATUS_STYLES } from '../../utils/machines';
+} from '../../utils/machines/machineLogForm';
+import {
+  formatMeterInput,
+  getMachineStatus,
+  MACHINE_STATUS_STYLES,
+} from '../../utils/machines/machines';
 import { indexById } from '../../utils/records';
 
 function MachineWarning({ machine }: { machine: MachineRead }) {

@@ -12,7 +12,7 @@ import {
   server,
   setOnline,
 } from '../../../dev/testing/renderApp';
-import { getBoundsCenter } from '../../utils/geometry';
+import { getBoundsCenter } from '../../utils/map/geometry';
 
 async function openMap() {
   await renderApp({ role: 'crew' });

@@ -10,7 +10,7 @@ import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useCurrentIssues, useIssue } from '../../hooks/issues/useIssues';
 import { TYPICAL_COURSE_RADIUS_M, useCourseMap } from '../../hooks/map/useCourseMap';
 import type { TabRoutes } from '../../navigation/routes';
-import { getBoundsAround } from '../../utils/geometry';
+import { getBoundsAround } from '../../utils/map/geometry';
 import { insertRecord } from '../../utils/records';
 
 export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>) {

@@ -35,7 +35,7 @@ import {
   listBatchMeasurements,
   listDefaultAreaIds,
   type BatchFormValues,
-} from '../../utils/measurementBatchForm';
+} from '../../utils/measurements/measurementBatchForm';
 
 interface BatchFormProps {
   areas: AreaRead[];

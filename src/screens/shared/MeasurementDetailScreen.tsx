@@ -16,7 +16,7 @@ import { useMeasurementTarget } from '../../hooks/measurements/useMeasurementTar
 import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
 import type { StackScreenProps } from '../../navigation/routes';
 import { joinDetails } from '../../utils/lists';
-import { MEASUREMENT_ICONS } from '../../utils/measurements';
+import { MEASUREMENT_ICONS } from '../../utils/measurements/measurements';
 
 export function MeasurementDetailScreen({
   route,

@@ -23,8 +23,15 @@ import { useMeasurementTarget } from '../../hooks/measurements/useMeasurementTar
 import type { StackScreenProps } from '../../navigation/routes';
 import type { MeasurementRead, MeasurementType } from '../../types/api';
 import { isCorrection } from '../../utils/corrections';
-import { buildMeasurementSchema, type MeasurementFormValues } from '../../utils/measurementForms';
-import { buildInput, parseInputValue, requireInputValue } from '../../utils/measurementInput';
+import {
+  buildMeasurementSchema,
+  type MeasurementFormValues,
+} from '../../utils/measurements/measurementForms';
+import {
+  buildInput,
+  parseInputValue,
+  requireInputValue,
+} from '../../utils/measurements/measurementInput';
 
 interface MeasurementFormProps {
   measurement: MeasurementRead | undefined;

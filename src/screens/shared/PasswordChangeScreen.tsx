@@ -10,7 +10,7 @@ import { useToast } from '../../context/ToastContext';
 import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useForm } from '../../hooks/forms/useForm';
-import { passwordChangeSchema } from '../../utils/credentials';
+import { passwordChangeSchema } from '../../utils/users/credentials';
 
 export function PasswordChangeScreen() {
   const { t } = useTranslation();

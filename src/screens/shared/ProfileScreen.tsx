@@ -11,7 +11,7 @@ import { useCurrentUser } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
 import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { useForm } from '../../hooks/forms/useForm';
-import { buildProfileValues, parseProfileValues, profileSchema } from '../../utils/userForm';
+import { buildProfileValues, parseProfileValues, profileSchema } from '../../utils/users/userForm';
 
 export function ProfileScreen() {
   const { t } = useTranslation();

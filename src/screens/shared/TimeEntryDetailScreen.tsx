@@ -19,7 +19,7 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useTimeEntry } from '../../hooks/timeEntries/useTimeEntries';
 import { useTimeEntryActions } from '../../hooks/timeEntries/useTimeEntryActions';
 import type { StackScreenProps } from '../../navigation/routes';
-import { isMissingClockOut } from '../../utils/shifts';
+import { isMissingClockOut } from '../../utils/timeEntries/shifts';
 
 export function TimeEntryDetailScreen({ route, navigation }: StackScreenProps<'TimeEntryDetail'>) {
   const { entryId } = route.params;

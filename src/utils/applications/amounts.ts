@@ -2,8 +2,8 @@
 
 import type { RateUnit } from '../../types/api';
 import { formatInputNumber } from '../numbers';
+import { convertFromRatePerHa, getRateUnitSymbol } from '../products/rateUnits';
 import type { QuantityFormatter } from '../quantityFormatter';
-import { convertFromRatePerHa, getRateUnitSymbol } from '../rateUnits';
 import { convertToDisplay, getDisplayUnit, type DisplayUnit } from '../units';
 
 const RATE_FRACTION_DIGITS = 4;

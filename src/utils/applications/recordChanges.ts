@@ -10,10 +10,10 @@ import type {
   TankMixCreate,
   UserRead,
 } from '../../types/api';
-import { listMemberIds } from '../areas';
+import { listMemberIds } from '../areas/areas';
 import { MS_PER_HOUR } from '../dates';
 import { sumValues } from '../numbers';
-import { calculateRestrictionEnd } from '../restrictions';
+import { calculateRestrictionEnd } from './restrictions';
 import { calculateAreaShares, calculateTotalQuantity, deriveRecordId } from './rules';
 
 const LOCK_DELAY_MS = 24 * MS_PER_HOUR;

@@ -4,7 +4,7 @@ import { v5 as createUuidV5 } from 'uuid';
 
 import type { ApplicationRecordRead, ApplicationWarning, RateUnit } from '../../types/api';
 import { sumValues } from '../numbers';
-import { convertToRatePerHa } from '../rateUnits';
+import { convertToRatePerHa } from '../products/rateUnits';
 import { M2_PER_HECTARE } from '../units';
 
 export const HIGH_WIND_KPH = 20;

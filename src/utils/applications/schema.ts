@@ -1,11 +1,11 @@
 import { array, lazy, object, string, type Lazy, type Schema } from 'yup';
 
 import { i18n } from '../../i18n';
-import { listMemberIds } from '../areas';
+import { listMemberIds } from '../areas/areas';
 import { buildReasonSchema } from '../corrections';
 import { countMinutesBetween, getLocalDate, MINUTES_PER_HOUR } from '../dates';
 import { parseDecimal } from '../numbers';
-import { getProductUnit } from '../rateUnits';
+import { getProductUnit } from '../products/rateUnits';
 import { buildDecimalSchema, MAX_LENGTHS } from '../validation';
 import { formatMaximumRate } from './amounts';
 import {

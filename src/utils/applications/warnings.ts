@@ -1,5 +1,5 @@
 import type { ApplicationWarning } from '../../types/api';
-import { listMemberIds } from '../areas';
+import { listMemberIds } from '../areas/areas';
 import {
   readAreaTreated,
   readQuantity,

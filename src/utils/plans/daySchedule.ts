@@ -1,0 +1,149 @@
+/** Converts the API's records to the input of the warning rules. */
+
+import type {
+  AbsenceRead,
+  AreaRead,
+  MachineRead,
+  PlanRead,
+  RestrictionRead,
+  TaskRead,
+  TaskTemplateRead,
+  UserRead,
+  WeatherHourRead,
+} from '../../types/api';
+import {
+  addLocalDays,
+  combineLocalTime,
+  countDaysBetween,
+  getLocalDate,
+  getLocalTime,
+  getMinuteOfDay,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+} from '../dates';
+import { findTaskTemplate } from '../tasks/tasks';
+import { getAbsencePeriod } from './absences';
+import {
+  listTaskWarnings,
+  type DayConditions,
+  type PlanWarning,
+  type ScheduledTask,
+  type Worker,
+} from './planWarnings';
+
+/** Everything about the course that planning depends on. */
+export interface PlanningData {
+  timezone: string;
+  today: string;
+  users: UserRead[];
+  areas: AreaRead[];
+  machines: MachineRead[];
+  templates: TaskTemplateRead[];
+  absences: AbsenceRead[];
+  restrictions: RestrictionRead[];
+  weatherHours: WeatherHourRead[];
+}
+
+export type DayTasks = Pick<PlanRead, 'date' | 'tasks'>;
+
+type TaskReferences = Partial<Pick<TaskRead, 'assigneeId' | 'areaId' | 'machineId'>>;
+
+export function getTaskNames(
+  task: TaskReferences,
+  data: PlanningData,
+): Record<'assigneeName' | 'areaName' | 'machineName', string | undefined> {
+  return {
+    assigneeName: data.users.find(({ id }) => id === task.assigneeId)?.name,
+    areaName: data.areas.find(({ id }) => id === task.areaId)?.name,
+    machineName: data.machines.find(({ id }) => id === task.machineId)?.name,
+  };
+}
+
+export function getShiftMinutes(user: UserRead): number {
+  return getMinuteOfDay(user.shiftEnd) - getMinuteOfDay(user.shiftStart);
+}
+
+function buildWorker(user: UserRead, date: string, absences: AbsenceRead[]): Worker {
+  return {
+    workingDays: user.workingDays,
+    shiftMinutes: getShiftMinutes(user),
+    active: user.active,
+    isAbsent: absences.some(
+      (absence) => absence.userId === user.id && getAbsencePeriod(absence, date) === 'current',
+    ),
+    hasCertificate: Boolean(user.sprayCertNo),
+    certificateExpiry: user.sprayCertExpiry,
+  };
+}
+
+/** The result is negative before date, and exceeds MINUTES_PER_DAY after it. */
+function getMinuteOfDate(instant: string, date: string, timezone: string): number {
+  const dayOffset = countDaysBetween(date, getLocalDate(instant, timezone));
+  return dayOffset * MINUTES_PER_DAY + getMinuteOfDay(getLocalTime(instant, timezone));
+}
+
+function indexRestrictionEnds(date: string, data: PlanningData): Record<string, number> {
+  const endMinutes: Record<string, number> = {};
+  for (const { restrictedUntil, restrictedAreaIds } of data.restrictions) {
+    const endMinute = getMinuteOfDate(restrictedUntil, date, data.timezone);
+    for (const areaId of restrictedAreaIds) {
+      endMinutes[areaId] = Math.max(endMinutes[areaId] ?? 0, endMinute);
+    }
+  }
+  return endMinutes;
+}
+
+function indexWindSpeeds(date: string, data: PlanningData): Record<number, number> {
+  const startMs = Date.parse(combineLocalTime(date, '00:00', data.timezone));
+  const endMs = Date.parse(combineLocalTime(addLocalDays(date, 1), '00:00', data.timezone));
+  const windKphByHour: Record<number, number> = {};
+  for (const { time, windKph } of data.weatherHours) {
+    if (windKph === null || Date.parse(time) < startMs || Date.parse(time) >= endMs) continue;
+    const minuteOfDay = getMinuteOfDay(getLocalTime(time, data.timezone));
+    windKphByHour[Math.floor(minuteOfDay / MINUTES_PER_HOUR)] = windKph;
+  }
+  return windKphByHour;
+}
+
+export function buildDayConditions(date: string, data: PlanningData): DayConditions {
+  return {
+    date,
+    workersById: Object.fromEntries(
+      data.users.map((user) => [user.id, buildWorker(user, date, data.absences)]),
+    ),
+    unavailableMachineIds: data.machines
+      .filter((machine) => machine.outOfService || !machine.active)
+      .map(({ id }) => id),
+    restrictionEndMinuteByAreaId: indexRestrictionEnds(date, data),
+    windKphByHour: indexWindSpeeds(date, data),
+  };
+}
+
+export function buildScheduledTask(task: TaskRead, data: PlanningData): ScheduledTask {
+  const template = findTaskTemplate(task.type, data.templates);
+  const machine = data.machines.find(({ id }) => id === task.machineId);
+  return {
+    id: task.id,
+    startMinute: getMinuteOfDay(task.start),
+    durationMin: task.durationMin,
+    assigneeId: task.assigneeId,
+    machineId: task.machineId,
+    areaId: task.areaId,
+    isSpraying: template ? template.requiresCertificate : machine?.category === 'sprayer',
+    maxWindKph: template?.maxWindKph ?? null,
+    isDone: task.status === 'done',
+  };
+}
+
+/** Returns the warnings by task id. A task without warnings, or on a past day, has no entry. */
+export function indexWarnings(day: DayTasks, data: PlanningData): Map<string, PlanWarning[]> {
+  if (day.date < data.today) return new Map();
+  const conditions = buildDayConditions(day.date, data);
+  const tasks = day.tasks.map((task) => buildScheduledTask(task, data));
+  const warningsByTaskId = new Map<string, PlanWarning[]>();
+  for (const task of tasks) {
+    const warnings = listTaskWarnings(task, tasks, conditions);
+    if (warnings.length > 0) warningsByTaskId.set(task.id, warnings);
+  }
+  return warningsByTaskId;
+}
