@@ -1,5 +1,5 @@
+import starterTemplates from '../../../server/dewline/task_templates/starters.json';
 import { i18n } from '../../i18n';
-import starterTemplates from '../../server/dewline/task_templates/starters.json';
 import { getTaskTypeLabel } from './tasks';
 
 beforeEach(() => i18n.changeLanguage('es'));
