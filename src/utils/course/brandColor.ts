@@ -15,7 +15,7 @@ function calculateLuminance(hexColor: string): number {
   return 0.2126 * readChannel(1) + 0.7152 * readChannel(3) + 0.0722 * readChannel(5);
 }
 
-function calculateContrast(first: string, second: string): number {
+export function calculateContrast(first: string, second: string): number {
   const luminances = [first, second].map((color) => calculateLuminance(color) + 0.05);
   return Math.max(...luminances) / Math.min(...luminances);
 }
