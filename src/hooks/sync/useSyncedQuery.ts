@@ -1,9 +1,9 @@
 import { useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 
 import { listWritesMissingFrom, type QueuedWrite } from '../../sync/writes';
 import { getQueryState, type QueryState } from './queryState';
-import { useQueuedWrites } from './useQueuedWrites';
+import { useWriteQueue } from './useQueuedWrites';
 
 /** The fallbackData of a list. */
 export const NO_ITEMS: never[] = [];
@@ -30,19 +30,37 @@ interface SyncedQueryOptions<Data> extends Pick<
   applyWrite?: ApplyWrite<Data>;
 }
 
+/** The selector returns the same value until writes change, as useSyncExternalStore requires. */
+function createDataSelector<Data>(
+  data: Data,
+  fetchedAtMs: number,
+  applyWrite: ApplyWrite<Data> | undefined,
+): (writes: QueuedWrite[]) => Data {
+  let appliedWrites: QueuedWrite[] | undefined;
+  let result = data;
+  return (writes) => {
+    if (!applyWrite || writes === appliedWrites) return result;
+    appliedWrites = writes;
+    result = listWritesMissingFrom(writes, fetchedAtMs).reduce(
+      (current, write) => applyWrite(current, write),
+      data,
+    );
+    return result;
+  };
+}
+
+/** A write that leaves data as it is causes no re-render. */
 export function useDataWithWrites<Data>(
   data: Data,
   fetchedAtMs: number,
   applyWrite: ApplyWrite<Data> | undefined,
 ): Data {
-  const writes = useQueuedWrites();
-  return useMemo(() => {
-    if (!applyWrite) return data;
-    return listWritesMissingFrom(writes, fetchedAtMs).reduce(
-      (current, write) => applyWrite(current, write),
-      data,
-    );
-  }, [data, fetchedAtMs, writes, applyWrite]);
+  const queue = useWriteQueue();
+  const selectData = useMemo(
+    () => createDataSelector(data, fetchedAtMs, applyWrite),
+    [data, fetchedAtMs, applyWrite],
+  );
+  return useSyncExternalStore(queue.subscribe, () => selectData(queue.getWrites()));
 }
 
 /** Cached server data with the user's queued writes on top, so that a refetch cannot hide them. */
