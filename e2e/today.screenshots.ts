@@ -138,6 +138,7 @@ test('long names and an upcoming day', async ({ page }) => {
   await callApi(crew, `POST /time-entries/${entry.id}/clock-out`, {});
   await openApp(page, crew);
   await getText(page, 'Coming up').waitFor();
+  await getButton(page, /^Dismiss/).click();
   await captureScreen(page, 'today-long-names', { height: 1000 });
 
   await openTask(page, crew, 'todo');

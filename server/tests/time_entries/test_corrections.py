@@ -93,6 +93,14 @@ def test_deletion_is_audited(database, manager, crew):
     assert (audit_entry.before, audit_entry.after, audit_entry.reason) == (entry, None, "Duplicate")
 
 
+def test_reason_may_have_2000_characters(database, manager, crew):
+    entry = create_shift(crew)
+
+    manager.patch(f"/time-entries/{entry['id']}", json={"reason": "x" * 2000})
+
+    assert len(get_audit_entry(database, entry).reason) == 2000
+
+
 def test_overlapping_entries_both_need_review(manager, crew):
     create_shift(crew, "2026-06-15 05:30", "2026-06-15 13:30")
 
