@@ -4,7 +4,7 @@ from contextlib import contextmanager
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dewline.notifications.streams import StreamRegistry, StreamSignal
+from dewline.push.streams import StreamRegistry, StreamSignal
 
 
 class FakePushSender:

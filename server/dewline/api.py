@@ -1,12 +1,14 @@
 """Every router of the HTTP API."""
 
 from dewline.absences.router import router as absences_router
+from dewline.accounts.profile_router import router as profile_router
+from dewline.accounts.router import router as accounts_router
 from dewline.application_records.router import router as application_records_router
 from dewline.areas.router import router as areas_router
 from dewline.audit.router import router as audit_router
 from dewline.auth.router import public_router as public_auth_router
 from dewline.auth.router import router as auth_router
-from dewline.courses.router import router as courses_router
+from dewline.course_settings.router import router as course_settings_router
 from dewline.dashboard.router import router as dashboard_router
 from dewline.drafting.router import router as drafting_router
 from dewline.health.router import router as health_router
@@ -24,8 +26,6 @@ from dewline.spreadsheets.router import router as spreadsheets_router
 from dewline.summaries.router import router as summaries_router
 from dewline.task_templates.router import router as task_templates_router
 from dewline.time_entries.router import router as time_entries_router
-from dewline.users.profile_router import router as profile_router
-from dewline.users.router import router as users_router
 from dewline.weather.router import router as weather_router
 
 ROUTERS = (
@@ -38,9 +38,9 @@ ROUTERS = (
     public_auth_router,
     auth_router,
     profile_router,
-    courses_router,
+    course_settings_router,
     spreadsheets_router,
-    users_router,
+    accounts_router,
     areas_router,
     machines_router,
     products_router,

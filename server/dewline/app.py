@@ -13,10 +13,10 @@ from dewline.drafting.language_model import LanguageModel
 from dewline.errors import ErrorResponse, add_error_handlers
 from dewline.jobs import list_jobs
 from dewline.mail.sender import MailSender
-from dewline.notifications.broadcast import listen_for_signals
 from dewline.notifications.dispatcher import DISPATCH_EVENT_KEY, run_dispatcher
-from dewline.notifications.push_sender import PushSender
-from dewline.notifications.streams import StreamRegistry
+from dewline.push.broadcast import listen_for_signals
+from dewline.push.sender import PushSender
+from dewline.push.streams import StreamRegistry
 from dewline.scheduler import run_scheduler
 from dewline.settings import Settings
 from dewline.weather.provider import WeatherProvider

@@ -8,16 +8,16 @@ import typer
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
+from dewline.accounts.invitations import Invitation, invite_user
+from dewline.accounts.validation import EmailTakenError, require_unused_email
+from dewline.course_settings.schemas import Timezone
 from dewline.courses.models import Course
-from dewline.courses.schemas import Timezone
 from dewline.database import create_database_engine, create_session_factory
 from dewline.schemas import ApiModel, Name
 from dewline.settings import DatabaseSettings
 from dewline.task_templates.service import create_starter_templates
-from dewline.users.invitations import Invitation, invite_user
 from dewline.users.models import Language, Role
 from dewline.users.schemas import Email, UserCreate
-from dewline.users.validation import EmailTakenError, require_unused_email
 
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
 

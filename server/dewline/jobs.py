@@ -6,7 +6,7 @@ from functools import partial
 from dewline.auth.cleanup import delete_expired_credentials
 from dewline.database import SessionFactory
 from dewline.notifications.dispatcher import RETRY_INTERVAL, dispatch_due_notifications
-from dewline.notifications.push_sender import PushSender
+from dewline.push.sender import PushSender
 from dewline.scheduler import ScheduledJob
 from dewline.settings import Settings
 from dewline.weather.provider import WeatherProvider

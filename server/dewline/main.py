@@ -5,8 +5,8 @@ import httpx2
 from dewline.app import create_app
 from dewline.drafting.language_model import OpenAiCompatibleModel
 from dewline.mail.smtp import SmtpMailSender
-from dewline.notifications.push_sender import PostgresPushSender
-from dewline.notifications.streams import StreamRegistry
+from dewline.push.sender import PostgresPushSender
+from dewline.push.streams import StreamRegistry
 from dewline.settings import read_production_settings
 from dewline.weather.open_meteo import OpenMeteoProvider
 

@@ -6,9 +6,9 @@ from fastapi import Query
 from dewline.absences import service
 from dewline.absences.schemas import AbsenceCreate, AbsenceRead, AbsenceUpdate
 from dewline.auth.dependencies import CurrentManager
+from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
 from dewline.pagination import Page, RecordQuery
-from dewline.routing import create_router
 
 router = create_router("absences")
 

@@ -22,10 +22,10 @@ from dewline.application_records.schemas import (
     TreatmentStatusRead,
 )
 from dewline.auth.dependencies import CurrentUser
+from dewline.auth.routing import create_router
 from dewline.clock import get_current_time
 from dewline.database import DatabaseSession
 from dewline.pagination import Page, RecordQuery
-from dewline.routing import create_router
 from dewline.schemas import LongText
 
 router = create_router("application-records")

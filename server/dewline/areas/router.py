@@ -8,9 +8,9 @@ from dewline.areas.importing.schemas import CourseImportQuery, CourseImportResul
 from dewline.areas.importing.service import import_course_file
 from dewline.areas.schemas import AreaCreate, AreaRead, AreaUpdate
 from dewline.auth.dependencies import CurrentAdmin, CurrentUser
+from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
 from dewline.pagination import Page
-from dewline.routing import create_router
 from dewline.uploads import read_import_file
 
 router = create_router("areas")

@@ -5,9 +5,9 @@ from fastapi import Query
 from dewline.audit import queries
 from dewline.audit.schemas import AuditEntryQuery, AuditEntryRead
 from dewline.auth.dependencies import CurrentManager
+from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
 from dewline.pagination import Page
-from dewline.routing import create_router
 
 router = create_router("audit")
 

@@ -5,8 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dewline.auth.models import AuthSession
 from dewline.auth.push_tokens import lock_user
-from dewline.notifications.broadcast import broadcast_signal
-from dewline.notifications.streams import StreamSignal
+from dewline.push.broadcast import broadcast_signal
+from dewline.push.streams import StreamSignal
 from dewline.users.models import User
 
 

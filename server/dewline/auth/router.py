@@ -11,6 +11,7 @@ from dewline.auth.models import AuthSession
 from dewline.auth.password_reset import send_reset_token
 from dewline.auth.passwords import verify_password
 from dewline.auth.revocation import revoke_sessions
+from dewline.auth.routing import create_router
 from dewline.auth.schemas import (
     LoginRequest,
     LoginResponse,
@@ -22,7 +23,6 @@ from dewline.auth.sessions import create_auth_session
 from dewline.database import DatabaseSession, SessionFactory
 from dewline.errors import build_error_response
 from dewline.mail.sender import AppMailSender
-from dewline.routing import create_router
 from dewline.settings import AppSettings
 from dewline.users.models import Language, User
 from dewline.users.schemas import UserRead

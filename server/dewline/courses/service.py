@@ -6,10 +6,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dewline.courses.models import Course
-from dewline.courses.outlines import parse_outline, serialize_outline
-from dewline.courses.schemas import CourseUpdate
+from dewline.courses.outlines import serialize_outline
 from dewline.database import JsonObject
-from dewline.schemas import apply_changes
 
 # About 1 km. A clubhouse or maintenance yard may lie this far outside the boundary.
 MAX_LOCATION_OFFSET_DEGREES = 0.01
@@ -23,7 +21,7 @@ async def load_boundary(session: AsyncSession, *, course: Course) -> JsonObject 
 
 
 async def lock_course(session: AsyncSession, *, course_id: UUID) -> None:
-    """Serialize changes to the course's geometry. Rows that refer to the course are unaffected."""
+    """Serialize course-wide changes. Rows that refer to the course can still be written."""
     statement = select(Course.id).where(Course.id == course_id).with_for_update(key_share=True)
     await session.execute(statement)
 
@@ -40,12 +38,3 @@ def move_location_to_extent(course: Course, extent: BaseGeometry) -> None:
 def set_boundary(course: Course, boundary: BaseGeometry) -> None:
     course.boundary = serialize_outline(boundary)
     move_location_to_extent(course, boundary)
-
-
-def update_course(*, course: Course, changes: CourseUpdate) -> None:
-    """Apply changes. An explicit lat and lon take precedence over a new boundary's centroid."""
-    if changes.boundary:
-        set_boundary(course, parse_outline(changes.boundary))
-    elif "boundary" in changes.model_fields_set:
-        course.boundary = None
-    apply_changes(course, changes, exclude={"boundary"})

@@ -1,8 +1,8 @@
 from dewline.auth.dependencies import CurrentManager
+from dewline.auth.routing import create_router
 from dewline.dashboard import service
 from dewline.dashboard.schemas import DashboardRead
 from dewline.database import DatabaseSession
-from dewline.routing import create_router
 from dewline.settings import AppSettings
 
 router = create_router("dashboard")

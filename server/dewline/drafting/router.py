@@ -3,12 +3,12 @@ from typing import Annotated
 from fastapi import Depends, Request
 
 from dewline.auth.dependencies import CurrentManager
+from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
 from dewline.drafting import service
 from dewline.drafting.language_model import LanguageModel
 from dewline.drafting.loading import load_context
 from dewline.drafting.schemas import DraftCapabilitiesRead, DraftRead, DraftRequest
-from dewline.routing import create_router
 from dewline.settings import AppSettings
 
 router = create_router("drafting")

@@ -4,11 +4,11 @@ from uuid import UUID
 from fastapi import Query
 
 from dewline.auth.dependencies import CurrentManager, CurrentUser
+from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
 from dewline.issues import queries, service
 from dewline.issues.schemas import IssueCreate, IssueEventRead, IssueQuery, IssueRead, IssueUpdate
 from dewline.pagination import Page
-from dewline.routing import create_router
 
 router = create_router("issues")
 

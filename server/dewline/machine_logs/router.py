@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import Query
 
 from dewline.auth.dependencies import CurrentUser
+from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
 from dewline.machine_logs import queries, service
 from dewline.machine_logs.schemas import (
@@ -13,7 +14,6 @@ from dewline.machine_logs.schemas import (
     MachineLogUpdate,
 )
 from dewline.pagination import Page
-from dewline.routing import create_router
 from dewline.schemas import LongText
 
 router = create_router("machine logs")

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from dewline.auth.dependencies import CurrentAdmin, CurrentManager, CurrentUser
+from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
 from dewline.machines import service, service_history
 from dewline.machines.schemas import (
@@ -11,7 +12,6 @@ from dewline.machines.schemas import (
     MachineUpdate,
 )
 from dewline.pagination import Page
-from dewline.routing import create_router
 
 router = create_router("machines")
 

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import Query
 
 from dewline.auth.dependencies import CurrentManager, CurrentUser
+from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
 from dewline.measurements import queries, service, targets
 from dewline.measurements.models import MeasurementType
@@ -17,7 +18,6 @@ from dewline.measurements.schemas import (
     MeasurementUpdate,
 )
 from dewline.pagination import Page
-from dewline.routing import create_router
 from dewline.schemas import LongText
 
 router = create_router("measurements")

@@ -6,12 +6,12 @@ from fastapi import Form, UploadFile
 from fastapi.responses import FileResponse
 
 from dewline.auth.dependencies import CurrentUser
+from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
 from dewline.errors import NotFoundError
 from dewline.media import service
 from dewline.media.schemas import MediaRead
 from dewline.media.storage import get_media_paths
-from dewline.routing import create_router
 from dewline.settings import AppSettings
 
 router = create_router("media")

@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dewline.clock import get_current_time
 from dewline.database import SessionFactory
 from dewline.notifications.models import Notification
-from dewline.notifications.push_sender import PushSender
+from dewline.push.sender import PushSender
 from dewline.users.models import User
 
 logger = logging.getLogger(__name__)

@@ -6,6 +6,7 @@ from fastapi.sse import EventSourceResponse, ServerSentEvent
 
 from dewline.auth.dependencies import CurrentAuthSession, CurrentUser
 from dewline.auth.push_tokens import register_push_token
+from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
 from dewline.notifications import service
 from dewline.notifications.schemas import (
@@ -14,9 +15,8 @@ from dewline.notifications.schemas import (
     PushTokenRead,
     ReadReceipt,
 )
-from dewline.notifications.streams import StreamRegistry, StreamSignal
 from dewline.pagination import Page
-from dewline.routing import create_router
+from dewline.push.streams import StreamRegistry, StreamSignal
 
 router = create_router("notifications")
 

@@ -1,10 +1,10 @@
 from uuid import UUID
 
 from dewline.auth.dependencies import CurrentManager, CurrentUser
+from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
 from dewline.plans import issue_tasks
 from dewline.plans.issue_tasks import IssueTaskCreate, IssueTaskRead
-from dewline.routing import create_router
 
 router = create_router("issues")
 

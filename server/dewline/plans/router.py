@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import Query
 
 from dewline.auth.dependencies import CurrentManager, CurrentUser
+from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
 from dewline.pagination import Page
 from dewline.plans import editing, queries, service, task_status
@@ -15,7 +16,6 @@ from dewline.plans.schemas import (
     TaskRead,
     TaskStatusUpdate,
 )
-from dewline.routing import create_router
 
 router = create_router("plans")
 

@@ -1,11 +1,11 @@
 from uuid import UUID
 
 from dewline.auth.dependencies import CurrentAdmin, CurrentUser
+from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
 from dewline.pagination import Page
 from dewline.products import service
 from dewline.products.schemas import ProductCreate, ProductRead, ProductUpdate
-from dewline.routing import create_router
 
 router = create_router("products")
 

@@ -4,6 +4,7 @@ from fastapi import Query, Request, Response
 from fastapi.responses import StreamingResponse
 
 from dewline.auth.dependencies import CurrentManager
+from dewline.auth.routing import create_router
 from dewline.clock import validate_date_range
 from dewline.database import DatabaseSession
 from dewline.reports import readiness
@@ -11,7 +12,6 @@ from dewline.reports.catalog import DEFINITIONS
 from dewline.reports.csv_export import stream_csv
 from dewline.reports.pdf_export import generate_pdf
 from dewline.reports.schemas import ReportFilter, ReportFormat, ReportQuery, ReportReadiness
-from dewline.routing import create_router
 from dewline.settings import AppSettings
 
 router = create_router("reports")

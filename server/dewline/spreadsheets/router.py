@@ -3,16 +3,16 @@ from typing import Annotated
 
 from fastapi import BackgroundTasks, Query, Response, UploadFile
 
+from dewline.accounts.invitations import send_invitations
 from dewline.auth.dependencies import CurrentAdmin
+from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
 from dewline.mail.sender import AppMailSender
-from dewline.routing import create_router
 from dewline.settings import AppSettings
 from dewline.spreadsheets import service
 from dewline.spreadsheets.schemas import SpreadsheetImport, SpreadsheetKind
 from dewline.spreadsheets.templates import build_template
 from dewline.uploads import read_import_file
-from dewline.users.invitations import send_invitations
 
 DryRun = Annotated[bool, Query(alias="dryRun")]
 

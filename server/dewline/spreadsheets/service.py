@@ -5,6 +5,9 @@ from asyncio import to_thread
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dewline.accounts.editing import lock_course
+from dewline.accounts.invitations import Invitation, invite_user
+from dewline.accounts.validation import find_taken_emails
 from dewline.machines.models import Machine
 from dewline.machines.service import build_machine
 from dewline.products.models import Product
@@ -24,10 +27,7 @@ from dewline.spreadsheets.tables import Table
 from dewline.spreadsheets.text import format_cell
 from dewline.spreadsheets.user_rows import read_user_rows
 from dewline.spreadsheets.validation import BodyT, ValidRow
-from dewline.users.editing import lock_course
-from dewline.users.invitations import Invitation, invite_user
 from dewline.users.models import User
-from dewline.users.validation import find_taken_emails
 
 MAX_LISTED_ITEMS = 100
 

@@ -1,5 +1,6 @@
 """The columns of a people file."""
 
+from dewline.accounts.validation import validate_shift
 from dewline.errors import InvalidTimeRangeError
 from dewline.spreadsheets.columns import DateColumn, TextColumn
 from dewline.spreadsheets.dates import parse_time, parse_weekdays
@@ -9,7 +10,6 @@ from dewline.spreadsheets.text import Choices
 from dewline.spreadsheets.validation import ValidRow, validate_rows
 from dewline.users.models import Language, Role
 from dewline.users.schemas import UserCreate
-from dewline.users.validation import validate_shift
 
 ROLES = Choices(
     {

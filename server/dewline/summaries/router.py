@@ -5,11 +5,11 @@ from typing import Annotated
 from fastapi import Query
 
 from dewline.auth.dependencies import CurrentUser
+from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
 from dewline.machine_logs.schemas import MachineLogFilter
 from dewline.measurements.schemas import MeasurementFilter
 from dewline.pagination import RecordFilter
-from dewline.routing import create_router
 from dewline.summaries import applications, hours, machines, measurements
 from dewline.summaries.schemas import (
     ApplicationSummary,

@@ -1,9 +1,9 @@
 from uuid import UUID
 
 from dewline.auth.dependencies import CurrentManager, CurrentUser
+from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
 from dewline.pagination import Page
-from dewline.routing import create_router
 from dewline.task_templates import service
 from dewline.task_templates.schemas import TaskTemplateCreate, TaskTemplateRead, TaskTemplateUpdate
 

@@ -5,9 +5,9 @@ from fastapi import Header, Query
 from pydantic import AwareDatetime
 
 from dewline.auth.dependencies import CurrentManager, CurrentUser
+from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
 from dewline.pagination import Page
-from dewline.routing import create_router
 from dewline.time_entries import corrections, queries, service
 from dewline.time_entries.schemas import (
     Reason,

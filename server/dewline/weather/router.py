@@ -4,10 +4,10 @@ from typing import Annotated
 from fastapi import Query
 
 from dewline.auth.dependencies import CurrentUser
+from dewline.auth.routing import create_router
 from dewline.clock import InvalidDateRangeError, get_current_date, validate_date_range
 from dewline.database import DatabaseSession
 from dewline.pagination import Page
-from dewline.routing import create_router
 from dewline.settings import AppSettings
 from dewline.weather import queries
 from dewline.weather.schemas import WeatherHourRead, WeatherQuery, WeatherRead

@@ -2,8 +2,8 @@ from typing import Protocol
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dewline.notifications.broadcast import broadcast_signal
-from dewline.notifications.streams import StreamSignal
+from dewline.push.broadcast import broadcast_signal
+from dewline.push.streams import StreamSignal
 
 
 class PushSender(Protocol):

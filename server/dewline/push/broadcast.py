@@ -8,7 +8,7 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dewline.database import parse_database_url
-from dewline.notifications.streams import StreamRegistry, StreamSignal
+from dewline.push.streams import StreamRegistry, StreamSignal
 
 logger = logging.getLogger(__name__)
 

@@ -2,16 +2,17 @@ from uuid import UUID
 
 from fastapi import BackgroundTasks, Request
 
+from dewline.accounts import editing
+from dewline.accounts.invitations import Invitation, invite_user, renew_invitation, send_invitations
+from dewline.accounts.validation import require_unused_email
 from dewline.auth.dependencies import CurrentAdmin, CurrentManager
+from dewline.auth.routing import create_router, set_replay_body
 from dewline.database import DatabaseSession
 from dewline.mail.sender import AppMailSender
 from dewline.pagination import Page
-from dewline.routing import create_router, set_replay_body
 from dewline.settings import AppSettings
-from dewline.users import editing, service
-from dewline.users.invitations import Invitation, invite_user, renew_invitation, send_invitations
+from dewline.users import service
 from dewline.users.schemas import InvitedUserRead, UserCreate, UserRead, UserUpdate
-from dewline.users.validation import require_unused_email
 
 router = create_router("users")
 

@@ -1,17 +1,18 @@
 from dewline.auth.dependencies import CurrentAdmin, CurrentUser
-from dewline.courses import service
-from dewline.courses.schemas import CITY_TIMEZONES, CourseRead, CourseUpdate
+from dewline.auth.routing import create_router
+from dewline.course_settings import service
+from dewline.course_settings.schemas import CITY_TIMEZONES, CourseRead, CourseUpdate
+from dewline.courses.service import load_boundary
 from dewline.database import DatabaseSession
 from dewline.media.service import get_course_media
 from dewline.pagination import Page
-from dewline.routing import create_router
 
 router = create_router("course")
 
 
 @router.get("/course")
 async def get_course(session: DatabaseSession, user: CurrentUser) -> CourseRead:
-    await service.load_boundary(session, course=user.course)
+    await load_boundary(session, course=user.course)
     return CourseRead.model_validate(user.course)
 
 
@@ -22,7 +23,7 @@ async def update_course(
     if body.logo_key:
         await get_course_media(session, course_id=admin.course_id, key=body.logo_key)
     service.update_course(course=admin.course, changes=body)
-    await service.load_boundary(session, course=admin.course)
+    await load_boundary(session, course=admin.course)
     return CourseRead.model_validate(admin.course)
 
 

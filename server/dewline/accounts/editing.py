@@ -5,28 +5,21 @@ from uuid import UUID
 from sqlalchemy import exists, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dewline.accounts.validation import require_unused_email, validate_shift
 from dewline.auth.one_time_tokens import delete_one_time_tokens
 from dewline.auth.revocation import revoke_sessions
-from dewline.courses.models import Course
+from dewline.courses.service import lock_course
 from dewline.errors import ConflictError
-from dewline.notifications.broadcast import broadcast_signal
-from dewline.notifications.streams import StreamSignal
+from dewline.push.broadcast import broadcast_signal
+from dewline.push.streams import StreamSignal
 from dewline.schemas import apply_changes
 from dewline.scoping import get_course_record
 from dewline.users.models import Role, User
 from dewline.users.schemas import UserUpdate
-from dewline.users.validation import require_unused_email, validate_shift
 
 
 class LastAdminError(ConflictError):
     code = "last_admin"
-
-
-async def lock_course(session: AsyncSession, *, course_id: UUID) -> None:
-    """Serialize user edits, so that two administrators cannot demote each other at once."""
-    await session.execute(
-        select(Course.id).where(Course.id == course_id).with_for_update(key_share=True)
-    )
 
 
 async def require_other_admin(session: AsyncSession, *, user: User) -> None:
@@ -45,6 +38,7 @@ async def require_other_admin(session: AsyncSession, *, user: User) -> None:
 async def update_user(
     session: AsyncSession, *, course_id: UUID, user_id: UUID, changes: UserUpdate
 ) -> User:
+    # Without the lock, two administrators could demote each other at once.
     await lock_course(session, course_id=course_id)
     user = await get_course_record(
         session, User, course_id=course_id, record_id=user_id, for_update=True

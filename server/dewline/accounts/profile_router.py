@@ -1,5 +1,5 @@
 from dewline.auth.dependencies import CurrentUser
-from dewline.routing import create_router
+from dewline.auth.routing import create_router
 from dewline.schemas import apply_changes
 from dewline.users.schemas import ProfileUpdate, UserRead
 

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dewline.accounts.validation import validate_shift
 from dewline.auth.mail_messages import build_invitation_message
 from dewline.auth.one_time_tokens import (
     INVITATION_LIFETIME,
@@ -18,7 +19,6 @@ from dewline.mail.sender import MailSender, send_or_log_failure
 from dewline.scoping import get_course_record
 from dewline.users.models import User
 from dewline.users.schemas import UserCreate
-from dewline.users.validation import validate_shift
 
 
 class InvitationNotPendingError(ConflictError):
