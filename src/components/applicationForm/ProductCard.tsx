@@ -29,7 +29,7 @@ import { IconTile } from '../common/IconTile';
 import { Input } from '../common/Input';
 import { FlexColumn, Row } from '../common/Row';
 import { TextLink } from '../common/TextLink';
-import { FieldError, FieldFrame, FieldRow } from '../forms/FieldFrame';
+import { FieldFrame, FieldRow } from '../forms/FieldFrame';
 import { NUMBER_INPUT_PROPS } from '../forms/TextField';
 import { CalculatedField } from './CalculatedField';
 import { RateUnitButton } from './RateUnitButton';
@@ -82,7 +82,7 @@ export function ProductCard({ name, product, context, action }: ProductCardProps
         {action}
       </Row>
       <FieldRow minFieldWidth={hasLongSymbol ? FIELD_WIDTHS.longSymbol : FIELD_WIDTHS.shortSymbol}>
-        <FieldFrame label={t('applications.fields.rate')}>
+        <FieldFrame label={t('applications.fields.rate')} error={rateError}>
           <Input
             {...NUMBER_INPUT_PROPS}
             aria-label={qualifyLabel(t('applications.fields.rate'))}
@@ -108,7 +108,6 @@ export function ProductCard({ name, product, context, action }: ProductCardProps
           calculatedText={formatAmountInput(calculatedTotal, rateUnit)}
         />
       </FieldRow>
-      {rateError ? <FieldError message={rateError} /> : null}
       {entry.total !== null && calculatedTotal !== null && (
         <TextLink
           label={t('applications.form.calculatedTotal', {
