@@ -14,6 +14,7 @@ import {
   sendReport,
   takePhoto,
 } from './support/issues';
+import { startTapCounter } from './support/taps';
 
 async function openMap(page: Page, role = 'crew') {
   const accounts = await createCourseWithGreen();
@@ -83,17 +84,14 @@ test('check 7: an issue reported offline with two photos reaches the map after r
 
 test('an issue with one photo takes five taps', async ({ page }) => {
   const { crew } = await openMap(page);
-  await page.evaluate(() => {
-    window.tapCount = 0;
-    window.addEventListener('pointerdown', () => window.tapCount++, true);
-  });
+  const getTapCount = await startTapCounter(page);
 
   await getButton(page, 'Report issue').click();
   await takePhoto(page);
   await sendReport(page);
 
   await waitForIssue(crew);
-  expect(await page.evaluate(() => window.tapCount)).toBe(5);
+  expect(getTapCount()).toBe(5);
 });
 
 test('the phone stores a 4000 × 3000 photo with EXIF orientation 6 upright at 1536 × 2048', async ({
