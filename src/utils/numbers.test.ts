@@ -16,6 +16,8 @@ describe('parseDecimal', () => {
     ['-2,25', -2.25],
     ['0,125', 0.125],
     ['1204,625', 1204.625],
+    ['0.125', 0.125],
+    ['1.1250', 1.125],
   ])('reads "%s" as %d', (text, expectedValue) => {
     expect(parseDecimal(text)).toBe(expectedValue);
   });
@@ -27,8 +29,8 @@ describe('parseDecimal', () => {
     },
   );
 
-  test('rejects a comma that could separate thousands', () => {
-    expect(parseDecimal('5,000')).toBeNull();
+  test.each(['5,000', '5.000', '12.500', '-1.125'])('rejects the ambiguous "%s"', (text) => {
+    expect(parseDecimal(text)).toBeNull();
   });
 });
 
@@ -46,6 +48,10 @@ describe('formatInputNumber', () => {
     [1204.6, '1204.6'],
   ])('formats %s as "%s"', (value, expectedText) => {
     expect(formatInputNumber(value)).toBe(expectedText);
+  });
+
+  test('adds a zero to a value that would be ambiguous', () => {
+    expect(formatInputNumber(1.125)).toBe('1.1250');
   });
 
   test('writes a tiny value without an exponent', () => {

@@ -1,5 +1,5 @@
 const DECIMAL_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
-const THOUSANDS_PATTERN = /^-?[1-9]\d{0,2},\d{3}$/;
+const THOUSANDS_PATTERN = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 /** More digits than anyone types, and fewer than a unit conversion's rounding error reaches. */
 const INPUT_SIGNIFICANT_DIGITS = 12;
 const EXACT_FRACTION_DIGITS = 8;
@@ -9,7 +9,7 @@ const INPUT_FORMAT = new Intl.NumberFormat('en-US', {
   maximumFractionDigits: EXACT_FRACTION_DIGITS,
 });
 
-/** "5,000" is five thousand to some users and five to others. */
+/** "5,000" and "5.000" are 5000 or 5 according to the user's country, whatever their language. */
 export function isAmbiguousDecimal(text: string): boolean {
   return THOUSANDS_PATTERN.test(text.trim());
 }
@@ -28,17 +28,23 @@ export function requireDecimal(text: string): number {
   return value;
 }
 
-/** Returns the text for an input field. Without fractionDigits, a value reads back as typed. */
-export function formatInputNumber(
-  value: number | null | undefined,
-  fractionDigits?: number,
-): string {
-  if (value === null || value === undefined) return '';
+/** Returns value with a decimal point, and without grouping or trailing zeros. */
+export function formatDecimal(value: number, fractionDigits?: number): string {
   const roundedText =
     fractionDigits === undefined
       ? value.toPrecision(INPUT_SIGNIFICANT_DIGITS)
       : value.toFixed(fractionDigits);
   return INPUT_FORMAT.format(Number(roundedText)).replace(/^-0$/, '0');
+}
+
+/** Returns text that parseDecimal accepts. Without fractionDigits, a value reads back as typed. */
+export function formatInputNumber(
+  value: number | null | undefined,
+  fractionDigits?: number,
+): string {
+  if (value === null || value === undefined) return '';
+  const text = formatDecimal(value, fractionDigits);
+  return isAmbiguousDecimal(text) ? `${text}0` : text;
 }
 
 export function roundNumber(value: number, fractionDigits: number): number {

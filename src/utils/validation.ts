@@ -1,7 +1,7 @@
 import { string, type StringSchema } from 'yup';
 
 import { i18n } from '../i18n';
-import { formatInputNumber, isAmbiguousDecimal, parseDecimal } from './numbers';
+import { formatDecimal, isAmbiguousDecimal, parseDecimal } from './numbers';
 import { convertToDisplay, convertToStored, type DisplayUnit } from './units';
 
 /** The API's limits on text, in characters. */
@@ -17,16 +17,16 @@ interface DecimalLimits {
 }
 
 function formatLimit(limit: number, unit: DisplayUnit | undefined): string {
-  if (!unit) return formatInputNumber(limit);
-  return `${formatInputNumber(convertToDisplay(limit, unit), unit.fractionDigits + 1)} ${unit.symbol}`;
+  if (!unit) return formatDecimal(limit);
+  return `${formatDecimal(convertToDisplay(limit, unit), unit.fractionDigits + 1)} ${unit.symbol}`;
 }
 
 export function findDecimalError(text: string, limits: DecimalLimits): string | null {
   const { minimum = 0, maximum, isPositive, isInteger, unit } = limits;
   if (isAmbiguousDecimal(text)) {
     return i18n.t('validation.ambiguousNumber', {
-      whole: text.replace(',', ''),
-      decimal: `${text}0`,
+      whole: text.trim().replace(/[.,]/, ''),
+      decimal: `${text.trim()}0`,
     });
   }
   const typedValue = parseDecimal(text);

@@ -73,6 +73,15 @@ describe('an unlocked record', () => {
     expect(listSentBodies(UPDATE_ROUTE)).toEqual([{ tempC: 18 }]);
   });
 
+  test('can be edited when its rate has three decimals', async () => {
+    await openEditForm(course.addRecord({ rate: 1.125 }));
+
+    await fillField('Air', '18');
+    await pressButton('Save changes');
+
+    expect(listSentBodies(UPDATE_ROUTE)).toEqual([{ tempC: 18 }]);
+  });
+
   test('needs a reason from a manager who did not log it', async () => {
     await openEditForm(course.addRecord(), 'manager');
 

@@ -114,6 +114,18 @@ describe('validation', () => {
     expect(screen.getByText('Add the product that you applied.')).toBeVisible();
   });
 
+  test.each([
+    ['5,000', 'Type 5000 for thousands, or 5,0000 for decimals.'],
+    ['5.000', 'Type 5000 for thousands, or 5.0000 for decimals.'],
+  ])('rejects the ambiguous area "%s"', async (text, expectedMessage) => {
+    await course.startApplication('8');
+
+    await fillField('Area treated', text);
+
+    expect(await saveApplication()).toEqual([]);
+    expect(screen.getByText(expectedMessage)).toBeVisible();
+  });
+
   test('refuses a group together with one of its members', async () => {
     await course.startApplication('8');
     await openPicker('Areas');

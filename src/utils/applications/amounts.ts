@@ -1,7 +1,7 @@
 /** An amount is a quantity of product, stored in litres or kilograms. */
 
 import type { RateUnit } from '../../types/api';
-import { formatInputNumber } from '../numbers';
+import { formatInputNumber, removeFloatError } from '../numbers';
 import { convertFromRatePerHa, getRateUnitSymbol } from '../products/rateUnits';
 import type { QuantityFormatter } from '../quantityFormatter';
 import { convertToDisplay, getDisplayUnit, type DisplayUnit } from '../units';
@@ -47,8 +47,8 @@ export function formatMaximumRate(
 ): string {
   const rate = convertFromRatePerHa(maxRatePerHa, rateUnit);
   const scale = 10 ** countFractionDigits(rate);
-  // formatInputNumber removes the conversion's error, which would turn 700 into 699.9.
-  return formatRate(Math.floor(Number(formatInputNumber(rate * scale))) / scale, rateUnit, format);
+  // The conversion's rounding error would turn 700 into 699.9.
+  return formatRate(Math.floor(removeFloatError(rate * scale)) / scale, rateUnit, format);
 }
 
 function formatInUnit(amount: number, unit: DisplayUnit, format: QuantityFormatter): string {

@@ -8,7 +8,7 @@ import type {
   TankProduct,
 } from '../../types/api';
 import { getLocalDate, getLocalTime, MS_PER_HOUR, type Instant } from '../dates';
-import { formatInputNumber } from '../numbers';
+import { formatDecimal, formatInputNumber } from '../numbers';
 import type { QuantityFormatter } from '../quantityFormatter';
 import { M2_PER_HECTARE } from '../units';
 import { formatAmountInput } from './amounts';
@@ -47,7 +47,7 @@ type EquipmentValues = Pick<
 >;
 
 function isSameNumber(first: number, second: number): boolean {
-  return formatInputNumber(first) === formatInputNumber(second);
+  return formatDecimal(first) === formatDecimal(second);
 }
 
 export function formatWaterRateInput(

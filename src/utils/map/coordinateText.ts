@@ -1,5 +1,5 @@
 import type { Coordinates } from '../../adapters/location';
-import { formatInputNumber } from '../numbers';
+import { formatDecimal } from '../numbers';
 
 /** About 10 cm. */
 const FRACTION_DIGITS = 6;
@@ -51,5 +51,5 @@ export function parseCoordinates(text: string): Coordinates | null {
 
 /** "41.3243, -73.8921" */
 export function formatCoordinates({ lat, lon }: Coordinates): string {
-  return `${formatInputNumber(lat, FRACTION_DIGITS)}, ${formatInputNumber(lon, FRACTION_DIGITS)}`;
+  return `${formatDecimal(lat, FRACTION_DIGITS)}, ${formatDecimal(lon, FRACTION_DIGITS)}`;
 }
