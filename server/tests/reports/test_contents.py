@@ -48,3 +48,17 @@ def test_uses_the_language_of_its_author(factory, course, crew):
     create_published_task(manager, crew, date="2026-05-12")
 
     assert read_csv_rows(manager, "jobBoard")[0]["Tarea"] == "Cortar greens"
+
+
+def test_job_board_marks_a_second_row_as_continued(manager, crew):
+    for _ in range(4):
+        create_published_task(manager, crew, date="2026-05-12")
+
+    assert "Maria Garcia (continued) 06:00" in read_pdf_text(manager, "jobBoard")
+
+
+def test_job_board_capitalizes_a_spanish_date(factory, course, crew):
+    manager = factory.create_user(course, role="manager", language="es")
+    create_published_task(manager, crew, date="2026-05-12")
+
+    assert "Martes, 12 de mayo de 2026" in read_pdf_text(manager, "jobBoard")

@@ -1,10 +1,10 @@
 from dataclasses import replace
 
 import pytest
-from reportlab.lib.colors import HexColor
+from reportlab.lib.colors import HexColor, white
 
 from dewline.reports.catalog import DEFINITIONS
-from dewline.reports.pdf.style import calculate_contrast, choose_text_color
+from dewline.reports.pdf.style import build_tint, calculate_contrast, choose_text_color
 from dewline.reports.schemas import ReportType
 from tests.support.issues import create_issue
 from tests.support.media import upload_image
@@ -116,3 +116,8 @@ def test_the_title_is_legible_on_any_brand_color(brand_color):
     background = HexColor(brand_color)
 
     assert calculate_contrast(choose_text_color(background), background) >= 4.5
+
+
+@pytest.mark.parametrize("brand_color", ["#FFFFFF", "#F6EFC8", "#D4A72C", "#0F6B4A"])
+def test_table_header_is_visible_on_white_paper(brand_color):
+    assert calculate_contrast(build_tint(HexColor(brand_color)), white) >= 1.1

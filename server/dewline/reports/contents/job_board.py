@@ -57,15 +57,15 @@ def select_rows(user: User, report_filter: ReportFilter) -> RowStatement:
     return statement
 
 
-def describe_cut(task: Task, formatter: ReportFormatter) -> str:
+def describe_cut(task: Task, formatter: ReportFormatter) -> tuple[str, str | None]:
+    """Return two lines: the direction with the height, and the clean-up pass."""
     texts = []
     if task.cut_direction:
         texts.append(formatter.get_text("cutDirection", hours=CLOCK_LINES[task.cut_direction]))
     if task.cut_height_mm:
         texts.append(formatter.format_quantity(task.cut_height_mm, "height"))
-    if task.cleanup_pass:
-        texts.append(formatter.get_text(f"cleanup.{task.cleanup_pass}"))
-    return join_texts(*texts)
+    cleanup = formatter.get_text(f"cleanup.{task.cleanup_pass}") if task.cleanup_pass else None
+    return join_texts(*texts), cleanup
 
 
 def list_csv_columns(formatter: ReportFormatter) -> CsvColumns:
@@ -78,7 +78,7 @@ def list_csv_columns(formatter: ReportFormatter) -> CsvColumns:
         get_text("task"): lambda row: formatter.translate_task_type(row.Task.type),
         get_text("area"): lambda row: row.area_name,
         get_text("machine"): lambda row: row.machine_name,
-        get_text("cut"): lambda row: describe_cut(row.Task, formatter),
+        get_text("cut"): lambda row: join_texts(*describe_cut(row.Task, formatter)),
         get_text("notes"): lambda row: row.Task.notes,
     }
 
@@ -88,7 +88,7 @@ def build_task_cell(row: ReportRow, formatter: ReportFormatter) -> Cell:
     return (
         f"{formatter.format_clock_time(task.start)} {formatter.translate_task_type(task.type)}",
         join_texts(row.area_name, row.machine_name),
-        describe_cut(task, formatter),
+        *describe_cut(task, formatter),
         task.notes,
     )
 
@@ -103,9 +103,11 @@ def build_day_table(plan: Plan, rows: Sequence[ReportRow], formatter: ReportForm
     for (_, name), cells in cells_by_person.items():
         for index in range(0, len(cells), TASKS_PER_ROW):
             row_cells = cells[index : index + TASKS_PER_ROW]
-            table_rows.append([name, *row_cells, *[None] * (TASKS_PER_ROW - len(row_cells))])
+            label = formatter.get_text("continued", name=name) if index else name
+            table_rows.append([label, *row_cells, *[None] * (TASKS_PER_ROW - len(row_cells))])
     draft_mark = formatter.get_text("draft") if plan.status == PlanStatus.DRAFT else None
-    title = join_texts(formatter.format_date(plan.date, "full"), draft_mark)
+    full_date = formatter.format_date(plan.date, "full")
+    title = join_texts(full_date[0].upper() + full_date[1:], draft_mark)
     return Table(
         title, COLUMNS, table_rows, note=plan.notice, font_size=FONT_SIZE, starts_page=True
     )

@@ -30,8 +30,8 @@ MACHINE_COLUMNS = [
 LOG_COLUMNS = [
     Column(("date",), 2),
     Column(("machine",), 3, is_bold=True),
-    Column(("person",), 2.6),
-    Column(("task",), 3.4),
+    Column(("person",), 3.2),
+    Column(("task",), 2.8),
     Column(("hourMeter",), 2.8, is_right_aligned=True),
     Column(("timeUsed",), 2.2, is_right_aligned=True),
 ]

@@ -72,12 +72,12 @@ class PageWriter:
     def free_height(self) -> float:
         return self.top - CONTENT_BOTTOM
 
-    def draw_logo(self, path: Path) -> float:
+    def draw_logo(self, path: Path, middle: float) -> float:
         """Draw the logo on a white plate, and return the plate's width."""
         with Image.open(path) as logo:
             logo.thumbnail((LOGO_EDGE_PX, LOGO_EDGE_PX))
             width = LOGO_SIZE * min(max(logo.width / logo.height, 1), MAX_LOGO_ASPECT_RATIO)
-            bottom = self.page_height - GAP - LOGO_SIZE
+            bottom = middle - LOGO_SIZE / 2
             self.canvas.setFillColor(white)
             self.canvas.roundRect(MARGIN, bottom, width, LOGO_SIZE, 8, stroke=0, fill=1)
             self.canvas.drawImage(
@@ -113,7 +113,7 @@ class PageWriter:
 
         self.draw_band(self.page_height - band_height)
         title_x = MARGIN + (
-            self.draw_logo(letterhead.logo_path) + GAP if letterhead.logo_path else 0
+            self.draw_logo(letterhead.logo_path, middle) + GAP if letterhead.logo_path else 0
         )
         draw_lines(self.canvas, title_lines, x=title_x, top=middle + title_height / 2)
         draw_lines(

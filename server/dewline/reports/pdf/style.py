@@ -19,6 +19,8 @@ TEXT_COLOR = HexColor("#12201A")
 SECONDARY_COLOR = HexColor("#4C5D55")
 RULE_COLOR = HexColor("#DCE4DF")
 TINT_STRENGTH = 0.14
+# The tint of a colour with less contrast on white than this is invisible on paper.
+MIN_TINTED_COLOR_CONTRAST = 2
 
 
 @cache
@@ -47,6 +49,8 @@ def choose_text_color(background: Color) -> Color:
 
 
 def build_tint(color: Color) -> Color:
+    if calculate_contrast(color, white) < MIN_TINTED_COLOR_CONTRAST:
+        return RULE_COLOR
     return Whiter(color, TINT_STRENGTH)
 
 
