@@ -1,1 +1,5 @@
-export type PdfViewProps = object;
+export interface PdfViewProps {
+  /** A file on this phone. */
+  uri: string;
+  onError: (error: unknown) => void;
+}

@@ -1,5 +1,5 @@
 /** A report is printed, so its colours do not change with the theme. */
-export const reportColors = { paper: '#FFFFFF', ink: '#12201A', rule: '#DCE4DF' };
+export const reportColors = { paper: '#FFFFFF', ink: '#000000', rule: '#DCE4DF' };
 
 export const brandColorPresets = [
   { name: 'green', color: '#0F6B4A' },

@@ -8,13 +8,12 @@ import { useToday } from '../../hooks/common/useNow';
 import type { MediaReference } from '../../hooks/media/useMediaSource';
 import { radii, spacing } from '../../theme/metrics';
 import { reportColors } from '../../theme/reportColors';
-import { selectTextColor } from '../../utils/course/brandColor';
+import { selectTableHeaderColor, selectTextColor } from '../../utils/brandColor';
 import { AppText } from '../common/AppText';
 import { FlexColumn, Row } from '../common/Row';
 import { MediaImage } from '../media/MediaImage';
 
 const COLUMN_WIDTHS = [2, 4, 3, 2, 3];
-const TABLE_HEADER_ALPHA = '1F';
 
 function SampleTableRow({ color, backgroundColor }: { color: string; backgroundColor?: string }) {
   return (
@@ -29,9 +28,9 @@ function SampleTableRow({ color, backgroundColor }: { color: string; backgroundC
 /** The top of a PDF report's first page. */
 export function ReportPreview({ color, logo }: { color: string; logo: MediaReference | null }) {
   const { t } = useTranslation();
-  const { name } = useCourse();
+  const { name, address } = useCourse();
   const boxShadow = useTheme().shadows.floating;
-  const month = useFormat().formatDate(useToday(), 'month');
+  const period = useFormat().formatDate(useToday(), 'withYear');
   const textStyle = { color: selectTextColor(color) };
   return (
     <View accessible aria-label={t('branding.preview')} style={[styles.page, { boxShadow }]}>
@@ -47,18 +46,23 @@ export function ReportPreview({ color, logo }: { color: string; logo: MediaRefer
               {t('branding.sampleTitle')}
             </AppText>
             <AppText variant="caption" style={textStyle}>
-              {month}
+              {period}
             </AppText>
           </View>
           <FlexColumn>
-            <AppText variant="badge" numberOfLines={3} style={[textStyle, styles.courseName]}>
+            <AppText variant="badge" numberOfLines={3} style={[textStyle, styles.courseText]}>
               {name}
             </AppText>
+            {address !== '' && (
+              <AppText variant="caption" numberOfLines={3} style={[textStyle, styles.courseText]}>
+                {address}
+              </AppText>
+            )}
           </FlexColumn>
         </View>
       </Row>
       <View style={styles.table}>
-        <SampleTableRow color={color} backgroundColor={color + TABLE_HEADER_ALPHA} />
+        <SampleTableRow color={reportColors.ink} backgroundColor={selectTableHeaderColor(color)} />
         <SampleTableRow color={reportColors.rule} />
         <SampleTableRow color={reportColors.rule} />
       </View>
@@ -76,10 +80,10 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.gap, paddingVertical: spacing.card },
   titles: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   reportTitle: { maxWidth: '55%' },
-  courseName: { textAlign: 'right' },
+  courseText: { textAlign: 'right' },
   logoPlate: {
     padding: spacing.tight,
-    borderRadius: radii.input,
+    borderRadius: spacing.small,
     backgroundColor: reportColors.paper,
   },
   logo: { width: 44, height: 44 },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
 import type { PlanScope } from '../../types/api';
+import { REPORT_ICONS } from '../../utils/reports';
 import { ActionSheet, type SheetAction } from '../common/ActionSheet';
 
 export type PlanSheetName = 'menu' | 'copy' | 'carryOver' | 'delay';
@@ -44,6 +45,11 @@ export function PlanMenu({ scope, date, onOpenSheet, ...sheetProps }: PlanMenuPr
       icon: 'calendar-arrow-right',
       label: t('carryOver.title'),
       onPress: () => onOpenSheet('carryOver'),
+    },
+    {
+      icon: REPORT_ICONS.jobBoard,
+      label: t('reports.shareJobBoard'),
+      onPress: () => navigation.navigate('ReportPdf', { type: 'jobBoard', from: date, to: date }),
     },
   ];
   const listActions: SheetAction[] = [

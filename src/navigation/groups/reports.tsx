@@ -1,8 +1,18 @@
-import type { QueryParams } from '../../types/apiRoutes';
-import type { ScreenGroups } from '../stack';
+import { ReportPdfScreen } from '../../screens/manager/ReportPdfScreen';
+import { ReportsScreen } from '../../screens/manager/ReportsScreen';
+import type { ReportFilter } from '../../services/reports';
+import { Stack, type ScreenGroups } from '../stack';
 
 export type ReportsRoutes = {
-  Reports: Partial<QueryParams<'GET /reports/readiness'>> | undefined;
+  Reports: Partial<ReportFilter> | undefined;
+  ReportPdf: ReportFilter;
 };
 
-export const reportsScreens: ScreenGroups = {};
+export const reportsScreens: ScreenGroups = {
+  manager: (
+    <>
+      <Stack.Screen name="Reports" component={ReportsScreen} />
+      <Stack.Screen name="ReportPdf" component={ReportPdfScreen} />
+    </>
+  ),
+};

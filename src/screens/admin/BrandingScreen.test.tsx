@@ -42,7 +42,7 @@ test('refuses text that is not a colour code', async () => {
 
 test.each([
   ['Navy', '#FFFFFF'],
-  ['Gold', '#12201A'],
+  ['Gold', '#000000'],
 ])('previews the header text on %s in %s', async (presetName, expectedColor) => {
   await openBranding();
 

@@ -1,5 +1,9 @@
 import { reportColors } from '../../theme/reportColors';
 
+/** 14 %, as a hexadecimal alpha channel. */
+const TINT_ALPHA = '24';
+const MIN_TINTED_COLOR_CONTRAST = 2;
+
 /** Returns six hexadecimal digits in upper case after a number sign, or null for other text. */
 export function parseHexColor(text: string): string | null {
   const digits = /^#?([0-9a-f]{6})$/i.exec(text.trim())?.[1];
@@ -20,10 +24,17 @@ export function calculateContrast(first: string, second: string): number {
   return Math.max(...luminances) / Math.min(...luminances);
 }
 
-/** Returns white or near-black, whichever is more legible on backgroundColor. */
+/** Returns white or black, whichever has more contrast on backgroundColor, as the PDF does. */
 export function selectTextColor(backgroundColor: string): string {
   const { paper, ink } = reportColors;
   return calculateContrast(backgroundColor, paper) >= calculateContrast(backgroundColor, ink)
     ? paper
     : ink;
+}
+
+/** Returns the fill of the PDF's table headers: a tint of brandColor, or grey for a pale one. */
+export function selectTableHeaderColor(brandColor: string): string {
+  return calculateContrast(brandColor, reportColors.paper) < MIN_TINTED_COLOR_CONTRAST
+    ? reportColors.rule
+    : brandColor + TINT_ALPHA;
 }
