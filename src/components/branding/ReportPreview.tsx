@@ -8,7 +8,7 @@ import { useToday } from '../../hooks/common/useNow';
 import type { MediaReference } from '../../hooks/media/useMediaSource';
 import { radii, spacing } from '../../theme/metrics';
 import { reportColors } from '../../theme/reportColors';
-import { selectTableHeaderColor, selectTextColor } from '../../utils/brandColor';
+import { selectTableHeaderColor, selectTextColor } from '../../utils/course/brandColor';
 import { AppText } from '../common/AppText';
 import { FlexColumn, Row } from '../common/Row';
 import { MediaImage } from '../media/MediaImage';

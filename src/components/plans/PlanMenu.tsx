@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
 import type { PlanScope } from '../../types/api';
-import { REPORT_ICONS } from '../../utils/reports';
+import { REPORT_ICONS } from '../../utils/reports/reports';
 import { ActionSheet, type SheetAction } from '../common/ActionSheet';
 
 export type PlanSheetName = 'menu' | 'copy' | 'carryOver' | 'delay';

@@ -15,7 +15,7 @@ import { useUnsentWrites } from '../../hooks/sync/useUnsentWrites';
 import { describeError } from '../../i18n/errorMessages';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
-import { REPORT_ICONS } from '../../utils/reports';
+import { REPORT_ICONS } from '../../utils/reports/reports';
 
 export function ReportPdfScreen({ route }: StackScreenProps<'ReportPdf'>) {
   const { t } = useTranslation();

@@ -19,7 +19,7 @@ import { useReportReadiness } from '../../hooks/reports/useReportReadiness';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { ReportFilter } from '../../services/reports';
 import type { ReportFormat, ReportType } from '../../types/api';
-import { exceedsRowLimit, REPORT_ICONS } from '../../utils/reports';
+import { exceedsRowLimit, REPORT_ICONS } from '../../utils/reports/reports';
 
 /** The job board opens from the Plan Editor instead. */
 const REPORT_TYPES: ReportType[] = [

@@ -1,5 +1,5 @@
-import type { IconName } from '../components/common/Icon';
-import type { ReportFormat, ReportReadiness, ReportType } from '../types/api';
+import type { IconName } from '../../components/common/Icon';
+import type { ReportFormat, ReportReadiness, ReportType } from '../../types/api';
 
 export const REPORT_ICONS: Record<ReportType, IconName> = {
   sprayRegister: 'spray',
