@@ -1,8 +1,6 @@
 import type { ReportFormat, ReportReadiness } from '../types/api';
-import type { QueryParams } from '../types/apiRoutes';
+import type { ReportFilter } from '../utils/reports/reports';
 import type { ApiClient } from './apiClient';
-
-export type ReportFilter = QueryParams<'GET /reports/readiness'>;
 
 export function fetchReportReadiness(
   api: ApiClient,

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
-import type { ReportFilter } from '../../services/reports';
 import type { ReportFormat, ReportReadiness } from '../../types/api';
-import { exceedsRowLimit } from '../../utils/reports/reports';
+import { exceedsRowLimit, type ReportFilter } from '../../utils/reports/reports';
 import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';
 import { IncompleteRecordList } from './IncompleteRecordList';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useErrorToast } from '../../hooks/common/useErrorToast';
 import { useFileSharing, useReportDownload } from '../../hooks/reports/useReportFile';
-import type { ReportFilter } from '../../services/reports';
 import type { ReportFormat } from '../../types/api';
+import type { ReportFilter } from '../../utils/reports/reports';
 import { Button } from '../common/Button';
 
 interface ReportActionsProps {

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
-import type { ReportFilter } from '../../services/reports';
 import { spacing } from '../../theme/metrics';
 import type { ReportReadiness } from '../../types/api';
-import { REPORT_ICONS } from '../../utils/reports/reports';
+import { REPORT_ICONS, type ReportFilter } from '../../utils/reports/reports';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';

@@ -3,8 +3,9 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { LocalFile } from '../../adapters/files';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useApi } from '../../context/SessionContext';
-import { downloadReport, type ReportFilter } from '../../services/reports';
+import { downloadReport } from '../../services/reports';
 import type { ReportFormat } from '../../types/api';
+import type { ReportFilter } from '../../utils/reports/reports';
 import { useErrorToast } from '../common/useErrorToast';
 
 const MIME_TYPES: Record<ReportFormat, string> = { pdf: 'application/pdf', csv: 'text/csv' };

@@ -1,6 +1,7 @@
 import { useApi } from '../../context/SessionContext';
-import { fetchReportReadiness, type ReportFilter } from '../../services/reports';
+import { fetchReportReadiness } from '../../services/reports';
 import type { ReportReadiness } from '../../types/api';
+import type { ReportFilter } from '../../utils/reports/reports';
 import { useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
 
 const EMPTY_READINESS: ReportReadiness = {

@@ -1,6 +1,6 @@
 import { ReportPdfScreen } from '../../screens/manager/ReportPdfScreen';
 import { ReportsScreen } from '../../screens/manager/ReportsScreen';
-import type { ReportFilter } from '../../services/reports';
+import type { ReportFilter } from '../../utils/reports/reports';
 import { Stack, type ScreenGroups } from '../stack';
 
 export type ReportsRoutes = {

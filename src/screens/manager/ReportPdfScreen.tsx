@@ -70,14 +70,16 @@ export function ReportPdfScreen({ route }: StackScreenProps<'ReportPdf'>) {
         )
       }
     >
-      <View style={styles.banner}>
-        <UnsentWritesBanner />
-      </View>
+      {hasPendingWrites && (
+        <View style={styles.banner}>
+          <UnsentWritesBanner />
+        </View>
+      )}
       {renderContent()}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.margin, paddingBottom: spacing.small },
+  banner: { paddingHorizontal: spacing.margin, paddingVertical: spacing.gap },
 });

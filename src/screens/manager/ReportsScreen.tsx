@@ -17,9 +17,8 @@ import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { usePeriod } from '../../hooks/records/usePeriod';
 import { useReportReadiness } from '../../hooks/reports/useReportReadiness';
 import type { StackScreenProps } from '../../navigation/routes';
-import type { ReportFilter } from '../../services/reports';
 import type { ReportFormat, ReportType } from '../../types/api';
-import { exceedsRowLimit, REPORT_ICONS } from '../../utils/reports/reports';
+import { exceedsRowLimit, REPORT_ICONS, type ReportFilter } from '../../utils/reports/reports';
 
 /** The job board opens from the Plan Editor instead. */
 const REPORT_TYPES: ReportType[] = [

@@ -1,5 +1,8 @@
 import type { IconName } from '../../components/common/Icon';
 import type { ReportFormat, ReportReadiness, ReportType } from '../../types/api';
+import type { QueryParams } from '../../types/apiRoutes';
+
+export type ReportFilter = QueryParams<'GET /reports/readiness'>;
 
 export const REPORT_ICONS: Record<ReportType, IconName> = {
   sprayRegister: 'spray',
