@@ -13,6 +13,7 @@ import { NotificationHost } from '../components/notifications/NotificationHost';
 import { AccountProvider, useCurrentUser } from '../context/AccountContext';
 import { useAuthentication } from '../context/SessionContext';
 import { useTheme } from '../context/ThemeContext';
+import { useOfflinePrefetch } from '../hooks/offline/useOfflinePrefetch';
 import type { Theme } from '../theme/colors';
 import { AdminNavigator } from './AdminNavigator';
 import { AuthNavigator } from './AuthNavigator';
@@ -32,6 +33,7 @@ function buildNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
 }
 
 function RoleNavigator() {
+  useOfflinePrefetch();
   const Navigator = ROLE_NAVIGATORS[useCurrentUser().role];
   return <Navigator />;
 }

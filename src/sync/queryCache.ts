@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -8,14 +8,25 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import { ApiError } from '../utils/apiError';
+import { MS_PER_DAY, MS_PER_HOUR } from '../utils/dates';
 import { logError } from '../utils/logError';
 import { isReferenceData } from './queryRefresh';
 
 export const QUERY_CACHE_KEY = 'query-cache';
 /** Change this when a cached response changes shape; the cache is then fetched anew. */
 const CACHE_FORMAT_VERSION = '1';
-const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
+const CACHE_LIFETIME_MS = 14 * MS_PER_DAY;
 const STALE_TIME_MS = 30_000;
+/** Resources that change a few times a season. Each launch and pull to refresh refetches them too. */
+const RARELY_CHANGED_RESOURCES = [
+  'areas',
+  'certificate-holders',
+  'measurement-targets',
+  'products',
+  'task-templates',
+  'users',
+];
+export const RARELY_CHANGED_STALE_TIME_MS = MS_PER_HOUR;
 /** Android reads at most 2 MB per value and stores 6 MB in all; the rest is for the queue. */
 const MAX_CACHE_CHARACTERS = 1_700_000;
 /** No single query may crowd out the day's tasks. */
@@ -61,13 +72,17 @@ export function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+export function isRarelyChanged(queryKey: QueryKey): boolean {
+  return RARELY_CHANGED_RESOURCES.includes(String(queryKey[0]));
+}
+
 export interface QueryCache {
   queryClient: QueryClient;
   closeCache: () => void;
   deleteCache: () => Promise<void>;
 }
 
-export async function openQueryCache(userId: string): Promise<QueryCache> {
+function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
@@ -79,6 +94,20 @@ export async function openQueryCache(userId: string): Promise<QueryCache> {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  const isRefetchDue = (query: Query): boolean => query.isStaleByTime(RARELY_CHANGED_STALE_TIME_MS);
+  for (const resourceName of RARELY_CHANGED_RESOURCES) {
+    queryClient.setQueryDefaults([resourceName], {
+      refetchOnWindowFocus: isRefetchDue,
+      refetchOnReconnect: isRefetchDue,
+      // Most screens read the areas, whose polygons are the API's largest response.
+      refetchOnMount: resourceName === 'areas' ? isRefetchDue : true,
+    });
+  }
+  return queryClient;
+}
+
+export async function openQueryCache(userId: string): Promise<QueryCache> {
+  const queryClient = createQueryClient();
   const persister = createAsyncStoragePersister({
     storage: AsyncStorage,
     key: QUERY_CACHE_KEY,

@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 
 import { useCourse } from '../../context/AccountContext';
 import { useApi } from '../../context/SessionContext';
+import type { ApiClient } from '../../services/apiClient';
 import { fetchApplicationRecord, fetchApplicationRecords } from '../../services/applications';
 import type { QueuedWrite } from '../../sync/writes';
 import type { ApplicationRecordRead } from '../../types/api';
@@ -11,7 +12,7 @@ import { getLocalDate } from '../../utils/dates';
 import { matchesRecordFilter } from '../../utils/recordFilters';
 import { useAreas } from '../areas/useAreas';
 import { useQueuedWrites } from '../sync/useQueuedWrites';
-import { useSyncedPages, type SyncedPages } from '../sync/useSyncedPages';
+import { useSyncedPages, type PagesDefinition, type SyncedPages } from '../sync/useSyncedPages';
 import {
   NO_ITEMS,
   useDataWithWrites,
@@ -34,6 +35,16 @@ function useApplyWrite(): ApplyWrite<ApplicationRecordRead[]> {
   );
 }
 
+export function buildApplicationRecordsQuery(
+  api: ApiClient,
+  filters: ApplicationFilters,
+): PagesDefinition<ApplicationRecordRead> {
+  return {
+    queryKey: ['application-records', 'list', filters],
+    fetchPage: (cursor) => fetchApplicationRecords(api, { ...filters, cursor }),
+  };
+}
+
 /** Returns the latest copy of each matching record, newest first. Crew get only their own. */
 export function useApplicationRecords(
   filters: ApplicationFilters = {},
@@ -41,8 +52,7 @@ export function useApplicationRecords(
   const api = useApi();
   const { timezone } = useCourse();
   const pages = useSyncedPages({
-    queryKey: ['application-records', 'list', filters],
-    fetchPage: (cursor) => fetchApplicationRecords(api, { ...filters, cursor }),
+    ...buildApplicationRecordsQuery(api, filters),
     applyWrite: useApplyWrite(),
   });
 

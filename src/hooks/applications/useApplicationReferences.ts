@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useCurrentUser } from '../../context/AccountContext';
 import { useApi } from '../../context/SessionContext';
+import type { ApiClient } from '../../services/apiClient';
 import { fetchCertificateHolders } from '../../services/applications';
 import type { CertificateHolderRead } from '../../types/api';
 import type { ApplicationReferences } from '../../utils/applications/recordChanges';
@@ -9,7 +10,13 @@ import { indexById } from '../../utils/records';
 import { useAreas } from '../areas/useAreas';
 import { useMachines } from '../machines/useMachines';
 import { useProducts } from '../products/useProducts';
-import { NO_ITEMS, useSyncedQuery } from '../sync/useSyncedQuery';
+import { NO_ITEMS, useSyncedQuery, type QueryDefinition } from '../sync/useSyncedQuery';
+
+export function buildCertificateHoldersQuery(
+  api: ApiClient,
+): QueryDefinition<CertificateHolderRead[]> {
+  return { queryKey: ['certificate-holders'], queryFn: () => fetchCertificateHolders(api) };
+}
 
 export function useApplicationReferences(): ApplicationReferences {
   const api = useApi();
@@ -18,8 +25,7 @@ export function useApplicationReferences(): ApplicationReferences {
   const areas = useAreas().data;
   const machines = useMachines().data;
   const supervisors = useSyncedQuery<CertificateHolderRead[]>({
-    queryKey: ['certificate-holders'],
-    queryFn: () => fetchCertificateHolders(api),
+    ...buildCertificateHoldersQuery(api),
     fallbackData: NO_ITEMS,
   }).data;
   return useMemo(

@@ -1,6 +1,7 @@
 import { useCallback, useMemo } from 'react';
 
 import { useApi } from '../../context/SessionContext';
+import type { ApiClient } from '../../services/apiClient';
 import { fetchRestrictions } from '../../services/applications';
 import { isUnsent, type QueuedWrite } from '../../sync/writes';
 import {
@@ -11,7 +12,16 @@ import {
 import { useAreas } from '../areas/useAreas';
 import { useNow } from '../common/useNow';
 import { useProducts } from '../products/useProducts';
-import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
+import {
+  NO_ITEMS,
+  useSyncedQuery,
+  type QueryDefinition,
+  type SyncedQuery,
+} from '../sync/useSyncedQuery';
+
+export function buildRestrictionsQuery(api: ApiClient): QueryDefinition<Restriction[]> {
+  return { queryKey: ['restrictions'], queryFn: () => fetchRestrictions(api) };
+}
 
 /**
  * Returns the re-entry restrictions that have not ended, including those of queued tank mixes.
@@ -39,8 +49,7 @@ export function useRestrictions(): SyncedQuery<Restriction[]> {
     [areas, products],
   );
   const query = useSyncedQuery<Restriction[]>({
-    queryKey: ['restrictions'],
-    queryFn: () => fetchRestrictions(api),
+    ...buildRestrictionsQuery(api),
     fallbackData: NO_ITEMS,
     applyWrite,
   });

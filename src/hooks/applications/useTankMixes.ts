@@ -1,21 +1,30 @@
 import { useApi } from '../../context/SessionContext';
+import type { ApiClient } from '../../services/apiClient';
 import { fetchRecentTankMixes, fetchTankMix } from '../../services/applications';
 import type { QueuedWrite } from '../../sync/writes';
 import type { RecentTank } from '../../utils/applications/initialValues';
 import { insertRecord } from '../../utils/records';
-import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
+import {
+  NO_ITEMS,
+  useSyncedQuery,
+  type QueryDefinition,
+  type SyncedQuery,
+} from '../sync/useSyncedQuery';
 
 function applyTankMixWrite(tanks: RecentTank[], write: QueuedWrite): RecentTank[] {
   if (write.route !== 'POST /tank-mixes' || write.rejection) return tanks;
   return insertRecord(tanks, { ...write.body, id: write.recordId });
 }
 
+export function buildRecentTankMixesQuery(api: ApiClient): QueryDefinition<RecentTank[]> {
+  return { queryKey: ['tank-mixes', 'recent'], queryFn: () => fetchRecentTankMixes(api) };
+}
+
 /** Returns the latest tank mixes, newest first. Crew get only their own. */
 export function useRecentTankMixes(): SyncedQuery<RecentTank[]> {
   const api = useApi();
   return useSyncedQuery<RecentTank[]>({
-    queryKey: ['tank-mixes', 'recent'],
-    queryFn: () => fetchRecentTankMixes(api),
+    ...buildRecentTankMixesQuery(api),
     fallbackData: NO_ITEMS,
     applyWrite: applyTankMixWrite,
   });

@@ -1,12 +1,18 @@
 import { area as calculateSizeM2 } from '@turf/area';
 
 import { useApi } from '../../context/SessionContext';
+import type { ApiClient } from '../../services/apiClient';
 import { fetchAreas } from '../../services/areas';
 import type { QueuedWrite } from '../../sync/writes';
 import type { AreaCreate, AreaRead, AreaUpdate } from '../../types/api';
 import { isGroup, sumSizesM2 } from '../../utils/areas/areas';
 import { indexById, insertRecord } from '../../utils/records';
-import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
+import {
+  NO_ITEMS,
+  useSyncedQuery,
+  type QueryDefinition,
+  type SyncedQuery,
+} from '../sync/useSyncedQuery';
 
 /** The size is an estimate on a sphere until the server has measured the polygon. */
 function applyAreaChanges(area: AreaRead, changes: AreaCreate | AreaUpdate): AreaRead {
@@ -62,12 +68,15 @@ function applyAreaWrite(areas: AreaRead[], write: QueuedWrite): AreaRead[] {
   }
 }
 
+export function buildAreasQuery(api: ApiClient): QueryDefinition<AreaRead[]> {
+  return { queryKey: ['areas'], queryFn: () => fetchAreas(api) };
+}
+
 /** Returns every area and group of the course, inactive ones included. */
 export function useAreas(): SyncedQuery<AreaRead[]> {
   const api = useApi();
   return useSyncedQuery({
-    queryKey: ['areas'],
-    queryFn: () => fetchAreas(api),
+    ...buildAreasQuery(api),
     fallbackData: NO_ITEMS,
     applyWrite: applyAreaWrite,
   });

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 
 import { useCourse, useCurrentUser } from '../../context/AccountContext';
 import { useApi } from '../../context/SessionContext';
+import type { ApiClient } from '../../services/apiClient';
 import { fetchIssue, fetchIssues } from '../../services/issues';
 import type { IssueRead } from '../../types/api';
 import type { QueryParams } from '../../types/apiRoutes';
@@ -11,7 +12,7 @@ import { filterIssues, RESOLVED_ISSUE_DAY_COUNT } from '../../utils/issues/issue
 import { matchesRecordFilter } from '../../utils/recordFilters';
 import { useAreas } from '../areas/useAreas';
 import { useToday } from '../common/useNow';
-import { useSyncedPages, type SyncedPages } from '../sync/useSyncedPages';
+import { useSyncedPages, type PagesDefinition, type SyncedPages } from '../sync/useSyncedPages';
 import type { ApplyWrite, SyncedQuery } from '../sync/useSyncedQuery';
 import { useSyncedRecord } from '../sync/useSyncedRecord';
 import { applyIssueWrite } from './applyIssueWrite';
@@ -29,18 +30,18 @@ function useApplyWrite(): ApplyWrite<IssueRead[]> {
   );
 }
 
-/** Returns the issues that match filters, newest first. cacheKey identifies the cached list. */
-export function useIssues(
-  filters: IssueQuery = {},
-  cacheKey: IssueQuery | string = filters,
-): SyncedPages<IssueRead> {
+export function buildIssuesQuery(api: ApiClient, filters: IssueQuery): PagesDefinition<IssueRead> {
+  return {
+    queryKey: ['issues', 'list', filters],
+    fetchPage: (cursor) => fetchIssues(api, { ...filters, cursor }),
+  };
+}
+
+/** Returns the issues that match filters, newest first. */
+export function useIssues(filters: IssueQuery = {}): SyncedPages<IssueRead> {
   const api = useApi();
   const { timezone } = useCourse();
-  const pages = useSyncedPages({
-    queryKey: ['issues', 'list', cacheKey],
-    fetchPage: (cursor) => fetchIssues(api, { ...filters, cursor }),
-    applyWrite: useApplyWrite(),
-  });
+  const pages = useSyncedPages({ ...buildIssuesQuery(api, filters), applyWrite: useApplyWrite() });
 
   // Queued writes reach every list, so the server's filter is repeated here.
   const { from, to, userId, status, category } = filters;
@@ -57,13 +58,29 @@ export function useIssues(
   return { ...pages, data };
 }
 
+export function buildCurrentIssuesQuery(
+  api: ApiClient,
+  today: string,
+  timezone: string,
+): PagesDefinition<IssueRead> {
+  const firstDate = addLocalDays(today, -RESOLVED_ISSUE_DAY_COUNT);
+  const unresolvedSince = combineLocalTime(firstDate, '00:00', timezone);
+  return {
+    ...buildIssuesQuery(api, { unresolvedSince, limit: MAX_PAGE_SIZE }),
+    // The key holds no date, so that yesterday's list is still found offline.
+    queryKey: ['issues', 'list', 'current'],
+  };
+}
+
 /** Returns every unresolved or recently resolved issue, newest first. */
 export function useCurrentIssues(): SyncedQuery<IssueRead[]> {
+  const api = useApi();
+  const today = useToday();
   const { timezone } = useCourse();
-  const firstDate = addLocalDays(useToday(), -RESOLVED_ISSUE_DAY_COUNT);
-  const unresolvedSince = combineLocalTime(firstDate, '00:00', timezone);
-  // The cache key has no date, so yesterday's list is still there on an offline morning.
-  const pages = useIssues({ unresolvedSince, limit: MAX_PAGE_SIZE }, 'current');
+  const pages = useSyncedPages({
+    ...buildCurrentIssuesQuery(api, today, timezone),
+    applyWrite: useApplyWrite(),
+  });
 
   const { hasNextPage, isFetchingNextPage, error, fetchNextPage } = pages;
   useEffect(() => {

@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 
 import { useCurrentUser } from '../../context/AccountContext';
 import { useApi } from '../../context/SessionContext';
+import type { ApiClient } from '../../services/apiClient';
 import { fetchMachineLog, fetchMachineLogs } from '../../services/machineLogs';
 import type { QueuedWrite } from '../../sync/writes';
 import type { MachineLogRead, MachineRead, UserRead } from '../../types/api';
@@ -10,7 +11,7 @@ import { matchesFilterValue, matchesRecordFilter } from '../../utils/recordFilte
 import { insertRecord, removeRecord, updateRecord } from '../../utils/records';
 import { useToday } from '../common/useNow';
 import { useMachines } from '../machines/useMachines';
-import { useSyncedPages, type SyncedPages } from '../sync/useSyncedPages';
+import { useSyncedPages, type PagesDefinition, type SyncedPages } from '../sync/useSyncedPages';
 import type { ApplyWrite, SyncedQuery } from '../sync/useSyncedQuery';
 import { useSyncedRecord } from '../sync/useSyncedRecord';
 
@@ -75,12 +76,21 @@ function useApplyWrite(): ApplyWrite<MachineLogRead[]> {
   );
 }
 
+export function buildMachineLogsQuery(
+  api: ApiClient,
+  filters: MachineLogFilters,
+): PagesDefinition<MachineLogRead> {
+  return {
+    queryKey: ['machine-logs', 'list', filters],
+    fetchPage: (cursor) => fetchMachineLogs(api, { ...filters, cursor }),
+  };
+}
+
 /** Returns the logs that match filters, newest first. Crew get only their own. */
 export function useMachineLogs(filters: MachineLogFilters = {}): SyncedPages<MachineLogRead> {
   const api = useApi();
   const pages = useSyncedPages({
-    queryKey: ['machine-logs', 'list', filters],
-    fetchPage: (cursor) => fetchMachineLogs(api, { ...filters, cursor }),
+    ...buildMachineLogsQuery(api, filters),
     applyWrite: useApplyWrite(),
   });
 

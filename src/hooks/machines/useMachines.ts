@@ -1,10 +1,16 @@
 import { useApi } from '../../context/SessionContext';
+import type { ApiClient } from '../../services/apiClient';
 import { fetchMachines } from '../../services/machines';
 import type { QueuedWrite } from '../../sync/writes';
 import type { MachineCreate, MachineRead } from '../../types/api';
 import { deriveServiceState } from '../../utils/machines/machines';
 import { insertRecord, updateRecord } from '../../utils/records';
-import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
+import {
+  NO_ITEMS,
+  useSyncedQuery,
+  type QueryDefinition,
+  type SyncedQuery,
+} from '../sync/useSyncedQuery';
 
 function buildUnsyncedMachine(id: string, fields: MachineCreate): MachineRead {
   return deriveServiceState({
@@ -55,12 +61,15 @@ function applyMachineWrite(machines: MachineRead[], write: QueuedWrite): Machine
   }
 }
 
+export function buildMachinesQuery(api: ApiClient): QueryDefinition<MachineRead[]> {
+  return { queryKey: ['machines'], queryFn: () => fetchMachines(api) };
+}
+
 /** Returns every machine of the course, inactive ones included. */
 export function useMachines(): SyncedQuery<MachineRead[]> {
   const api = useApi();
   return useSyncedQuery({
-    queryKey: ['machines'],
-    queryFn: () => fetchMachines(api),
+    ...buildMachinesQuery(api),
     fallbackData: NO_ITEMS,
     applyWrite: applyMachineWrite,
   });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useApi } from '../../context/SessionContext';
+import type { ApiClient } from '../../services/apiClient';
 import {
   buildTargetDeletion,
   buildTargetUpdate,
@@ -11,7 +12,12 @@ import type { QueuedWrite } from '../../sync/writes';
 import type { MeasurementTargetRead, MeasurementType } from '../../types/api';
 import { MEASUREMENT_TYPES } from '../../utils/measurements/measurements';
 import { useWriteQueue } from '../sync/useQueuedWrites';
-import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
+import {
+  NO_ITEMS,
+  useSyncedQuery,
+  type QueryDefinition,
+  type SyncedQuery,
+} from '../sync/useSyncedQuery';
 
 function applyTargetWrite(
   targets: MeasurementTargetRead[],
@@ -26,12 +32,17 @@ function applyTargetWrite(
     : otherTargets;
 }
 
+export function buildMeasurementTargetsQuery(
+  api: ApiClient,
+): QueryDefinition<MeasurementTargetRead[]> {
+  return { queryKey: ['measurement-targets'], queryFn: () => fetchMeasurementTargets(api) };
+}
+
 /** Returns the course's target bands: at most one per measurement type. */
 export function useMeasurementTargets(): SyncedQuery<MeasurementTargetRead[]> {
   const api = useApi();
   return useSyncedQuery({
-    queryKey: ['measurement-targets'],
-    queryFn: () => fetchMeasurementTargets(api),
+    ...buildMeasurementTargetsQuery(api),
     fallbackData: NO_ITEMS,
     applyWrite: applyTargetWrite,
   });

@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 
 import { useCourse, useCurrentUser } from '../../context/AccountContext';
 import { useApi } from '../../context/SessionContext';
+import type { ApiClient } from '../../services/apiClient';
 import { fetchMeasurement, fetchMeasurements } from '../../services/measurements';
 import type { QueuedWrite } from '../../sync/writes';
 import type { AreaRead, MeasurementCreate, MeasurementRead, UserRead } from '../../types/api';
@@ -11,7 +12,7 @@ import { getLocalDate } from '../../utils/dates';
 import { matchesFilterValue, matchesRecordFilter } from '../../utils/recordFilters';
 import { indexById, insertRecord, removeRecord, updateRecord } from '../../utils/records';
 import { useAreas } from '../areas/useAreas';
-import { useSyncedPages, type SyncedPages } from '../sync/useSyncedPages';
+import { useSyncedPages, type PagesDefinition, type SyncedPages } from '../sync/useSyncedPages';
 import type { ApplyWrite, SyncedQuery } from '../sync/useSyncedQuery';
 import { useSyncedRecord } from '../sync/useSyncedRecord';
 
@@ -67,14 +68,23 @@ function matchesAreaFilter(area: AreaRead | undefined, filterArea: AreaRead | un
   return !area || !filterArea || hasSharedMember(area, listMemberIds(filterArea));
 }
 
+export function buildMeasurementsQuery(
+  api: ApiClient,
+  filters: MeasurementFilters,
+): PagesDefinition<MeasurementRead> {
+  return {
+    queryKey: ['measurements', 'list', filters],
+    fetchPage: (cursor) => fetchMeasurements(api, { ...filters, cursor }),
+  };
+}
+
 /** Returns the measurements that match filters, newest first. Crew get only their own. */
 export function useMeasurements(filters: MeasurementFilters = {}): SyncedPages<MeasurementRead> {
   const api = useApi();
   const { timezone } = useCourse();
   const areas = useAreas().data;
   const pages = useSyncedPages({
-    queryKey: ['measurements', 'list', filters],
-    fetchPage: (cursor) => fetchMeasurements(api, { ...filters, cursor }),
+    ...buildMeasurementsQuery(api, filters),
     applyWrite: useApplyWrite(),
   });
 

@@ -2,15 +2,28 @@ import { useCallback } from 'react';
 
 import { useCourse } from '../../context/AccountContext';
 import { useApi } from '../../context/SessionContext';
+import type { ApiClient } from '../../services/apiClient';
 import { fetchDayPlans } from '../../services/plans';
 import type { QueuedWrite } from '../../sync/writes';
 import type { PlanRead } from '../../types/api';
 import { addLocalDays, DAYS_PER_WEEK, getWeekStart } from '../../utils/dates';
-import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
+import {
+  NO_ITEMS,
+  useSyncedQuery,
+  type QueryDefinition,
+  type SyncedQuery,
+} from '../sync/useSyncedQuery';
 import { applyPlanWrite } from './applyPlanWrite';
 
 export interface PlanQueryOptions {
   refetchInterval?: number | false;
+}
+
+export function buildWeekPlanQuery(api: ApiClient, weekStart: string): QueryDefinition<PlanRead[]> {
+  return {
+    queryKey: ['plans', weekStart],
+    queryFn: () => fetchDayPlans(api, weekStart, addLocalDays(weekStart, DAYS_PER_WEEK - 1)),
+  };
 }
 
 /**
@@ -28,8 +41,7 @@ export function useWeekPlan(date: string, options?: PlanQueryOptions): SyncedQue
   );
   return useSyncedQuery({
     ...options,
-    queryKey: ['plans', weekStart],
-    queryFn: () => fetchDayPlans(api, weekStart, addLocalDays(weekStart, DAYS_PER_WEEK - 1)),
+    ...buildWeekPlanQuery(api, weekStart),
     fallbackData: NO_ITEMS,
     applyWrite,
   });

@@ -1,9 +1,15 @@
 import { useApi } from '../../context/SessionContext';
+import type { ApiClient } from '../../services/apiClient';
 import { fetchProducts } from '../../services/products';
 import type { QueuedWrite } from '../../sync/writes';
 import type { ProductCreate, ProductRead } from '../../types/api';
 import { insertRecord, updateRecord } from '../../utils/records';
-import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
+import {
+  NO_ITEMS,
+  useSyncedQuery,
+  type QueryDefinition,
+  type SyncedQuery,
+} from '../sync/useSyncedQuery';
 
 function buildUnsyncedProduct(id: string, fields: ProductCreate): ProductRead {
   return {
@@ -34,12 +40,15 @@ function applyProductWrite(products: ProductRead[], write: QueuedWrite): Product
   }
 }
 
+export function buildProductsQuery(api: ApiClient): QueryDefinition<ProductRead[]> {
+  return { queryKey: ['products'], queryFn: () => fetchProducts(api) };
+}
+
 /** Returns every product of the course, inactive ones included. */
 export function useProducts(): SyncedQuery<ProductRead[]> {
   const api = useApi();
   return useSyncedQuery({
-    queryKey: ['products'],
-    queryFn: () => fetchProducts(api),
+    ...buildProductsQuery(api),
     fallbackData: NO_ITEMS,
     applyWrite: applyProductWrite,
   });

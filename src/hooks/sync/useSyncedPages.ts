@@ -1,4 +1,4 @@
-import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { infiniteQueryOptions, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { getQueryState } from './queryState';
@@ -9,9 +9,12 @@ interface Page<Item> {
   nextCursor: string | null;
 }
 
-interface SyncedPagesOptions<Item> {
+export interface PagesDefinition<Item> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
+}
+
+interface SyncedPagesOptions<Item> extends PagesDefinition<Item> {
   applyWrite?: ApplyWrite<Item[]>;
   enabled?: boolean;
 }
@@ -22,18 +25,22 @@ export interface SyncedPages<Item> extends SyncedQuery<Item[]> {
   fetchNextPage: () => void;
 }
 
-/** The paginated counterpart of useSyncedQuery: data holds the items of every loaded page. */
-export function useSyncedPages<Item>({
-  fetchPage,
-  applyWrite,
-  ...options
-}: SyncedPagesOptions<Item>): SyncedPages<Item> {
-  const query = useInfiniteQuery({
-    ...options,
+export function buildInfiniteQueryOptions<Item>({ queryKey, fetchPage }: PagesDefinition<Item>) {
+  return infiniteQueryOptions({
+    queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
   });
+}
+
+/** The paginated counterpart of useSyncedQuery: data holds the items of every loaded page. */
+export function useSyncedPages<Item>({
+  applyWrite,
+  enabled,
+  ...definition
+}: SyncedPagesOptions<Item>): SyncedPages<Item> {
+  const query = useInfiniteQuery({ ...buildInfiniteQueryOptions(definition), enabled });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
   return {
     ...getQueryState(query),

@@ -18,13 +18,16 @@ export interface SyncedQuery<Data> extends QueryState {
   data: Data;
 }
 
-interface SyncedQueryOptions<Data> extends Pick<
-  UseQueryOptions<Data>,
-  'enabled' | 'refetchInterval' | 'staleTime'
-> {
+export interface QueryDefinition<Data> {
   /** Starts with the resource name, which is the first segment of the route's path. */
   queryKey: QueryKey;
   queryFn: () => Promise<Data>;
+}
+
+interface SyncedQueryOptions<Data>
+  extends
+    QueryDefinition<Data>,
+    Pick<UseQueryOptions<Data>, 'enabled' | 'refetchInterval' | 'staleTime'> {
   /** Stands in for server data until status is 'ready'. Its identity must be stable. */
   fallbackData: Data;
   applyWrite?: ApplyWrite<Data>;

@@ -1,10 +1,16 @@
 import { useApi } from '../../context/SessionContext';
+import type { ApiClient } from '../../services/apiClient';
 import { fetchTaskTemplates } from '../../services/taskTemplates';
 import type { QueuedWrite } from '../../sync/writes';
 import type { TaskTemplateRead } from '../../types/api';
 import { insertRecord, updateRecord } from '../../utils/records';
 import { DEFAULT_TEMPLATE_FIELDS } from '../../utils/tasks/taskTemplates';
-import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
+import {
+  NO_ITEMS,
+  useSyncedQuery,
+  type QueryDefinition,
+  type SyncedQuery,
+} from '../sync/useSyncedQuery';
 
 function applyTemplateWrite(templates: TaskTemplateRead[], write: QueuedWrite): TaskTemplateRead[] {
   switch (write.route) {
@@ -21,12 +27,15 @@ function applyTemplateWrite(templates: TaskTemplateRead[], write: QueuedWrite): 
   }
 }
 
+export function buildTaskTemplatesQuery(api: ApiClient): QueryDefinition<TaskTemplateRead[]> {
+  return { queryKey: ['task-templates'], queryFn: () => fetchTaskTemplates(api) };
+}
+
 /** Returns every task template of the course, inactive ones included. */
 export function useTaskTemplates(): SyncedQuery<TaskTemplateRead[]> {
   const api = useApi();
   return useSyncedQuery({
-    queryKey: ['task-templates'],
-    queryFn: () => fetchTaskTemplates(api),
+    ...buildTaskTemplatesQuery(api),
     fallbackData: NO_ITEMS,
     applyWrite: applyTemplateWrite,
   });

@@ -6,7 +6,7 @@ import { useNow } from '../common/useNow';
 import type { SyncedQuery } from '../sync/useSyncedQuery';
 import { useTimeEntries } from './useTimeEntries';
 
-const RECENT_ENTRY_COUNT = 10;
+export const RECENT_ENTRY_COUNT = 10;
 
 /** The query has no date filter, so its cache still holds an overnight shift the next day. */
 export function useOwnRecentEntries(): SyncedQuery<TimeEntryRead[]> {

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { useApi } from '../../context/SessionContext';
+import type { ApiClient } from '../../services/apiClient';
 import {
   fetchTimeEntries,
   fetchTimeEntry,
@@ -8,17 +9,26 @@ import {
 } from '../../services/timeEntries';
 import type { TimeEntryRead } from '../../types/api';
 import { matchesRecordFilter } from '../../utils/recordFilters';
-import { useSyncedPages, type SyncedPages } from '../sync/useSyncedPages';
+import { useSyncedPages, type PagesDefinition, type SyncedPages } from '../sync/useSyncedPages';
 import type { SyncedQuery } from '../sync/useSyncedQuery';
 import { useSyncedRecord } from '../sync/useSyncedRecord';
 import { useApplyTimeEntryWrite } from './useApplyTimeEntryWrite';
+
+export function buildTimeEntriesQuery(
+  api: ApiClient,
+  filters: TimeEntryFilters,
+): PagesDefinition<TimeEntryRead> {
+  return {
+    queryKey: ['time-entries', 'list', filters],
+    fetchPage: (cursor) => fetchTimeEntries(api, filters, cursor),
+  };
+}
 
 /** Returns the entries newest first. The server gives crew only their own. */
 export function useTimeEntries(filters: TimeEntryFilters): SyncedPages<TimeEntryRead> {
   const api = useApi();
   const query = useSyncedPages({
-    queryKey: ['time-entries', 'list', filters],
-    fetchPage: (cursor) => fetchTimeEntries(api, filters, cursor),
+    ...buildTimeEntriesQuery(api, filters),
     applyWrite: useApplyTimeEntryWrite(),
   });
 

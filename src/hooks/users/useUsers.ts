@@ -1,11 +1,17 @@
 import { useIsManager } from '../../context/AccountContext';
 import { useApi } from '../../context/SessionContext';
+import type { ApiClient } from '../../services/apiClient';
 import { fetchUsers } from '../../services/users';
 import type { QueuedWrite } from '../../sync/writes';
 import type { UserCreate, UserRead } from '../../types/api';
 import { insertRecord, updateRecord } from '../../utils/records';
 import { DEFAULT_USER_FIELDS } from '../../utils/users/users';
-import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
+import {
+  NO_ITEMS,
+  useSyncedQuery,
+  type QueryDefinition,
+  type SyncedQuery,
+} from '../sync/useSyncedQuery';
 
 function buildUnsyncedUser(id: string, fields: UserCreate): UserRead {
   return {
@@ -30,6 +36,10 @@ function applyUserWrite(users: UserRead[], write: QueuedWrite): UserRead[] {
   }
 }
 
+export function buildUsersQuery(api: ApiClient): QueryDefinition<UserRead[]> {
+  return { queryKey: ['users'], queryFn: () => fetchUsers(api) };
+}
+
 /**
  * Returns every user of the course, deactivated ones included.
  * Only managers may list users, so crew get an empty list whose status is 'ready'.
@@ -38,8 +48,7 @@ export function useUsers(): SyncedQuery<UserRead[]> {
   const api = useApi();
   const isManager = useIsManager();
   const query = useSyncedQuery({
-    queryKey: ['users'],
-    queryFn: () => fetchUsers(api),
+    ...buildUsersQuery(api),
     enabled: isManager,
     fallbackData: NO_ITEMS,
     applyWrite: applyUserWrite,

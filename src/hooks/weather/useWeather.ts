@@ -2,31 +2,53 @@ import { useMemo } from 'react';
 
 import { useCourse } from '../../context/AccountContext';
 import { useApi } from '../../context/SessionContext';
+import type { ApiClient } from '../../services/apiClient';
 import { fetchWeather, fetchWeatherHours } from '../../services/weather';
 import type { WeatherHourRead, WeatherRead } from '../../types/api';
 import { addLocalDays, DAYS_PER_WEEK, MS_PER_MINUTE } from '../../utils/dates';
 import { NO_WEATHER } from '../../utils/weather/weather';
 import { localizeHour, type LocalWeatherHour } from '../../utils/weather/weatherHours';
 import { useToday } from '../common/useNow';
-import { NO_ITEMS, useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
+import {
+  NO_ITEMS,
+  useSyncedQuery,
+  type QueryDefinition,
+  type SyncedQuery,
+} from '../sync/useSyncedQuery';
 
 // The query keys hold no date, so that yesterday's forecast is still found offline.
 const REFETCH_INTERVAL_MS = 15 * MS_PER_MINUTE;
 
-/** Returns the current conditions, and the days from a week ago to a week ahead. */
-export function useWeather(): SyncedQuery<WeatherRead> {
-  const api = useApi();
-  const today = useToday();
-  return useSyncedQuery({
+export function buildWeatherQuery(api: ApiClient, today: string): QueryDefinition<WeatherRead> {
+  return {
     queryKey: ['weather', 'days'],
     queryFn: () =>
       fetchWeather(api, {
         from: addLocalDays(today, -DAYS_PER_WEEK),
         to: addLocalDays(today, DAYS_PER_WEEK),
       }),
+  };
+}
+
+/** Returns the current conditions, and the days from a week ago to a week ahead. */
+export function useWeather(): SyncedQuery<WeatherRead> {
+  const api = useApi();
+  const today = useToday();
+  return useSyncedQuery({
+    ...buildWeatherQuery(api, today),
     fallbackData: NO_WEATHER,
     refetchInterval: REFETCH_INTERVAL_MS,
   });
+}
+
+export function buildWeatherHoursQuery(
+  api: ApiClient,
+  today: string,
+): QueryDefinition<WeatherHourRead[]> {
+  return {
+    queryKey: ['weather', 'hours'],
+    queryFn: () => fetchWeatherHours(api, { from: today, to: addLocalDays(today, DAYS_PER_WEEK) }),
+  };
 }
 
 /** Returns the hours from the start of today to a week ahead. */
@@ -35,8 +57,7 @@ export function useWeatherHours(): SyncedQuery<LocalWeatherHour[]> {
   const today = useToday();
   const { timezone } = useCourse();
   const query = useSyncedQuery<WeatherHourRead[]>({
-    queryKey: ['weather', 'hours'],
-    queryFn: () => fetchWeatherHours(api, { from: today, to: addLocalDays(today, DAYS_PER_WEEK) }),
+    ...buildWeatherHoursQuery(api, today),
     fallbackData: NO_ITEMS,
     refetchInterval: REFETCH_INTERVAL_MS,
   });
