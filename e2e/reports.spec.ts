@@ -109,7 +109,7 @@ test('a corrected record leaves the readiness check', async ({ page }) => {
   await openScreen(page, 'Reports', MAY);
 
   await getText(page, 'No target').click();
-  await getField(page, 'Target, Greens fungicide').fill('Dollar spot');
+  await getField(page, 'Target or reason, Greens fungicide').fill('Dollar spot');
   await getField(page, 'Reason for the correction').fill('From the mixing sheet');
   await getButton(page, /^Save/).click();
 
