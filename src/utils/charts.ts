@@ -51,3 +51,16 @@ export function listLineSegments(
   }
   return segments;
 }
+
+/** Replaces each null that lies between two numbers with the value on the line that joins them. */
+export function interpolateGaps(values: (number | null)[]): (number | null)[] {
+  const points = values.flatMap((value, index) => (value === null ? [] : { index, value }));
+  return values.map((value, index) => {
+    if (value !== null) return value;
+    const previous = points.findLast((point) => point.index < index);
+    const next = points.find((point) => point.index > index);
+    if (!previous || !next) return null;
+    const fraction = (index - previous.index) / (next.index - previous.index);
+    return previous.value + (next.value - previous.value) * fraction;
+  });
+}

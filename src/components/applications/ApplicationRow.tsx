@@ -7,6 +7,7 @@ import { joinDetails } from '../../utils/lists';
 import { RecordRow } from '../corrections/RecordRow';
 import { AmendmentBadge } from './AmendmentBadge';
 
+/** Shows the time but not the date: list it under a date heading. */
 export function ApplicationRow({ record }: { record: ApplicationRecordRead }) {
   const navigation = useNavigation();
   const format = useFormat();
@@ -14,11 +15,7 @@ export function ApplicationRow({ record }: { record: ApplicationRecordRead }) {
     <RecordRow
       record={record}
       title={record.productName}
-      subtitle={joinDetails(
-        record.areaName,
-        record.userName,
-        format.formatDateTime(record.startAt),
-      )}
+      subtitle={joinDetails(record.areaName, record.userName, format.formatTime(record.startAt))}
       valueText={formatAmount(record.totalQty, record.rateUnit, format)}
       statusBadge={record.amendsId ? <AmendmentBadge isVoided={record.voided} /> : undefined}
       onPress={() => navigation.navigate('ApplicationDetail', { recordId: record.id })}

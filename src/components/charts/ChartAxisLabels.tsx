@@ -5,10 +5,13 @@ import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
 
 const MAX_LABEL_COUNT = 4;
+/** More labels fit when they are as short as the seven weekday abbreviations. */
+const MAX_CHARACTER_COUNT = 21;
 
 /** Labels every column of a short series, and the first, middle and last of a longer one. */
 export function ChartAxisLabels({ labels }: { labels: string[] }) {
-  const isComplete = labels.length <= MAX_LABEL_COUNT;
+  const isComplete =
+    labels.length <= MAX_LABEL_COUNT || labels.join('').length <= MAX_CHARACTER_COUNT;
   const visibleLabels = isComplete
     ? labels
     : [labels[0], labels[Math.floor(labels.length / 2)], labels.at(-1)];

@@ -9,11 +9,12 @@ import { CachedDataBanner } from '../common/CachedDataBanner';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Divider } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
+import type { Action } from '../common/TextLink';
 import { useBottomInset } from './ActionBar';
 import { PullToRefresh } from './PullToRefresh';
 import { Screen, type ScreenProps } from './Screen';
 
-interface ListScreenProps<Item> extends ScreenProps {
+export interface RowListProps<Item> {
   /** The result of useSyncedPages also loads further pages as the list scrolls. */
   query: QueryState & { fetchNextPage?: () => void; isFetchingNextPage?: boolean };
   items: Item[];
@@ -24,18 +25,22 @@ interface ListScreenProps<Item> extends ScreenProps {
   /** Shown above the rows in every state: search, filters, a summary. */
   controls?: ReactNode;
   emptyState: ReactElement;
+  /** A link beside the first section's title. */
+  firstSectionAction?: Action;
+  topPadding?: number;
 }
 
 /** A virtualised list of any length, with its loading, empty, error and offline states. */
-export function ListScreen<Item extends { id: string }>({
+export function RowList<Item extends { id: string }>({
   query,
   items,
   renderRow,
   getSectionTitle,
   controls,
   emptyState,
-  ...screenProps
-}: ListScreenProps<Item>) {
+  firstSectionAction,
+  topPadding = spacing.card,
+}: RowListProps<Item>) {
   const { colors } = useTheme();
   const paddingBottom = useBottomInset() + spacing.margin;
 
@@ -47,7 +52,12 @@ export function ListScreen<Item extends { id: string }>({
     const isLast = isOutsideSection(items[index + 1]);
     return (
       <View style={[styles.inset, isLast && styles.sectionEnd]}>
-        {isFirst && sectionTitle ? <SectionHeader title={sectionTitle} /> : null}
+        {isFirst && sectionTitle ? (
+          <SectionHeader
+            title={sectionTitle}
+            action={index === 0 ? firstSectionAction : undefined}
+          />
+        ) : null}
         <View
           style={[
             { backgroundColor: colors.surface },
@@ -63,37 +73,48 @@ export function ListScreen<Item extends { id: string }>({
   }
 
   return (
-    <Screen {...screenProps}>
-      <FlashList
-        data={items}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item, index }) => renderItem(item, index)}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        onEndReached={query.fetchNextPage}
-        refreshControl={<PullToRefresh query={query} />}
-        ListHeaderComponent={
-          <View style={[styles.inset, styles.header]}>
-            {controls}
-            <CachedDataBanner query={query} />
-            {/* Ends the header with one gap, unless it is otherwise empty. */}
-            <View />
-          </View>
-        }
-        ListFooterComponent={
-          <View style={[styles.inset, { paddingBottom }]}>
-            <QueryBoundary query={query}>{items.length === 0 && emptyState}</QueryBoundary>
-            {query.isFetchingNextPage && <ActivityIndicator color={colors.primary} />}
-          </View>
-        }
-      />
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={query.fetchNextPage}
+      refreshControl={<PullToRefresh query={query} />}
+      ListHeaderComponent={
+        <View style={[styles.inset, { paddingTop: topPadding }]}>
+          {controls}
+          <CachedDataBanner query={query} />
+          {/* Ends the header with one gap, unless it is otherwise empty. */}
+          <View />
+        </View>
+      }
+      ListFooterComponent={
+        <View style={[styles.inset, { paddingBottom }]}>
+          <QueryBoundary query={query}>{items.length === 0 && emptyState}</QueryBoundary>
+          {query.isFetchingNextPage && <ActivityIndicator color={colors.primary} />}
+        </View>
+      }
+    />
+  );
+}
+
+export function ListScreen<Item extends { id: string }>({
+  title,
+  subtitle,
+  headerAction,
+  actions,
+  ...listProps
+}: ScreenProps & RowListProps<Item>) {
+  return (
+    <Screen title={title} subtitle={subtitle} headerAction={headerAction} actions={actions}>
+      <RowList {...listProps} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   inset: { gap: spacing.gap, paddingHorizontal: spacing.margin },
-  header: { paddingTop: spacing.card },
   sectionEnd: { paddingBottom: spacing.gap },
   firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },

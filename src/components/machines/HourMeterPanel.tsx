@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
 import type { MachineRead } from '../../types/api';
-import { calculateHoursToService, getMachineStatus } from '../../utils/machines/machines';
+import { calculateHoursToService, describeNextService, getMachineStatus } from '../../utils/machines/machines';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
 import { Row } from '../common/Row';
@@ -13,7 +13,7 @@ import { MachineStatusBadge } from './MachineStatusBadge';
 
 function ServiceProgress({ machine }: { machine: MachineRead }) {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormat();
+  const format = useFormat();
   const { serviceIntervalHours } = machine;
   const remainingHours = calculateHoursToService(machine);
   if (remainingHours === null || serviceIntervalHours === null) {
@@ -24,8 +24,7 @@ function ServiceProgress({ machine }: { machine: MachineRead }) {
     );
   }
 
-  const hours = formatQuantity('meterHours', Math.abs(remainingHours));
-  const label = t(remainingHours < 0 ? 'machines.serviceOverdue' : 'machines.serviceIn', { hours });
+  const label = describeNextService(machine, t, format);
   return (
     <>
       <ProgressBar
@@ -39,7 +38,7 @@ function ServiceProgress({ machine }: { machine: MachineRead }) {
         </AppText>
         <AppText variant="secondary" color="onHeaderSecondary">
           {t('machines.serviceEvery', {
-            hours: formatQuantity('meterHours', serviceIntervalHours),
+            hours: format.formatQuantity('meterHours', serviceIntervalHours),
           })}
         </AppText>
       </Row>

@@ -15,21 +15,24 @@ interface TimeEntryRowProps {
   entry: TimeEntryRead;
   /** For a list whose section titles already give the date. */
   isDateHidden?: boolean;
+  /** For a list of one person's shifts, where the date is the title. */
+  isPersonHidden?: boolean;
 }
 
-export function TimeEntryRow({ entry, isDateHidden }: TimeEntryRowProps) {
+export function TimeEntryRow({ entry, isDateHidden, isPersonHidden }: TimeEntryRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRelativeDate, formatTime } = useFormat();
+  const date = formatRelativeDate(entry.workDate);
   const start = formatTime(entry.clockIn);
   const times = entry.clockOut
     ? `${start} – ${formatTime(entry.clockOut)}`
     : t('timeEntries.clockedInAt', { time: start });
   return (
     <ListRow
-      title={entry.userName}
-      subtitle={joinDetails(!isDateHidden && formatRelativeDate(entry.workDate), times)}
-      leading={<Avatar name={entry.userName} />}
+      title={isPersonHidden ? date : entry.userName}
+      subtitle={joinDetails(!isDateHidden && !isPersonHidden && date, times)}
+      leading={!isPersonHidden && <Avatar name={entry.userName} />}
       badges={
         <>
           <TimeEntryFlagBadges entry={entry} />

@@ -2,13 +2,14 @@ import type { TFunction } from 'i18next';
 
 import type { ApplicationRecordRead } from '../../types/api';
 import type { DateFormatter } from '../dateFormatter';
+import type { FieldText } from '../fieldChanges';
 import { joinDetails } from '../lists';
 import type { QuantityFormatter } from '../quantityFormatter';
 import { formatAmount, formatRate } from './amounts';
 import { formatWindDirection } from './labels';
 
 /** Each name is also the key of its label under applications.fields. */
-export const DETAIL_NAMES = [
+const DETAIL_NAMES = [
   'product',
   'rate',
   'total',
@@ -66,4 +67,16 @@ export function formatRecordDetails(
     siteType: joinDetails(t(`applications.siteTypes.${record.siteType}`), record.eppoCode),
     note: record.note,
   };
+}
+
+export function listRecordDetails(
+  record: ApplicationRecordRead,
+  t: TFunction,
+  format: DateFormatter & QuantityFormatter,
+): FieldText[] {
+  const details = formatRecordDetails(record, t, format);
+  return DETAIL_NAMES.map((name) => ({
+    label: t(`applications.fields.${name}`),
+    value: details[name],
+  }));
 }

@@ -1,7 +1,10 @@
+import type { TFunction } from 'i18next';
+
 import type { IconName } from '../../components/common/Icon';
 import type { Tone } from '../../theme/colors';
 import type { MachineCategory, MachineRead } from '../../types/api';
 import { formatInputNumber, removeFloatError } from '../numbers';
+import type { QuantityFormatter } from '../quantityFormatter';
 
 /** A service is announced once this fraction of its interval remains. */
 const SERVICE_NOTICE_FRACTION = 0.1;
@@ -58,6 +61,17 @@ export function calculateHoursToService({
   hourMeter,
 }: MachineRead): number | null {
   return nextServiceMeter === null ? null : removeFloatError(nextServiceMeter - hourMeter);
+}
+
+export function describeNextService(
+  machine: MachineRead,
+  t: TFunction,
+  format: QuantityFormatter,
+): string {
+  const remainingHours = calculateHoursToService(machine);
+  if (remainingHours === null) return t('machines.noInterval');
+  const hours = format.formatQuantity('meterHours', Math.abs(remainingHours));
+  return t(remainingHours < 0 ? 'machines.serviceOverdue' : 'machines.serviceIn', { hours });
 }
 
 /** Returns the status that most limits the machine's use. */

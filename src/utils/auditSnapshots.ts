@@ -1,0 +1,153 @@
+import type { TFunction } from 'i18next';
+
+import type {
+  ApplicationRecordRead,
+  AreaRead,
+  IssueRead,
+  MachineLogRead,
+  MachineRead,
+  MachineServiceRead,
+  MeasurementRead,
+  MeasurementType,
+  TimeEntryRead,
+} from '../types/api';
+import { listRecordDetails } from './applications/recordDetails';
+import { formatCoordinates } from './coordinateText';
+import type { DateFormatter } from './dateFormatter';
+import type { FieldText } from './fieldChanges';
+import { getIssueTitle } from './issues';
+import { joinDetails } from './lists';
+import type { QuantityFormatter } from './quantityFormatter';
+import { getTaskTypeLabel } from './tasks';
+
+export interface SnapshotContext {
+  t: TFunction;
+  format: DateFormatter & QuantityFormatter;
+  formatMeasurement: (type: MeasurementType, value: number) => string;
+  areas: AreaRead[];
+  machines: MachineRead[];
+}
+
+/** One version of an audited record, as the user reads it. */
+export interface SnapshotText {
+  title: string;
+  fields: FieldText[];
+}
+
+export function describeTimeEntry(
+  entry: TimeEntryRead,
+  { t, format }: SnapshotContext,
+): SnapshotText {
+  const { clockIn, clockOut, minutes } = entry;
+  return {
+    title: joinDetails(
+      t('history.tables.time_entries'),
+      entry.userName,
+      format.formatDate(entry.workDate),
+    ),
+    fields: [
+      { label: t('timeEntries.clockIn'), value: format.formatShortDateTime(clockIn) },
+      {
+        label: t('timeEntries.clockOut'),
+        value: clockOut ? format.formatShortDateTime(clockOut) : '',
+      },
+      {
+        label: t('timeEntries.worked'),
+        value: minutes === null ? '' : format.formatDuration(minutes),
+      },
+    ],
+  };
+}
+
+export function describeMachineLog(
+  log: MachineLogRead,
+  { t, format }: SnapshotContext,
+): SnapshotText {
+  const formatMeter = (hours: number | null): string =>
+    hours === null ? '' : format.formatQuantity('meterHours', hours);
+  return {
+    title: joinDetails(t('history.tables.machine_logs'), log.machineName),
+    fields: [
+      { label: t('machines.machine'), value: log.machineName },
+      { label: t('machineLogs.date'), value: format.formatDate(log.date) },
+      { label: t('machineLogs.meterStart'), value: formatMeter(log.meterStart) },
+      { label: t('machineLogs.meterEnd'), value: formatMeter(log.meterEnd) },
+      { label: t('machineLogs.duration'), value: format.formatDuration(log.minutes) },
+      { label: t('machineLogs.operator'), value: log.userName },
+      { label: t('machineLogs.task'), value: log.taskType ? getTaskTypeLabel(log.taskType) : '' },
+      { label: t('machineLogs.note'), value: log.note },
+    ],
+  };
+}
+
+export function describeMachineService(
+  service: MachineServiceRead,
+  { t, format, machines }: SnapshotContext,
+): SnapshotText {
+  return {
+    title: joinDetails(t('history.tables.machine_services'), findName(machines, service.machineId)),
+    fields: [
+      { label: t('machineServices.date'), value: format.formatDate(service.date) },
+      {
+        label: t('machines.hourMeter'),
+        value: format.formatQuantity('meterHours', service.hourMeter),
+      },
+      { label: t('machineServices.note'), value: service.note },
+      { label: t('records.filters.person'), value: service.userName },
+    ],
+  };
+}
+
+export function describeMeasurement(
+  measurement: MeasurementRead,
+  { t, format, formatMeasurement }: SnapshotContext,
+): SnapshotText {
+  const { type, value, areaName, takenAt, userName } = measurement;
+  return {
+    title: joinDetails(t('history.tables.measurements'), areaName),
+    fields: [
+      { label: t(`measurements.types.${type}`), value: formatMeasurement(type, value) },
+      { label: t('measurements.area'), value: areaName },
+      { label: t('measurements.takenAt'), value: format.formatDateTime(takenAt) },
+      { label: t('records.filters.person'), value: userName },
+    ],
+  };
+}
+
+export function describeApplication(
+  record: ApplicationRecordRead,
+  { t, format }: SnapshotContext,
+): SnapshotText {
+  return {
+    title: joinDetails(
+      t('history.tables.application_records'),
+      record.productName,
+      record.areaName,
+    ),
+    fields: listRecordDetails(record, t, format),
+  };
+}
+
+export function describeIssue(
+  issue: IssueRead,
+  { t, areas, machines }: SnapshotContext,
+): SnapshotText {
+  return {
+    title: joinDetails(t('history.tables.issues'), getIssueTitle(issue)),
+    fields: [
+      { label: t('issues.category'), value: t(`issues.categories.${issue.category}`) },
+      { label: t('issues.form.priority'), value: t(`issues.priorities.${issue.priority}`) },
+      { label: t('history.fields.status'), value: t(`issues.statuses.${issue.status}`) },
+      { label: t('issues.form.description'), value: issue.description },
+      { label: t('records.filters.area'), value: findName(areas, issue.areaId) },
+      { label: t('history.fields.position'), value: formatCoordinates(issue) },
+      { label: t('issues.form.machine'), value: findName(machines, issue.machineId) },
+      { label: t('history.fields.photos'), value: String(issue.photoKeys.length) },
+      { label: t('records.filters.person'), value: issue.reporterName },
+    ],
+  };
+}
+
+function findName(records: { id: string; name: string }[], recordId: string | null): string {
+  return records.find(({ id }) => id === recordId)?.name ?? '';
+}
