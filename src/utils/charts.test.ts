@@ -1,4 +1,4 @@
-import { calculateScale, listLineSegments } from './charts';
+import { calculateScale, interpolateGaps, listLineSegments } from './charts';
 
 test.each([
   [
@@ -45,4 +45,8 @@ test('draws no line across a missing value', () => {
     { startIndex: 0, endIndex: 1, isForecast: false },
     { startIndex: 3, endIndex: 3, isForecast: false },
   ]);
+});
+
+test('interpolates only the gaps between two values', () => {
+  expect(interpolateGaps([null, 1, null, null, 4, null])).toEqual([null, 1, 2, 3, 4, null]);
 });

@@ -53,7 +53,7 @@ export function ApplicationList(props: LogListProps<ApplicationRecordRead>) {
       {...props}
       kind="sprays"
       getSectionTitle={({ startAt }) => getDayTitle(startAt)}
-      renderRow={(record) => <ApplicationRow record={record} isDateHidden />}
+      renderRow={(record) => <ApplicationRow record={record} />}
       onAdd={() => navigation.navigate('ApplicationForm')}
     />
   );
