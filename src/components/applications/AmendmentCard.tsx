@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { spacing } from '../../theme/metrics';
 import type { ApplicationRecordRead } from '../../types/api';
 import { listRecordDetails } from '../../utils/applications/recordDetails';
-import { listFieldChanges } from '../../utils/fieldChanges';
+import { listFieldChanges } from '../../utils/history/fieldChanges';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { FieldChange } from '../../utils/fieldChanges';
+import type { FieldChange } from '../../utils/history/fieldChanges';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';

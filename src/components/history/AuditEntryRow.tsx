@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/metrics';
-import type { AuditDescription } from '../../utils/auditEntries';
+import type { AuditDescription } from '../../utils/history/auditEntries';
 import { Touchable } from '../common/Touchable';
 import { AuditTimeline } from './AuditTimeline';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
 import type { Tone } from '../../theme/colors';
-import type { AuditAction, AuditDescription } from '../../utils/auditEntries';
+import type { AuditAction, AuditDescription } from '../../utils/history/auditEntries';
 import { joinDetails } from '../../utils/lists';
 import type { IconName } from '../common/Icon';
 import { NoteBox } from '../common/NoteBox';

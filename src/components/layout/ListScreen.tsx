@@ -22,8 +22,10 @@ export interface RowListProps<Item> {
   renderRow: (item: Item) => ReactElement;
   /** Consecutive items with the same title form one card under that title. */
   getSectionTitle?: (item: Item) => string;
-  /** Shown above the rows in every state: search, filters, a summary. */
+  /** Shown above the rows in every state: search, filters. */
   controls?: ReactNode;
+  /** Shown between the offline banner and the rows, because the banner gives its age too. */
+  summary?: ReactNode;
   emptyState: ReactElement;
   /** A link beside the first section's title. */
   firstSectionAction?: Action;
@@ -37,6 +39,7 @@ export function RowList<Item extends { id: string }>({
   renderRow,
   getSectionTitle,
   controls,
+  summary,
   emptyState,
   firstSectionAction,
   topPadding = spacing.card,
@@ -85,6 +88,7 @@ export function RowList<Item extends { id: string }>({
         <View style={[styles.inset, { paddingTop: topPadding }]}>
           {controls}
           <CachedDataBanner query={query} />
+          {summary}
           {/* Ends the header with one gap, unless it is otherwise empty. */}
           <View />
         </View>

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useIsManager } from '../../context/AccountContext';
 import { useFormat } from '../../hooks/common/useFormat';
 import type { MachineLogRead } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
-import { getTaskTypeLabel } from '../../utils/tasks';
+import { getTaskTypeLabel } from '../../utils/tasks/tasks';
 import { RecordRow } from '../corrections/RecordRow';
 
 interface MachineLogRowProps {
@@ -16,13 +17,14 @@ interface MachineLogRowProps {
 
 export function MachineLogRow({ log, isMachineHidden, isDateHidden }: MachineLogRowProps) {
   const navigation = useNavigation();
+  const isManager = useIsManager();
   const { formatDuration, formatRelativeDate } = useFormat();
   return (
     <RecordRow
       record={log}
       title={isMachineHidden ? log.userName : log.machineName}
       subtitle={joinDetails(
-        !isMachineHidden && log.userName,
+        isManager && !isMachineHidden && log.userName,
         isDateHidden
           ? log.taskType && getTaskTypeLabel(log.taskType)
           : formatRelativeDate(log.date),

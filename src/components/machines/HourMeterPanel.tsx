@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
 import type { MachineRead } from '../../types/api';
-import { calculateHoursToService, describeNextService, getMachineStatus } from '../../utils/machines/machines';
+import {
+  calculateHoursToService,
+  describeNextService,
+  getMachineStatus,
+} from '../../utils/machines/machines';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
 import { Row } from '../common/Row';

@@ -59,7 +59,7 @@ export function ApplicationList(props: LogListProps<ApplicationRecordRead>) {
   );
 }
 
-/** Without type, the list mixes every type of measurement. */
+/** Without type, the list mixes every type, and adds one measurement instead of a batch. */
 export function MeasurementList({
   type,
   ...props
@@ -73,7 +73,11 @@ export function MeasurementList({
       kind="turf"
       getSectionTitle={({ takenAt }) => getDayTitle(takenAt)}
       renderRow={(measurement) => <MeasurementRow measurement={measurement} isTypeShown={!type} />}
-      onAdd={() => navigation.navigate('MeasurementBatch', { type })}
+      onAdd={() =>
+        type
+          ? navigation.navigate('MeasurementBatch', { type })
+          : navigation.navigate('MeasurementForm')
+      }
     />
   );
 }

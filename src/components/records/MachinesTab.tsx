@@ -8,7 +8,7 @@ import { useMachines } from '../../hooks/machines/useMachines';
 import { useMachineSummary } from '../../hooks/records/useSummaries';
 import type { SummaryFilters } from '../../services/summaries';
 import type { MachineRead, MachineSummary } from '../../types/api';
-import { describeNextService, getMachineStatus } from '../../utils/machines';
+import { describeNextService, getMachineStatus } from '../../utils/machines/machines';
 import { indexById } from '../../utils/records';
 import { HorizontalBarChart } from '../charts/HorizontalBarChart';
 import { AppText } from '../common/AppText';

@@ -8,7 +8,7 @@ import { useTimeEntries } from '../../hooks/timeEntries/useTimeEntries';
 import type { TimeEntryRead } from '../../types/api';
 import { addLocalDays, DAYS_PER_WEEK, getWeekStart, listLocalDates } from '../../utils/dates';
 import { joinDetails } from '../../utils/lists';
-import { countMinutesByDate, sumWeekMinutes } from '../../utils/workedMinutes';
+import { countMinutesByDate, sumWeekMinutes } from '../../utils/summaries/workedMinutes';
 import { Card } from '../common/Card';
 import { NoteBox } from '../common/NoteBox';
 import { Segments } from '../common/Segments';

@@ -50,15 +50,6 @@ export function RecordFilterChips({ filters, onChange, children }: RecordFilterC
         onClose={() => setIsPeriodOpen(false)}
       />
       <PickerChip
-        title={t('records.filters.person')}
-        options={[
-          { value: null, label: t('records.filters.everyone'), icon: 'account-group-outline' },
-          ...userOptions,
-        ]}
-        value={filters.userId ?? null}
-        onSelect={(userId) => onChange({ ...filters, userId: userId ?? undefined })}
-      />
-      <PickerChip
         title={t('records.filters.area')}
         options={[
           { value: null, label: t('records.filters.wholeCourse'), icon: 'map-outline' },
@@ -66,6 +57,15 @@ export function RecordFilterChips({ filters, onChange, children }: RecordFilterC
         ]}
         value={filters.areaId ?? null}
         onSelect={(areaId) => onChange({ ...filters, areaId: areaId ?? undefined })}
+      />
+      <PickerChip
+        title={t('records.filters.person')}
+        options={[
+          { value: null, label: t('records.filters.everyone'), icon: 'account-group-outline' },
+          ...userOptions,
+        ]}
+        value={filters.userId ?? null}
+        onSelect={(userId) => onChange({ ...filters, userId: userId ?? undefined })}
       />
     </ChipScroller>
   );

@@ -44,7 +44,7 @@ export function RecordList<Item extends { id: string }>({
       {...listProps}
       query={{ ...query, refetch }}
       items={query.data}
-      controls={children}
+      summary={children}
       firstSectionAction={addAction}
       topPadding={spacing.tight}
       emptyState={

@@ -18,11 +18,7 @@ export function RecordTabs<Kind extends RecordKind>({
   ...segmentProps
 }: RecordTabsProps<Kind>) {
   const { t } = useTranslation();
-  const options = kinds.map((kind) => ({ value: kind, label: getTabLabel(kind) }));
-
-  function getTabLabel(kind: RecordKind): string {
-    return t(`records.tabs.${kind}`);
-  }
+  const options = kinds.map((kind) => ({ value: kind, label: t(`records.tabs.${kind}`) }));
 
   return (
     <ScrollView

@@ -2,12 +2,13 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '../../context/ThemeContext';
 import type { SyncedQuery } from '../../hooks/sync/useSyncedQuery';
-import type { FieldText } from '../../utils/fieldChanges';
+import { spacing } from '../../theme/metrics';
+import type { FieldText } from '../../utils/history/fieldChanges';
 import { AppText } from '../common/AppText';
 import { EmptySection } from '../common/EmptySection';
 import { Row } from '../common/Row';
-import { Divider } from '../common/RowGroup';
 
 /** The main figure of a summary card. children are its badge. */
 export function SummaryFigure({
@@ -28,18 +29,16 @@ export function SummaryFigure({
 
 /** Lesser figures, side by side at the bottom of a summary card. */
 export function SummaryStatistics({ statistics }: { statistics: FieldText[] }) {
+  const borderColor = useTheme().colors.border;
   return (
-    <>
-      <Divider />
-      <Row isSpread isWrapping>
-        {statistics.map(({ label, value }) => (
-          <View key={label} accessible>
-            <AppText variant="caption">{label}</AppText>
-            <AppText variant="label">{value}</AppText>
-          </View>
-        ))}
-      </Row>
-    </>
+    <Row isSpread isWrapping style={[styles.statistics, { borderColor }]}>
+      {statistics.map(({ label, value }) => (
+        <View key={label} accessible>
+          <AppText variant="caption">{label}</AppText>
+          <AppText variant="label">{value}</AppText>
+        </View>
+      ))}
+    </Row>
   );
 }
 
@@ -64,4 +63,5 @@ export function SummaryBoundary<Summary>({
 
 const styles = StyleSheet.create({
   figure: { flexShrink: 1 },
+  statistics: { borderTopWidth: 1, paddingTop: spacing.gap },
 });

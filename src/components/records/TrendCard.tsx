@@ -8,7 +8,7 @@ import { useMeasurementFormat } from '../../hooks/measurements/useMeasurementFor
 import { useMeasurementTarget } from '../../hooks/measurements/useMeasurementTargets';
 import type { MeasurementTrend } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
-import { buildTrendSeries } from '../../utils/summarySeries';
+import { buildTrendSeries } from '../../utils/summaries/summarySeries';
 import { convertToDisplay } from '../../utils/units';
 import type { ChartProps } from '../charts/ChartFrame';
 import { LineChart } from '../charts/LineChart';

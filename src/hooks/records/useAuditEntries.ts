@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApi } from '../../context/SessionContext';
 import { fetchAuditEntries } from '../../services/auditEntries';
-import { describeAuditEntry, type AuditDescription } from '../../utils/auditEntries';
+import { describeAuditEntry, type AuditDescription } from '../../utils/history/auditEntries';
 import { useAreas } from '../areas/useAreas';
 import { useFormat } from '../common/useFormat';
 import { useMachines } from '../machines/useMachines';

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { ApplicationRecordRead } from '../../types/api';
 import type { DateFormatter } from '../dateFormatter';
-import type { FieldText } from '../fieldChanges';
+import type { FieldText } from '../history/fieldChanges';
 import { joinDetails } from '../lists';
 import type { QuantityFormatter } from '../quantityFormatter';
 import { formatAmount, formatRate } from './amounts';

@@ -1,6 +1,6 @@
-import type { TimeEntryRead } from '../types/api';
-import { countMinutesBetween, DAYS_PER_WEEK, listLocalDates } from './dates';
-import { sumValues } from './numbers';
+import type { TimeEntryRead } from '../../types/api';
+import { countMinutesBetween, DAYS_PER_WEEK, listLocalDates } from '../dates';
+import { sumValues } from '../numbers';
 
 /**
  * Returns one person's worked minutes by work date. It repeats the server's rule, so that totals

@@ -1,8 +1,8 @@
-import type { WeekMinutes } from '../types/api';
-import { addLocalDays, countDaysBetween, DAYS_PER_WEEK } from './dates';
-import { groupItems } from './lists';
-import { sumValues } from './numbers';
-import type { DateRange } from './periods';
+import type { WeekMinutes } from '../../types/api';
+import { addLocalDays, countDaysBetween, DAYS_PER_WEEK } from '../dates';
+import { groupItems } from '../lists';
+import { sumValues } from '../numbers';
+import type { DateRange } from '../periods';
 
 /** A phone-wide chart cannot show more points apart. */
 const MAX_TREND_POINT_COUNT = 92;

@@ -10,18 +10,20 @@ import type {
   MeasurementRead,
   MeasurementType,
   TimeEntryRead,
-} from '../types/api';
-import { listRecordDetails } from './applications/recordDetails';
-import { formatCoordinates } from './coordinateText';
-import type { DateFormatter } from './dateFormatter';
+} from '../../types/api';
+import { listRecordDetails } from '../applications/recordDetails';
+import type { DateFormatter } from '../dateFormatter';
+import { getLocalDate } from '../dates';
+import { getIssueTitle } from '../issues/issues';
+import { joinDetails } from '../lists';
+import { formatCoordinates } from '../map/coordinateText';
+import type { QuantityFormatter } from '../quantityFormatter';
+import { getTaskTypeLabel } from '../tasks/tasks';
 import type { FieldText } from './fieldChanges';
-import { getIssueTitle } from './issues';
-import { joinDetails } from './lists';
-import type { QuantityFormatter } from './quantityFormatter';
-import { getTaskTypeLabel } from './tasks';
 
 export interface SnapshotContext {
   t: TFunction;
+  timezone: string;
   format: DateFormatter & QuantityFormatter;
   formatMeasurement: (type: MeasurementType, value: number) => string;
   areas: AreaRead[];
@@ -36,20 +38,25 @@ export interface SnapshotText {
 
 export function describeTimeEntry(
   entry: TimeEntryRead,
-  { t, format }: SnapshotContext,
+  { t, timezone, format }: SnapshotContext,
 ): SnapshotText {
-  const { clockIn, clockOut, minutes } = entry;
+  const { workDate, clockIn, clockOut, minutes } = entry;
+  const formatClockOut = (timestamp: string): string =>
+    getLocalDate(timestamp, timezone) === workDate
+      ? format.formatTime(timestamp)
+      : format.formatDateTime(timestamp);
   return {
     title: joinDetails(
       t('history.tables.time_entries'),
       entry.userName,
-      format.formatDate(entry.workDate),
+      format.formatDate(workDate),
     ),
     fields: [
-      { label: t('timeEntries.clockIn'), value: format.formatShortDateTime(clockIn) },
+      { label: t('timeEntries.form.date'), value: format.formatDate(workDate) },
+      { label: t('timeEntries.clockIn'), value: format.formatTime(clockIn) },
       {
         label: t('timeEntries.clockOut'),
-        value: clockOut ? format.formatShortDateTime(clockOut) : '',
+        value: clockOut ? formatClockOut(clockOut) : '',
       },
       {
         label: t('timeEntries.worked'),

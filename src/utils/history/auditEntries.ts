@@ -8,7 +8,7 @@ import type {
   MachineServiceRead,
   MeasurementRead,
   TimeEntryRead,
-} from '../types/api';
+} from '../../types/api';
 import {
   describeApplication,
   describeIssue,
