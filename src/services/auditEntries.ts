@@ -1,5 +1,5 @@
 import type { QueryParams, ResponseBody } from '../types/apiRoutes';
-import { ApiClient } from './apiClient';
+import type { ApiClient } from './apiClient';
 
 export function fetchAuditEntries(
   api: ApiClient,

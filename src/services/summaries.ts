@@ -5,25 +5,20 @@ import type {
   MeasurementSummary,
 } from '../types/api';
 import type { QueryParams } from '../types/apiRoutes';
-import { ApiClient } from './apiClient';
+import type { RecordFilter } from '../utils/recordFilters';
+import type { ApiClient } from './apiClient';
 
-/** The filters that every record list and summary takes. */
-export type SummaryFilters = NonNullable<QueryParams<'GET /summaries/hours'>>;
-
-export function fetchHoursSummary(api: ApiClient, query: SummaryFilters): Promise<HoursSummary> {
+export function fetchHoursSummary(api: ApiClient, query: RecordFilter): Promise<HoursSummary> {
   return api.sendRequest('GET /summaries/hours', { query });
 }
 
-export function fetchMachineSummary(
-  api: ApiClient,
-  query: SummaryFilters,
-): Promise<MachineSummary> {
+export function fetchMachineSummary(api: ApiClient, query: RecordFilter): Promise<MachineSummary> {
   return api.sendRequest('GET /summaries/machines', { query });
 }
 
 export function fetchApplicationSummary(
   api: ApiClient,
-  query: SummaryFilters,
+  query: RecordFilter,
 ): Promise<ApplicationSummary> {
   return api.sendRequest('GET /summaries/applications', { query });
 }

@@ -1,8 +1,7 @@
-interface RecordFilter {
-  from?: string | null;
-  to?: string | null;
-  userId?: string | null;
-}
+import type { QueryParams } from '../types/apiRoutes';
+
+/** The query parameters that every record list and summary takes. */
+export type RecordFilter = NonNullable<QueryParams<'GET /summaries/hours'>>;
 
 /** A filter without a value matches every record. */
 export function matchesFilterValue<Value>(

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
-import type { SummaryFilters } from '../../services/summaries';
 import type { HoursSummary } from '../../types/api';
 import type { DateRange } from '../../utils/periods';
+import type { RecordFilter } from '../../utils/recordFilters';
 import { listWeekTotals } from '../../utils/summaries/summarySeries';
 import { getTaskTypeLabel } from '../../utils/tasks/tasks';
 import { HorizontalBarChart, type HorizontalBar } from '../charts/HorizontalBarChart';
@@ -21,7 +21,7 @@ type Grouping = (typeof GROUPINGS)[number];
 
 interface HoursSummaryCardsProps {
   summary: HoursSummary;
-  filters: SummaryFilters & DateRange;
+  filters: RecordFilter & DateRange;
   onSelectUser: (userId: string) => void;
 }
 
@@ -103,7 +103,7 @@ export function HoursSummaryCards({ summary, filters, onSelectUser }: HoursSumma
   );
 }
 
-function getDefaultGrouping({ userId, areaId }: SummaryFilters): Grouping {
+function getDefaultGrouping({ userId, areaId }: RecordFilter): Grouping {
   if (areaId) return 'taskType';
   return userId ? 'week' : 'person';
 }

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useHoursSummary } from '../../hooks/records/useSummaries';
 import { useTimeEntries } from '../../hooks/timeEntries/useTimeEntries';
-import type { SummaryFilters } from '../../services/summaries';
 import type { DateRange } from '../../utils/periods';
+import type { RecordFilter } from '../../utils/recordFilters';
 import { Banner } from '../common/Banner';
 import { TimeEntryRow } from '../timeEntries/TimeEntryRow';
 import { HoursSummaryCards } from './HoursSummaryCards';
@@ -35,7 +35,7 @@ function ReviewBanner() {
 }
 
 interface HoursTabProps extends PropsWithChildren {
-  filters: SummaryFilters & DateRange;
+  filters: RecordFilter & DateRange;
   onSelectUser: (userId: string) => void;
 }
 

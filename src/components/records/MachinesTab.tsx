@@ -6,9 +6,9 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useMachineLogs } from '../../hooks/machineLogs/useMachineLogs';
 import { useMachines } from '../../hooks/machines/useMachines';
 import { useMachineSummary } from '../../hooks/records/useSummaries';
-import type { SummaryFilters } from '../../services/summaries';
 import type { MachineRead, MachineSummary } from '../../types/api';
 import { describeNextService, getMachineStatus } from '../../utils/machines/machines';
+import type { RecordFilter } from '../../utils/recordFilters';
 import { indexById } from '../../utils/records';
 import { HorizontalBarChart } from '../charts/HorizontalBarChart';
 import { AppText } from '../common/AppText';
@@ -84,7 +84,7 @@ function MachineUseCard({ summary }: { summary: MachineSummary }) {
   );
 }
 
-export function MachinesTab({ filters, children }: PropsWithChildren<{ filters: SummaryFilters }>) {
+export function MachinesTab({ filters, children }: PropsWithChildren<{ filters: RecordFilter }>) {
   const { t } = useTranslation();
   const logs = useMachineLogs(filters);
   const summaryQuery = useMachineSummary(filters);

@@ -18,7 +18,8 @@ export function RecordTabs<Kind extends RecordKind>({
   ...segmentProps
 }: RecordTabsProps<Kind>) {
   const { t } = useTranslation();
-  const options = kinds.map((kind) => ({ value: kind, label: t(`records.tabs.${kind}`) }));
+  const getLabel = (kind: RecordKind): string => t(`records.tabs.${kind}`);
+  const options = kinds.map((kind) => ({ value: kind, label: getLabel(kind) }));
 
   return (
     <ScrollView

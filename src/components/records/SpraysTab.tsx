@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { useApplicationRecords } from '../../hooks/applications/useApplicationRecords';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useApplicationSummary } from '../../hooks/records/useSummaries';
-import type { SummaryFilters } from '../../services/summaries';
 import type { ApplicationSummary, ProductTotal, ProductUnit } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
+import type { RecordFilter } from '../../utils/recordFilters';
 import { HorizontalBarChart } from '../charts/HorizontalBarChart';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -87,7 +87,7 @@ function ProductTotalsCard({ summary }: { summary: ApplicationSummary }) {
   );
 }
 
-export function SpraysTab({ filters, children }: PropsWithChildren<{ filters: SummaryFilters }>) {
+export function SpraysTab({ filters, children }: PropsWithChildren<{ filters: RecordFilter }>) {
   const { t } = useTranslation();
   const records = useApplicationRecords(filters);
   const summaryQuery = useApplicationSummary(filters);

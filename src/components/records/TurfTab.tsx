@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useMeasurements } from '../../hooks/measurements/useMeasurements';
 import { useMeasurementSummary } from '../../hooks/records/useSummaries';
-import type { SummaryFilters } from '../../services/summaries';
 import type { MeasurementType } from '../../types/api';
+import type { RecordFilter } from '../../utils/recordFilters';
 import { MeasurementList } from './LogLists';
 import { SummaryBoundary } from './SummaryParts';
 import { ClippingYieldCard, TrendCard } from './TrendCard';
 
 interface TurfTabProps extends PropsWithChildren {
-  filters: SummaryFilters & { type: MeasurementType };
+  filters: RecordFilter & { type: MeasurementType };
 }
 
 export function TurfTab({ filters, children }: TurfTabProps) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useCourse } from '../../context/AccountContext';
 import { useApi } from '../../context/SessionContext';
 import { fetchAuditEntries } from '../../services/auditEntries';
 import { describeAuditEntry, type AuditDescription } from '../../utils/history/auditEntries';
@@ -13,6 +14,7 @@ import { useSyncedPages, type SyncedPages } from '../sync/useSyncedPages';
 export function useAuditEntries(recordId: string | undefined): SyncedPages<AuditDescription> {
   const api = useApi();
   const { t } = useTranslation();
+  const { timezone } = useCourse();
   const format = useFormat();
   const { formatMeasurement } = useMeasurementFormat();
   const areas = useAreas().data;
@@ -22,6 +24,6 @@ export function useAuditEntries(recordId: string | undefined): SyncedPages<Audit
     fetchPage: (cursor) => fetchAuditEntries(api, { recordId, cursor }),
   });
 
-  const context = { t, format, formatMeasurement, areas, machines };
+  const context = { t, timezone, format, formatMeasurement, areas, machines };
   return { ...pages, data: pages.data.map((entry) => describeAuditEntry(entry, context)) };
 }

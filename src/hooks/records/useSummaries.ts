@@ -1,11 +1,10 @@
 import { useApi } from '../../context/SessionContext';
-import { ApiClient } from '../../services/apiClient';
+import type { ApiClient } from '../../services/apiClient';
 import {
   fetchApplicationSummary,
   fetchHoursSummary,
   fetchMachineSummary,
   fetchMeasurementSummary,
-  type SummaryFilters,
 } from '../../services/summaries';
 import type {
   ApplicationSummary,
@@ -14,6 +13,7 @@ import type {
   MeasurementSummary,
   MeasurementType,
 } from '../../types/api';
+import type { RecordFilter } from '../../utils/recordFilters';
 import { useSyncedQuery, type SyncedQuery } from '../sync/useSyncedQuery';
 
 /** The server computes a summary, so it leaves out queued writes. data is null until it loads. */
@@ -30,22 +30,22 @@ function useSummary<Filters, Summary>(
   });
 }
 
-export function useHoursSummary(filters: SummaryFilters): SyncedQuery<HoursSummary | null> {
+export function useHoursSummary(filters: RecordFilter): SyncedQuery<HoursSummary | null> {
   return useSummary('hours', filters, fetchHoursSummary);
 }
 
-export function useMachineSummary(filters: SummaryFilters): SyncedQuery<MachineSummary | null> {
+export function useMachineSummary(filters: RecordFilter): SyncedQuery<MachineSummary | null> {
   return useSummary('machines', filters, fetchMachineSummary);
 }
 
 export function useApplicationSummary(
-  filters: SummaryFilters,
+  filters: RecordFilter,
 ): SyncedQuery<ApplicationSummary | null> {
   return useSummary('applications', filters, fetchApplicationSummary);
 }
 
 export function useMeasurementSummary(
-  filters: SummaryFilters & { type: MeasurementType },
+  filters: RecordFilter & { type: MeasurementType },
 ): SyncedQuery<MeasurementSummary | null> {
   return useSummary('measurements', filters, fetchMeasurementSummary);
 }
