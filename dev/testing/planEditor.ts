@@ -33,3 +33,13 @@ export async function togglePeople(...names: string[]) {
 export function listPlanUpdates() {
   return server.listRequests('PATCH /plans/{id}').map(({ body }) => body);
 }
+
+export async function shortenTask(name) {
+  await pressButton(name);
+  await pressButton('15 minutes less');
+  await pressButton('Save');
+}
+
+export function getPlanStatus(date = TODAY) {
+  return server.plans.findPlan('day', date).status;
+}

@@ -1,7 +1,7 @@
 import type { QueuedWrite } from '../sync/writes';
 import type { CourseUpdate } from '../types/api';
 import { MEASUREMENT_TYPES } from '../utils/measurements/measurements';
-import { findPlanDate } from '../utils/plans/planIds';
+import { findPlanKey } from '../utils/plans/planIds';
 import type { StackRoutes } from './routes';
 
 type EditorRoute = {
@@ -45,11 +45,10 @@ export function findEditorRoute(
     case 'POST /products':
     case 'PATCH /products/{id}':
       return { name: 'ProductForm', params: { productId: recordId } };
-    case 'POST /plans':
     case 'PATCH /plans/{id}':
     case 'POST /plans/{id}/publish': {
-      const date = findPlanDate(courseId, recordId, today) ?? today;
-      return { name: 'Tabs', params: { screen: 'Plan', params: { date } } };
+      const params = findPlanKey(courseId, recordId, today);
+      return { name: 'Tabs', params: { screen: 'Plan', params } };
     }
     case 'POST /task-templates':
     case 'PATCH /task-templates/{id}':

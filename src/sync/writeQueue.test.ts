@@ -128,6 +128,24 @@ test('resends a rejected creation with the edit merged in', async () => {
   expect(listStoredNames()).toEqual(['Triplex 2']);
 });
 
+test('resends a rejected creation with the correction that was queued behind it', async () => {
+  await enqueueDuringFailure(REJECTION, CREATION, RENAMING);
+
+  await saveRecordEdit(queue, { ...RENAMING, body: {} });
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(server.listRequests('POST /machines')).toMatchObject([{ body: { name: 'Triplex 2' } }]);
+});
+
+test('does not let an edit queued behind a rejected write overwrite its correction', async () => {
+  await enqueueDuringFailure(REJECTION, CREATION, RENAMING);
+
+  await saveRecordEdit(queue, { ...RENAMING, body: { name: 'Triplex 3' } });
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(listStoredNames()).toEqual(['Triplex 3']);
+});
+
 test('discards the later edits along with a rejected creation', async () => {
   await enqueueDuringFailure(REJECTION, CREATION, RENAMING);
 

@@ -100,11 +100,19 @@ export class WriteQueue {
       .finally(() => this.releaseWrite(queuedWrite.id));
   }
 
-  /** Sends replacement at the rejected write's position in the queue. */
-  async replaceRejectedWrite(writeId: string, replacement: Write): Promise<void> {
+  /**
+   * Sends replacement at the rejected write's position in the queue.
+   * mergedWrites are blocked by that write and contained in replacement, so they are deleted.
+   */
+  async replaceRejectedWrite(
+    writeId: string,
+    replacement: Write,
+    mergedWrites: QueuedWrite[] = [],
+  ): Promise<void> {
     const rejectedWrite = this.getRejectedWrite(writeId);
     const queuedWrite = buildQueuedWrite(replacement, rejectedWrite);
     await this.dependencies.storage.saveWrite(queuedWrite);
+    await this.deleteWrites(mergedWrites);
     this.setWrite(queuedWrite);
     this.sendDueWrites();
     await this.deleteFiles(

@@ -65,7 +65,16 @@ export function getResourceName(route: ApiRoute): string {
   return route.split('/')[1] ?? '';
 }
 
-/** Returns the writes that server data fetched at fetchedAtMs may not contain. */
+export function isDeletion(write: Write): boolean {
+  return write.route.startsWith('DELETE');
+}
+
+/**
+ * Returns the writes to apply to server data fetched at fetchedAtMs.
+ * A rejected deletion is left out, because its record still exists and still counts.
+ */
 export function listWritesMissingFrom(writes: QueuedWrite[], fetchedAtMs: number): QueuedWrite[] {
-  return writes.filter((write) => write.sentAtMs === null || write.sentAtMs >= fetchedAtMs);
+  return writes
+    .filter((write) => write.sentAtMs === null || write.sentAtMs >= fetchedAtMs)
+    .filter((write) => !(write.rejection && isDeletion(write)));
 }

@@ -1,7 +1,7 @@
 import type { IconName } from '../components/common/Icon';
 import { i18n } from '../i18n';
 import type { en } from '../i18n/en';
-import { getResourceName, type Write, type WriteRoute } from '../sync/writes';
+import { getResourceName, isDeletion, type Write, type WriteRoute } from '../sync/writes';
 
 interface WriteSubject {
   name: keyof typeof en.pendingWrites.subjects;
@@ -60,7 +60,6 @@ export function describeWrite(write: Write): { title: string; icon: IconName } {
   const subject = i18n.t(`pendingWrites.subjects.${name}`);
   if (route.startsWith('PATCH'))
     return { icon, title: i18n.t('pendingWrites.change', { subject }) };
-  if (route.startsWith('DELETE'))
-    return { icon, title: i18n.t('pendingWrites.deletion', { subject }) };
+  if (isDeletion(write)) return { icon, title: i18n.t('pendingWrites.deletion', { subject }) };
   return { icon, title: subject };
 }

@@ -12,6 +12,7 @@ import { useIssueActions } from '../../hooks/issues/useIssueActions';
 import { useIssuePin } from '../../hooks/issues/useIssuePin';
 import { useDraftImages } from '../../hooks/media/useDraftImages';
 import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
+import { useRejectedWriteReason } from '../../hooks/sync/useRejectedWrite';
 import type { IssueRead } from '../../types/api';
 import {
   buildIssueSchema,
@@ -46,6 +47,7 @@ export function IssueForm({ issue, machineId }: { issue?: IssueRead; machineId?:
   const images = useDraftImages();
   const { reportIssue, editIssue } = useIssueActions();
   const unsentWrite = useUnsentWrite(issue?.id);
+  const reason = useRejectedWriteReason(issue?.id);
   const [newIssueId] = useState(randomUUID);
   const [isMapTouched, setIsMapTouched] = useState(false);
   const isReasonRequired = issue !== undefined && issue.reporterId !== user.id;
@@ -53,7 +55,7 @@ export function IssueForm({ issue, machineId }: { issue?: IssueRead; machineId?:
     unsentWrite?.route === 'POST /issues' && unsentWrite.rejection !== null;
 
   const form = useForm({
-    initialValues: issue ? buildIssueValues(issue) : buildNewIssueValues(machineId),
+    initialValues: issue ? { ...buildIssueValues(issue), reason } : buildNewIssueValues(machineId),
     schema: buildIssueSchema(isReasonRequired),
     draftName: `issue:${issue?.id ?? machineId ?? 'new'}`,
     async onSubmit(values) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../hooks/common/useNow';
 import type { Draft } from '../../hooks/drafting/useDraft';
+import { usePublishablePlans } from '../../hooks/plans/usePublishablePlans';
 import type { PlanningData } from '../../utils/plans/daySchedule';
 import { getPlanState, type PlanRange } from '../../utils/plans/stagedUpdates';
 import { Button } from '../common/Button';
@@ -29,6 +30,7 @@ export function PlanActionButtons({
   const navigation = useNavigation();
   const today = useToday();
   const [dayState] = range.scope === 'day' ? range.plans.map(getPlanState) : [];
+  const isPublishable = usePublishablePlans(range.plans).length > 0;
   const hasDaysLeft = range.plans.some(({ date }) => date >= today);
   return (
     <>
@@ -36,7 +38,7 @@ export function PlanActionButtons({
       {dayState !== 'changed' && hasDaysLeft && (
         <DraftButton draft={draft} onStart={onDraftStart} />
       )}
-      {dayState === 'published' ? (
+      {dayState === 'published' && !isPublishable ? (
         <Button
           label={t('plans.addTask')}
           flex={1}

@@ -4,13 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../context/ToastContext';
 import { useErrorToast } from '../../hooks/common/useErrorToast';
 import { usePlanActions } from '../../hooks/plans/usePlanActions';
+import { usePublishablePlans } from '../../hooks/plans/usePublishablePlans';
 import { usePublishedToast } from '../../hooks/plans/usePublishedToast';
 import type { PlanningData } from '../../utils/plans/daySchedule';
-import {
-  isPublishable,
-  listFlaggedTasks,
-  type FlaggedTask,
-} from '../../utils/plans/planPublishing';
+import { listFlaggedTasks, type FlaggedTask } from '../../utils/plans/planPublishing';
 import type { PlanRange } from '../../utils/plans/stagedUpdates';
 import { listUnassignedTasks } from '../../utils/plans/workload';
 import { Button } from '../common/Button';
@@ -32,7 +29,7 @@ export function PublishButton({ range, data, onUnassigned }: PublishButtonProps)
   const showPublishedToast = usePublishedToast();
   const [flaggedTasks, setFlaggedTasks] = useState<FlaggedTask[]>([]);
   const [isConfirming, setIsConfirming] = useState(false);
-  const plans = range.plans.filter(isPublishable);
+  const plans = usePublishablePlans(range.plans);
   const isRevision = plans.length > 0 && plans.every((plan) => plan.status === 'published');
   const kind = isRevision ? 'revision' : range.scope;
 

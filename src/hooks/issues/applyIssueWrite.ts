@@ -48,7 +48,7 @@ export function applyIssueWrite(
         ? issues
         : updateRecord(issues, write.recordId, { taskId: write.body.id });
     case 'DELETE /issues/{id}':
-      return write.rejection ? issues : removeRecord(issues, write.recordId);
+      return removeRecord(issues, write.recordId);
     default:
       return issues;
   }

@@ -60,7 +60,7 @@ function applyMachineLogWrite(
       });
     }
     case 'DELETE /machine-logs/{id}':
-      return write.rejection ? logs : removeRecord(logs, write.recordId);
+      return removeRecord(logs, write.recordId);
     default:
       return logs;
   }

@@ -36,7 +36,7 @@ export function useMachineServices(machineId: string): SyncedQuery<MachineServic
           );
         }
         case 'DELETE /machines/{id}/services/{service_id}':
-          return write.rejection ? services : removeRecord(services, write.recordId);
+          return removeRecord(services, write.recordId);
         default:
           return services;
       }

@@ -48,7 +48,7 @@ function applyMeasurementWrite(
       });
     }
     case 'DELETE /measurements/{id}':
-      return write.rejection ? measurements : removeRecord(measurements, write.recordId);
+      return removeRecord(measurements, write.recordId);
     default:
       return measurements;
   }

@@ -1,11 +1,10 @@
 import { useCourse } from '../../context/AccountContext';
 import { useStagedUpdates } from '../../context/StagedUpdatesContext';
-import { buildPlanCreation, buildPlanPublication, buildPlanUpdate } from '../../services/plans';
-import { listChangedIds, type QueuedWrite } from '../../sync/writes';
-import type { PlanRead, PlanUpdate } from '../../types/api';
+import { buildPlanCreation, buildPlanPublication } from '../../services/plans';
+import { findRejectedPlanWrite, savePlanUpdate } from '../../sync/planEdits';
+import type { PlanUpdate } from '../../types/api';
 import { buildEmptyPlan } from '../../utils/plans/planUpdates';
 import {
-  countChanges,
   getPlanState,
   mergePlanUpdates,
   pickPlanChanges,
@@ -20,7 +19,7 @@ interface PlanActions {
   editPlans: (edits: PlanEdit[]) => Promise<void>;
   /** Saves each edit now. On a published plan, it makes one revision with whatever was staged. */
   sendEdits: (edits: PlanEdit[]) => Promise<void>;
-  /** Publishes the range's drafts, and the staged updates of its published plans. */
+  /** Publishes the range's drafts, and the staged or rejected updates of its plans. */
   publishPlans: (range: PlanRange) => Promise<void>;
 }
 
@@ -34,36 +33,11 @@ export function usePlanActions(): PlanActions {
   const { setStagedUpdate } = useStagedUpdates();
   const { formatDate } = useFormat();
 
-  function findRejectedWrite(plan: PlanRead): QueuedWrite | undefined {
-    return queue
-      .getWrites()
-      .find((write) => write.rejection && listChangedIds(write).includes(plan.id));
-  }
-
-  /** The plan shows as a draft again, and its rejected publication would block later writes. */
-  async function discardRejectedPublication(plan: PlanRead): Promise<void> {
-    const write = findRejectedWrite(plan);
-    if (write?.route === 'POST /plans/{id}/publish') await queue.discardRejectedWrite(write.id);
-  }
-
-  /** After a rejected update, edit is its correction, so the two are sent as one. */
   async function sendEdit(edit: PlanEdit): Promise<void> {
     const { plan } = edit;
-    const update = combineWithStaged(edit);
     const summary = formatDate(plan.date);
     if (!plan.savedPlan) await queue.enqueueWrite(buildPlanCreation(plan, summary));
-    await discardRejectedPublication(plan);
-
-    const rejectedWrite = findRejectedWrite(plan);
-    if (rejectedWrite?.route === 'PATCH /plans/{id}') {
-      const correction = mergePlanUpdates(rejectedWrite.body, update);
-      await queue.replaceRejectedWrite(
-        rejectedWrite.id,
-        buildPlanUpdate(plan, correction, summary),
-      );
-    } else if (countChanges(update) > 0) {
-      await queue.enqueueWrite(buildPlanUpdate(plan, update, summary));
-    }
+    await savePlanUpdate(queue, plan, combineWithStaged(edit), summary);
     setStagedUpdate(plan.date, {});
   }
 
@@ -80,8 +54,8 @@ export function usePlanActions(): PlanActions {
 
   async function publishPlans({ scope, startDate, plans }: PlanRange): Promise<void> {
     for (const plan of plans) {
-      await discardRejectedPublication(plan);
-      if (getPlanState(plan) === 'changed') await sendEdit({ plan, update: {} });
+      const isRejected = findRejectedPlanWrite(queue.getWrites(), plan.id) !== undefined;
+      if (isRejected || getPlanState(plan) === 'changed') await sendEdit({ plan, update: {} });
     }
     if (!plans.some((plan) => getPlanState(plan) === 'draft')) return;
 

@@ -63,6 +63,7 @@ function getChangedFields(entry: TimeEntryRead, write: QueuedWrite): Partial<Sto
     case 'POST /time-entries/{id}/clock-out':
       return { clockOut: entry.clockOut ?? write.body.clockOut ?? write.createdAt };
     case 'POST /time-entries/{id}/review':
+      if (write.rejection) return {};
       return { reviewedFlags: [...entry.reviewedFlags, ...(write.body.flags ?? entry.flags)] };
     case 'PATCH /time-entries/{id}':
       return {

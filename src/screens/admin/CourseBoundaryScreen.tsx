@@ -20,7 +20,7 @@ export function CourseBoundaryScreen() {
     schema: object({ outline: buildOutlineSchema({ hasSavedOutline: boundary !== null }) }),
     draftName: 'courseBoundary',
     async onSubmit({ outline }) {
-      if (outline) await updateCourse({ boundary: buildOutlineGeometry(outline) });
+      await updateCourse(outline ? { boundary: buildOutlineGeometry(outline) } : {});
       showToast({ message: t('courseBoundary.saved') });
     },
   });

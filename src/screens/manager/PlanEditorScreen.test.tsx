@@ -5,8 +5,10 @@ import { fillField, pressButton, pressControl } from '../../../dev/testing/inter
 import {
   addDraftTask,
   addPublishedTask,
+  getPlanStatus,
   listPlanUpdates,
   openPlanEditor,
+  shortenTask,
 } from '../../../dev/testing/planEditor';
 import {
   advanceTime,
@@ -15,16 +17,6 @@ import {
   server,
   setOnline,
 } from '../../../dev/testing/renderApp';
-
-async function shortenTask(name) {
-  await pressButton(name);
-  await pressButton('15 minutes less');
-  await pressButton('Save');
-}
-
-function getPlanStatus(date = TODAY) {
-  return server.plans.findPlan('day', date).status;
-}
 
 describe('day view', () => {
   test("totals a person's tasks against their shift", async () => {
@@ -138,35 +130,6 @@ describe('publishing', () => {
     await pressButton('Publish');
 
     expect(screen.getByText(/The crew is told once you have signal/)).toBeOnTheScreen();
-  });
-
-  test('publishes again after a rejected publication', async () => {
-    addDraftTask();
-    server.failures['POST /plans/{id}/publish'] = { status: 422, code: 'task_unassigned' };
-    await openPlanEditor();
-    await pressButton('Publish');
-    delete server.failures['POST /plans/{id}/publish'];
-
-    await pressButton('Publish');
-
-    expect(getPlanStatus()).toBe('published');
-  });
-
-  test('sends the correction of a rejected edit together with that edit', async () => {
-    const [first, second] = [
-      addDraftTask(),
-      addDraftTask({ type: 'Rake bunkers', start: '09:00' }),
-    ];
-    server.failures['PATCH /plans/{id}'] = { status: 422, code: 'invalid_input' };
-    await openPlanEditor();
-    await shortenTask(/Mow greens/);
-    delete server.failures['PATCH /plans/{id}'];
-
-    await shortenTask(/Rake bunkers/);
-
-    expect(listPlanUpdates()).toMatchObject([
-      { upsertTasks: [{ id: first.id }, { id: second.id }] },
-    ]);
   });
 });
 

@@ -13,6 +13,7 @@ import { useCourse } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
 import { useToday } from '../../hooks/common/useNow';
 import { useForm } from '../../hooks/forms/useForm';
+import { useRejectedWriteReason } from '../../hooks/sync/useRejectedWrite';
 import { useTimeEntry } from '../../hooks/timeEntries/useTimeEntries';
 import { useTimeEntryActions } from '../../hooks/timeEntries/useTimeEntryActions';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -39,9 +40,10 @@ function TimeEntryForm({
   const { addShift, correctEntry } = useTimeEntryActions();
   // Changes are relative to the entry as it was opened, so a later refetch does not become one.
   const [originalEntry] = useState(entry);
+  const reason = useRejectedWriteReason(entry?.id);
   const form = useForm<TimeEntryFormValues>({
     initialValues: originalEntry
-      ? buildCorrectionValues(originalEntry, timezone)
+      ? { ...buildCorrectionValues(originalEntry, timezone), reason }
       : { userId, date: today, startTime: null, endTime: null, reason: '' },
     schema: buildTimeEntrySchema(timezone, originalEntry),
     draftName: `time-entry:${entry?.id ?? userId ?? 'new'}`,
@@ -61,13 +63,13 @@ function TimeEntryForm({
       <FormSection title={t('timeEntries.form.why')}>
         <Row isWrapping>
           {REASON_NAMES.map((name) => {
-            const reason = t(`timeEntries.form.reasons.${name}`);
+            const preset = t(`timeEntries.form.reasons.${name}`);
             return (
               <Chip
                 key={name}
-                label={reason}
-                isSelected={form.values.reason === reason}
-                onPress={() => form.setFieldValue('reason', reason)}
+                label={preset}
+                isSelected={form.values.reason === preset}
+                onPress={() => form.setFieldValue('reason', preset)}
               />
             );
           })}

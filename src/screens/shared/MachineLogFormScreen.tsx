@@ -18,6 +18,7 @@ import { useForm } from '../../hooks/forms/useForm';
 import { useMachineLogActions } from '../../hooks/machineLogs/useMachineLogActions';
 import { useMachineLog } from '../../hooks/machineLogs/useMachineLogs';
 import { useMachines } from '../../hooks/machines/useMachines';
+import { useRejectedWriteReason } from '../../hooks/sync/useRejectedWrite';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { MachineLogRead, MachineRead } from '../../types/api';
 import { isCorrection } from '../../utils/corrections';
@@ -60,12 +61,13 @@ function MachineLogForm({ log, machines, machineId = '', taskId }: MachineLogFor
   const today = useToday();
   const isReasonRequired = isCorrection(useCurrentUser(), log);
   const { createLog, updateLog } = useMachineLogActions();
+  const initialReason = useRejectedWriteReason(log?.id);
   const machinesById = indexById(machines);
   const form = useForm({
-    initialValues: buildMachineLogFormValues(log, {
-      machine: machinesById.get(machineId),
-      date: today,
-    }),
+    initialValues: {
+      ...buildMachineLogFormValues(log, { machine: machinesById.get(machineId), date: today }),
+      reason: initialReason,
+    },
     schema: buildMachineLogSchema(today, isReasonRequired),
     draftName: `machine-log:${log?.id ?? taskId ?? machineId}`,
     async onSubmit(values) {

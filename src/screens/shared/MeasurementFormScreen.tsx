@@ -20,6 +20,7 @@ import { useMeasurementActions } from '../../hooks/measurements/useMeasurementAc
 import { useMeasurementFormat } from '../../hooks/measurements/useMeasurementFormat';
 import { useMeasurement } from '../../hooks/measurements/useMeasurements';
 import { useMeasurementTarget } from '../../hooks/measurements/useMeasurementTargets';
+import { useRejectedWriteReason } from '../../hooks/sync/useRejectedWrite';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { MeasurementRead, MeasurementType } from '../../types/api';
 import { isCorrection } from '../../utils/corrections';
@@ -45,6 +46,7 @@ function MeasurementForm({ measurement, initialType, onStartBatch }: Measurement
   const isReasonRequired = isCorrection(useCurrentUser(), measurement);
   const { getScale } = useMeasurementFormat();
   const { createMeasurement, updateMeasurement } = useMeasurementActions();
+  const initialReason = useRejectedWriteReason(measurement?.id);
   const [openedAt] = useState(() => new Date().toISOString());
   const form = useForm<MeasurementFormValues>({
     initialValues: {
@@ -52,7 +54,7 @@ function MeasurementForm({ measurement, initialType, onStartBatch }: Measurement
       areaId: measurement?.areaId ?? '',
       input: buildInput(measurement?.value, getScale(initialType)),
       takenAt: measurement?.takenAt ?? openedAt,
-      reason: '',
+      reason: initialReason,
     },
     schema: lazy(({ type }: MeasurementFormValues) =>
       buildMeasurementSchema(getScale(type), isReasonRequired),

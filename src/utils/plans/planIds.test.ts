@@ -1,5 +1,5 @@
 import cases from '../../../dev/rule-cases/plan-ids.json';
-import { derivePlanId, findPlanDate } from './planIds';
+import { derivePlanId, findPlanKey } from './planIds';
 
 test.each(cases)(
   'derives the id of the $scope plan of $date',
@@ -8,6 +8,6 @@ test.each(cases)(
   },
 );
 
-test.each(cases)('finds $date from its $scope plan id', ({ courseId, date, expectedId }) => {
-  expect(findPlanDate(courseId, expectedId, '2027-06-01')).toBe(date);
+test.each(cases)('finds $date from its $scope plan id', ({ courseId, scope, date, expectedId }) => {
+  expect(findPlanKey(courseId, expectedId, '2027-06-01')).toEqual({ scope, date });
 });

@@ -1,6 +1,6 @@
 import { v5 as uuidv5 } from 'uuid';
 
-import type { PlanScope } from '../../types/api';
+import type { PlanCreate, PlanScope } from '../../types/api';
 import { addLocalDays, listLocalDates } from '../dates';
 
 export const PLAN_SCOPES: PlanScope[] = ['day', 'week'];
@@ -12,10 +12,14 @@ export function derivePlanId(courseId: string, scope: PlanScope, date: string): 
   return uuidv5(`${scope}:${date}`, courseId);
 }
 
-/** planId is a hash of its date, so this tries each date within SEARCH_RADIUS_DAYS of today. */
-export function findPlanDate(courseId: string, planId: string, today: string): string | undefined {
+/** planId is a hash, so this tries each scope and date within SEARCH_RADIUS_DAYS of today. */
+export function findPlanKey(
+  courseId: string,
+  planId: string,
+  today: string,
+): Required<PlanCreate> | undefined {
   const dates = listLocalDates(addLocalDays(today, -SEARCH_RADIUS_DAYS), 2 * SEARCH_RADIUS_DAYS);
-  return dates.find((date) =>
-    PLAN_SCOPES.some((scope) => derivePlanId(courseId, scope, date) === planId),
-  );
+  return dates
+    .flatMap((date) => PLAN_SCOPES.map((scope) => ({ scope, date })))
+    .find(({ scope, date }) => derivePlanId(courseId, scope, date) === planId);
 }

@@ -1,16 +1,11 @@
 import type { TaskRead } from '../../types/api';
 import { indexWarnings, type PlanningData } from './daySchedule';
 import type { PlanWarning } from './planWarnings';
-import { getPlanState, isTaskStaged, type EditablePlan } from './stagedUpdates';
+import { isTaskStaged, type EditablePlan } from './stagedUpdates';
 
 export interface FlaggedTask extends TaskRead {
   date: string;
   warnings: PlanWarning[];
-}
-
-export function isPublishable(plan: EditablePlan): boolean {
-  const state = getPlanState(plan);
-  return state === 'draft' || state === 'changed';
 }
 
 /** Returns the tasks with warnings that publishing plan would send to the crew. */
