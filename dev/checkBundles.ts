@@ -6,28 +6,40 @@ import devAccounts from './accounts.json';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 const MAX_BUNDLE_MEGABYTES = 7;
+/** Three weights of Inter and one icon set. An import from a font package's index adds them all. */
+const EXPECTED_FONT_COUNT = 4;
 
-function listBundleErrors(bundlePath: string): string[] {
-  const bundle = readFileSync(bundlePath);
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+interface PlatformExport {
+  bundle: string;
+  assets: { ext: string }[];
+}
+
+function listExportErrors({ bundle: bundlePath, assets }: PlatformExport): string[] {
+  const bundle = readFileSync(`dist/${bundlePath}`);
+  const sourceMap = readFileSync(`dist/${bundlePath}.map`, 'utf8');
+  const { sources }: { sources: string[] } = JSON.parse(sourceMap);
   const megabytes = bundle.length / BYTES_PER_MEGABYTE;
-  console.info(`${bundlePath}: ${megabytes.toFixed(2)} MB, ${sources.length} modules`);
+  const fontCount = assets.filter(({ ext }) => ext === 'ttf').length;
+  console.info(
+    `${bundlePath}: ${megabytes.toFixed(2)} MB, ${sources.length} modules, ${fontCount} fonts`,
+  );
 
-  const devModules = sources.filter((source) => /^\/?dev\//.test(source));
+  const devModules = sources.filter((source) => source.startsWith('/dev/'));
+  // The source map leaves JSON modules out, so the test logins are found by value.
   const devCredentials = Object.values(devAccounts)
     .flatMap(({ email, password }) => [email, password])
     .filter((credential) => bundle.includes(credential));
-  const errors = [...devModules, ...devCredentials].map((item) => `${bundlePath} contains ${item}`);
-  if (megabytes > MAX_BUNDLE_MEGABYTES) {
-    errors.push(`${bundlePath} exceeds ${MAX_BUNDLE_MEGABYTES} MB`);
+  const errors = [...devModules, ...devCredentials].map((item) => `contains ${item}`);
+  if (!sources.includes('/App.tsx')) errors.push('has source paths that do not start at the root');
+  if (megabytes > MAX_BUNDLE_MEGABYTES) errors.push(`exceeds ${MAX_BUNDLE_MEGABYTES} MB`);
+  if (fontCount !== EXPECTED_FONT_COUNT) {
+    errors.push(`has ${fontCount} fonts, expected ${EXPECTED_FONT_COUNT}`);
   }
-  return errors;
+  return errors.map((error) => `${bundlePath} ${error}`);
 }
 
 const { fileMetadata } = JSON.parse(readFileSync('dist/metadata.json', 'utf8'));
-const errors = ['android', 'ios'].flatMap((platform) =>
-  listBundleErrors(`dist/${fileMetadata[platform].bundle}`),
-);
+const errors = [fileMetadata.android, fileMetadata.ios].flatMap(listExportErrors);
 if (errors.length > 0) {
   console.error(errors.join('\n'));
   process.exit(1);
