@@ -34,6 +34,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: '*.screenshots.ts', timeout: 300_000 },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 300_000, workers: 1 },
   ],
   webServer: [
     {
