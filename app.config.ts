@@ -17,10 +17,24 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   locales: { es: './assets/locales/es.json' },
   extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Plain HTTP reaches only the local network, where the development server runs.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // The template and the libraries add these. The system's pickers and share sheet need none.
+    blockedPermissions: [
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
@@ -39,6 +53,7 @@ const config: ExpoConfig = {
           'Dewline uses your location when you clock in, pin an issue or open the map.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
       },
     ],

@@ -3,6 +3,7 @@ import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Camera, ViewfinderProps } from '../camera';
+import { createPermissionSource } from './permissions';
 
 function NativeViewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps) {
   const cameraRef = useRef<CameraView>(null);
@@ -28,7 +29,9 @@ function NativeViewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps)
 }
 
 export const nativeCamera: Camera = {
-  getPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).status,
-  requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).status,
+  ...createPermissionSource(
+    ExpoCamera.getCameraPermissionsAsync,
+    ExpoCamera.requestCameraPermissionsAsync,
+  ),
   Viewfinder: NativeViewfinder,
 };

@@ -1,5 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
+import { logError } from '../../utils/logError';
 import type { Connectivity } from '../connectivity';
 
 export function createNativeConnectivity(apiUrl: string): Connectivity {
@@ -12,10 +14,19 @@ export function createNativeConnectivity(apiUrl: string): Connectivity {
     useNativeReachability: false,
   });
   return {
-    // Both values are null until they are known.
-    subscribe: (listener) =>
-      NetInfo.addEventListener((state) =>
+    subscribe(listener) {
+      // Both values are null until they are known.
+      const unsubscribe = NetInfo.addEventListener((state) =>
         listener(state.isConnected !== false && state.isInternetReachable !== false),
-      ),
+      );
+      // iOS reports no network change that happens while the app is in the background.
+      const subscription = AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') NetInfo.refresh().catch(logError);
+      });
+      return () => {
+        unsubscribe();
+        subscription.remove();
+      };
+    },
   };
 }

@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 
 import type { DevicePosition, LocationService } from '../location';
+import { createPermissionSource } from './permissions';
 
 const WATCH_DISTANCE_INTERVAL_M = 2;
 
@@ -9,8 +10,10 @@ function readPosition({ coords }: Location.LocationObject): DevicePosition {
 }
 
 export const nativeLocation: LocationService = {
-  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  ...createPermissionSource(
+    Location.getForegroundPermissionsAsync,
+    Location.requestForegroundPermissionsAsync,
+  ),
   getCurrentPosition: async () =>
     readPosition(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
   async watchPosition(listener) {

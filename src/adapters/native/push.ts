@@ -6,8 +6,8 @@ import { Platform } from 'react-native';
 import { i18n } from '../../i18n';
 import { createStreamPushService } from '../../services/pushStream';
 import { logError } from '../../utils/logError';
-import type { PermissionStatus } from '../permissions';
 import type { Push } from '../push';
+import { readPermission } from './permissions';
 
 const CHANNEL_ID = 'course-updates';
 const POLLING_TASK_NAME = 'poll-notifications';
@@ -21,15 +21,6 @@ async function createChannel(): Promise<void> {
     name: i18n.t('notifications.channelName'),
     importance: Notifications.AndroidImportance.HIGH,
   });
-}
-
-function readPermission({
-  status,
-  granted,
-  canAskAgain,
-}: Notifications.NotificationPermissionsStatus): PermissionStatus {
-  // Android 13 reports 'denied' before the user has ever been asked.
-  return !granted && canAskAgain ? 'undetermined' : status;
 }
 
 /** Call this at module scope: the system runs the task without mounting any component. */
