@@ -1,4 +1,4 @@
-import { createContext, useEffect, useState, type PropsWithChildren } from 'react';
+import { createContext, useContext, useEffect, useState, type PropsWithChildren } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { Toast, type ToastContent } from '../components/common/Toast';
@@ -11,6 +11,7 @@ const LONG_DURATION_MS = 6000;
 type ShowToast = (toast: ToastContent) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
+const VisibleToastContext = createContext<ToastContent | null>(null);
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<ToastContent | null>(null);
@@ -26,10 +27,18 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <VisibleToastContext value={toast}>{children}</VisibleToastContext>
       {toast && <Toast key={toast.message} {...toast} onDismiss={() => setToast(null)} />}
     </ToastContext>
   );
+}
+
+/** A Modal covers the provider's toast. This repeats inside it an error raised since it opened. */
+export function ModalToast() {
+  const toast = useContext(VisibleToastContext);
+  const [earlierToast] = useState(toast);
+  if (toast === earlierToast || toast?.tone !== 'danger') return null;
+  return <Toast message={toast.message} tone={toast.tone} />;
 }
 
 export function useToast(): ShowToast {

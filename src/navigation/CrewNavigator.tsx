@@ -2,7 +2,7 @@ import { MyLogsScreen } from '../screens/crew/MyLogsScreen';
 import { TodayScreen } from '../screens/crew/TodayScreen';
 import { MapScreen } from '../screens/shared/MapScreen';
 import { MoreScreen } from '../screens/shared/MoreScreen';
-import { Stack } from './stack';
+import { Stack, STACK_OPTIONS } from './stack';
 import { sharedScreens } from './stackScreens';
 import { Tab, TabNavigator } from './TabNavigator';
 
@@ -19,7 +19,7 @@ function CrewTabs() {
 
 export function CrewNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={CrewTabs} />
       {sharedScreens}
     </Stack.Navigator>

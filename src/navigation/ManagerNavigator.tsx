@@ -6,7 +6,7 @@ import { PlanEditorScreen } from '../screens/manager/PlanEditorScreen';
 import { RecordsScreen } from '../screens/manager/RecordsScreen';
 import { MapScreen } from '../screens/shared/MapScreen';
 import { MoreScreen } from '../screens/shared/MoreScreen';
-import { Stack } from './stack';
+import { Stack, STACK_OPTIONS } from './stack';
 import { managerScreens, sharedScreens } from './stackScreens';
 import { Tab, TabNavigator } from './TabNavigator';
 
@@ -31,7 +31,7 @@ function ManagerTabs() {
 export function ManagerNavigator({ children }: PropsWithChildren) {
   return (
     <StagedUpdatesProvider>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={ManagerTabs} />
         {sharedScreens}
         {managerScreens}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/common/Icon';
 import { useTheme } from '../context/ThemeContext';
+import { spacing } from '../theme/metrics';
 import { fontFamilies } from '../theme/typography';
 import type { TabRoutes } from './routes';
 
@@ -57,7 +58,7 @@ export function TabNavigator({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingTop: 2 },
+  bar: { paddingTop: 2, paddingHorizontal: spacing.small },
   badge: { fontFamily: fontFamilies.semibold, fontSize: 11.5 },
   label: { minWidth: 68, fontFamily: fontFamilies.semibold, fontSize: 11.5, lineHeight: 16 },
 });

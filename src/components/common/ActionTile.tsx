@@ -8,6 +8,9 @@ import { Icon, type IconName } from './Icon';
 import type { Action } from './TextLink';
 import { Touchable } from './Touchable';
 
+/** Three tiles share a row, and larger text would break inside a word. */
+const MAX_FONT_SCALE = 1.3;
+
 interface ActionTileProps extends Action {
   icon: IconName;
   tone: Tone;
@@ -23,7 +26,7 @@ export function ActionTile({ label, icon, tone, onPress }: ActionTileProps) {
       style={[styles.tile, { backgroundColor }]}
     >
       <Icon name={icon} size={26} color={tone} />
-      <AppText variant="badge" color={tone} isCentered>
+      <AppText variant="badge" color={tone} isCentered maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </AppText>
     </Touchable>

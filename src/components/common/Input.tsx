@@ -58,6 +58,8 @@ export function Input({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={theme.colors.textSecondary}
         cursorColor={theme.colors.primary}
+        // iOS moves a multiline input above the keyboard only if it does not scroll by itself.
+        scrollEnabled={false}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

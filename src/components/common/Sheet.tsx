@@ -1,6 +1,7 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -18,6 +19,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../context/ThemeContext';
+import { ModalToast } from '../../context/ToastContext';
 import { radii, spacing } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -40,7 +42,10 @@ interface SheetProps extends PropsWithChildren {
 
 /** iOS cannot present a sheet or a system picker while another sheet is still closing. */
 export function runAfterSheetCloses(action: () => void): void {
-  setTimeout(action, CLOSE_TIMING.duration + MODAL_DISMISSAL_MS);
+  // Each wait starts after the previous step's render, so a slow render cannot use it up.
+  const waitForDismissal = () => setTimeout(action, MODAL_DISMISSAL_MS);
+  const waitForAnimation = () => setTimeout(waitForDismissal, CLOSE_TIMING.duration);
+  setTimeout(waitForAnimation, 0);
 }
 
 /** A bottom sheet. Its children are mounted only while it is on screen. */
@@ -73,6 +78,8 @@ function SheetModal({
   const windowHeight = useWindowDimensions().height;
   const progress = useSharedValue(0);
 
+  // KeyboardAvoidingView does not notice a keyboard that was open before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     progress.set(isOpen ? withTiming(1, OPEN_TIMING) : withTiming(0, CLOSE_TIMING));
   }, [isOpen, progress]);
@@ -134,6 +141,7 @@ function SheetModal({
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
+        {isOpen && <ModalToast />}
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -31,7 +31,7 @@ export function Toast({
   tone = 'success',
   action,
   onDismiss,
-}: ToastContent & { onDismiss: () => void }) {
+}: ToastContent & { onDismiss?: () => void }) {
   const { tones, shadows } = useTheme();
   const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   const surfaceStyle = {
@@ -58,7 +58,7 @@ export function Toast({
             color={tone}
             isUnderlined
             onPress={() => {
-              onDismiss();
+              onDismiss?.();
               action.onPress();
             }}
           />

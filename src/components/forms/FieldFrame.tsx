@@ -1,6 +1,6 @@
 import { Children, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
@@ -49,12 +49,12 @@ export function FieldRow({
   children,
   minFieldWidth = 112,
 }: PropsWithChildren<{ minFieldWidth?: number }>) {
+  const flexBasis = minFieldWidth * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {Children.map(
         children,
-        (field) =>
-          field && <View style={[styles.cell, { flexBasis: minFieldWidth }]}>{field}</View>,
+        (field) => field && <View style={[styles.cell, { flexBasis }]}>{field}</View>,
       )}
     </View>
   );

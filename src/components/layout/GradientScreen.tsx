@@ -41,6 +41,8 @@ export function GradientScreen({
       <LightStatusBar />
       <View style={statusBarStyle} />
       <ScrollView
+        // Taps in a sheet also pass through this view, which would spend the first on the keyboard.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         refreshControl={query && <PullToRefresh query={query} />}
       >

@@ -18,20 +18,17 @@ export type MorningRoutes = {
   CrewOnSite: undefined;
 };
 
-/** From iOS 26, a swipe to the right anywhere goes back. On a task list it finishes a task. */
-const TASK_LIST_OPTIONS = { fullScreenGestureEnabled: false };
-
 export const morningScreens: ScreenGroups = {
   shared: (
     <>
-      <Stack.Screen name="DayTasks" component={DayTasksScreen} options={TASK_LIST_OPTIONS} />
+      <Stack.Screen name="DayTasks" component={DayTasksScreen} />
       <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
       <Stack.Screen name="TimeEntryDetail" component={TimeEntryDetailScreen} />
     </>
   ),
   manager: (
     <>
-      <Stack.Screen name="MyDay" component={TodayScreen} options={TASK_LIST_OPTIONS} />
+      <Stack.Screen name="MyDay" component={TodayScreen} />
       <Stack.Screen name="TimeEntryForm" component={TimeEntryFormScreen} />
       <Stack.Screen name="ClockInReview" component={ClockInReviewScreen} />
       <Stack.Screen name="CrewOnSite" component={CrewOnSiteScreen} />
