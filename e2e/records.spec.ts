@@ -1,6 +1,5 @@
 import { expect, test } from '@playwright/test';
 
-import { callApi } from './support/accounts';
 import { getButton, getField, getText, openApp, openTab, pickDateOrTime } from './support/app';
 import { createRecordsCourse } from './support/records';
 
