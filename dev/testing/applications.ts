@@ -30,6 +30,7 @@ export function arrangeSprayCourse() {
       productId: fungicide.id,
       areaId: allGreens.id,
       areaName: allGreens.name,
+      memberAreaIds: allGreens.memberIds,
       ...fields,
     });
   }

@@ -39,7 +39,7 @@ function TankBanner({ restrictions }: { restrictions: Restriction[] }) {
     areas: restrictions.map(({ areaName }) => areaName).join(', '),
     time: formatShortDateTime(restriction.restrictedUntil),
   });
-  if (restriction.isUnsent) {
+  if (restrictions.some(({ isUnsent }) => isUnsent)) {
     return (
       <Banner tone="danger" icon="bullhorn" title={title} message={t('restrictions.unsent')} />
     );

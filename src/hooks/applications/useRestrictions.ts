@@ -1,58 +1,80 @@
-import { useCallback, useMemo } from 'react';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
+import { useCurrentUser } from '../../context/AccountContext';
 import { useApi } from '../../context/SessionContext';
 import type { ApiClient } from '../../services/apiClient';
 import { fetchRestrictions } from '../../services/applications';
-import { isUnsent, type QueuedWrite } from '../../sync/writes';
-import {
-  buildTankRestrictions,
-  listActiveRestrictions,
-  type Restriction,
-} from '../../utils/applications/restrictions';
+import { getResourceName, type QueuedWrite } from '../../sync/writes';
+import type { ApplicationRecordRead } from '../../types/api';
+import { listActiveRestrictions, type Restriction } from '../../utils/applications/restrictions';
+import { indexById } from '../../utils/records';
 import { useAreas } from '../areas/useAreas';
 import { useNow } from '../common/useNow';
 import { useProducts } from '../products/useProducts';
 import {
   NO_ITEMS,
+  useDataWithWrites,
   useSyncedQuery,
   type QueryDefinition,
   type SyncedQuery,
 } from '../sync/useSyncedQuery';
+import { getRecordKey } from '../sync/useSyncedRecord';
+import { applyRestrictionWrites } from './applyRestrictionWrites';
 
 export function buildRestrictionsQuery(api: ApiClient): QueryDefinition<Restriction[]> {
   return { queryKey: ['restrictions'], queryFn: () => fetchRestrictions(api) };
 }
 
-/**
- * Returns the re-entry restrictions that have not ended, including those of queued tank mixes.
- * A queued edit or deletion changes a restriction only once the server has accepted it.
- */
+function appendApplicationWrite(writes: QueuedWrite[], write: QueuedWrite): QueuedWrite[] {
+  const isApplicationWrite = ['tank-mixes', 'application-records'].includes(
+    getResourceName(write.route),
+  );
+  return isApplicationWrite ? [...writes, write] : writes;
+}
+
+/** An edited record is in the query cache, because its detail screen or form has loaded it. */
+function listEditedRecords(
+  queryClient: QueryClient,
+  writes: QueuedWrite[],
+): ApplicationRecordRead[] {
+  const recordIds = writes.filter(({ rejection }) => !rejection).map(({ recordId }) => recordId);
+  return [...new Set(recordIds)].flatMap(
+    (id) =>
+      queryClient.getQueryData<ApplicationRecordRead>(getRecordKey('application-records', id)) ??
+      [],
+  );
+}
+
+/** Returns the re-entry restrictions that have not ended, with the user's queued writes applied. */
 export function useRestrictions(): SyncedQuery<Restriction[]> {
   const api = useApi();
+  const queryClient = useQueryClient();
   const nowMs = useNow();
+  const operator = useCurrentUser();
   const areas = useAreas().data;
   const products = useProducts().data;
-
-  const applyWrite = useCallback(
-    (restrictions: Restriction[], write: QueuedWrite): Restriction[] => {
-      if (write.route !== 'POST /tank-mixes') return restrictions;
-      if (restrictions.some(({ tankMixId }) => tankMixId === write.recordId)) return restrictions;
-      const tankRestrictions = buildTankRestrictions(write.recordId, write.body, {
-        areas,
-        products,
-      });
-      return [
-        ...tankRestrictions.map((restriction) => ({ ...restriction, isUnsent: isUnsent(write) })),
-        ...restrictions,
-      ];
-    },
-    [areas, products],
-  );
   const query = useSyncedQuery<Restriction[]>({
     ...buildRestrictionsQuery(api),
     fallbackData: NO_ITEMS,
-    applyWrite,
   });
-  const data = useMemo(() => listActiveRestrictions(query.data, nowMs), [query.data, nowMs]);
+  const writes = useDataWithWrites<QueuedWrite[]>(
+    NO_ITEMS,
+    query.updatedAtMs,
+    appendApplicationWrite,
+  );
+
+  const restrictions = useMemo(() => {
+    if (writes.length === 0) return query.data;
+    return applyRestrictionWrites(query.data, writes, listEditedRecords(queryClient, writes), {
+      operator,
+      areas: indexById(areas),
+      products: indexById(products),
+      // A restriction has no machine or supervisor.
+      machines: new Map(),
+      supervisors: new Map(),
+    });
+  }, [query.data, writes, queryClient, operator, areas, products]);
+  const data = useMemo(() => listActiveRestrictions(restrictions, nowMs), [restrictions, nowMs]);
   return { ...query, data };
 }

@@ -17,6 +17,10 @@ interface SyncedRecordOptions<Item> {
   applyWrite: ApplyWrite<Item[]>;
 }
 
+export function getRecordKey(resourceName: string, recordId: string): string[] {
+  return [resourceName, 'record', recordId];
+}
+
 function findListedRecord<Item extends { id: string }>(
   queryClient: QueryClient,
   resourceName: string,
@@ -48,7 +52,7 @@ export function useSyncedRecord<Item extends { id: string }>({
 }: SyncedRecordOptions<Item>): SyncedQuery<Item | undefined> {
   const queryClient = useQueryClient();
   const query = useQuery({
-    queryKey: [resourceName, 'record', recordId],
+    queryKey: getRecordKey(resourceName, recordId),
     queryFn: () => fetchRecord(recordId),
     enabled: recordId !== '',
     staleTime: 0,

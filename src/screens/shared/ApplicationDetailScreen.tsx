@@ -18,6 +18,7 @@ import { useApplicationRecord } from '../../hooks/applications/useApplicationRec
 import { useFormat } from '../../hooks/common/useFormat';
 import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
 import type { StackScreenProps } from '../../navigation/routes';
+import { isEffective } from '../../utils/applications/recordChanges';
 import { canChangeRecord } from '../../utils/corrections';
 import { joinDetails } from '../../utils/lists';
 
@@ -36,7 +37,6 @@ export function ApplicationDetailScreen({
   if (!record) return <MissingRecordScreen title={title} query={query} />;
 
   const { amendsId, amendedById } = record;
-  const isEffective = !amendedById && !record.voided;
   const isChangeable = canChangeRecord(user, record);
   const isTankRejected =
     unsentWrite?.route === 'POST /tank-mixes' && unsentWrite.rejection !== null;
@@ -63,7 +63,9 @@ export function ApplicationDetailScreen({
           }}
         />
       )}
-      {isEffective && <RestrictionBanner areaId={record.areaId} tankMixId={record.tankMixId} />}
+      {isEffective(record) && (
+        <RestrictionBanner areaId={record.areaId} tankMixId={record.tankMixId} />
+      )}
       {!isChangeable && !amendedById && (
         <Banner
           tone="neutral"
@@ -90,7 +92,7 @@ export function ApplicationDetailScreen({
       <TreatedAreaCard record={record} />
       <ApplicationDetails record={record} />
       <RecordHistoryRow recordId={recordId} />
-      {isEffective && isChangeable && !isTankRejected && (
+      {isEffective(record) && isChangeable && !isTankRejected && (
         <RemoveApplicationButton
           record={record}
           onDeleted={navigation.goBack}

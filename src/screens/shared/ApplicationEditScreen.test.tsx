@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { arrangeSprayCourse, listSentBodies, RATE_LABEL } from '../../../dev/testing/applications';
-import { chooseOption, fillField, pressButton } from '../../../dev/testing/interactions';
+import {
+  chooseOption,
+  fillField,
+  pickDateOrTime,
+  pressButton,
+} from '../../../dev/testing/interactions';
 import {
   advanceTime,
   openScreen,
@@ -80,6 +85,21 @@ describe('an unlocked record', () => {
     await pressButton('Save changes');
 
     expect(listSentBodies(UPDATE_ROUTE)).toEqual([{ tempC: 18 }]);
+  });
+
+  test('extends its restriction at once after an offline edit', async () => {
+    const record = course.addRecord();
+    server.applicationRecords.addRestriction({
+      tankMixId: record.tankMixId,
+      areaId: record.areaId,
+    });
+    await openEditForm(record);
+    await setOnline(false);
+
+    await pickDateOrTime('End', '06:40');
+    await pressButton('Save changes');
+
+    expect(await screen.findByText('Keep off All greens until 10:40')).toBeVisible();
   });
 
   test('needs a reason from a manager who did not log it', async () => {

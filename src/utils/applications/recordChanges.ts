@@ -81,6 +81,11 @@ export function sumAreaSizes(areas: AreaRead[]): number {
   return sumValues(areas.map(({ sizeM2 }) => sizeM2));
 }
 
+/** Only the latest copy of a record counts, and only if it is not voided. */
+export function isEffective({ amendedById, voided }: ApplicationRecordRead): boolean {
+  return amendedById === null && !voided;
+}
+
 function copyProduct(product: ProductRead): ProductSnapshot {
   return {
     productId: product.id,

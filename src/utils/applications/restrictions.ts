@@ -1,14 +1,19 @@
-import type { AreaRead, ProductRead, RestrictionRead, TankMixCreate } from '../../types/api';
-import { hasSharedMember, listMemberIds } from '../areas/areas';
+import type { RestrictionRead } from '../../types/api';
 import { MS_PER_HOUR, type Instant } from '../dates';
 
 export interface Restriction extends RestrictionRead {
-  /** Set while the application is only on this phone, so that nobody else has been warned. */
+  /** Set while the restriction is only on this phone, so that nobody else has been warned. */
   isUnsent?: boolean;
 }
 
 export function calculateRestrictionEnd(endAt: string, reEntryHours: number): string {
   return new Date(Date.parse(endAt) + reEntryHours * MS_PER_HOUR).toISOString();
+}
+
+export function sortByLatestEnd(restrictions: Restriction[]): Restriction[] {
+  return [...restrictions].sort(
+    (first, second) => Date.parse(second.restrictedUntil) - Date.parse(first.restrictedUntil),
+  );
 }
 
 /** Returns the restrictions that end after instant, the last to end first. */
@@ -17,11 +22,9 @@ export function listActiveRestrictions(
   instant: Instant,
 ): Restriction[] {
   const instantMs = new Date(instant).getTime();
-  return restrictions
-    .filter(({ restrictedUntil }) => Date.parse(restrictedUntil) > instantMs)
-    .sort(
-      (first, second) => Date.parse(second.restrictedUntil) - Date.parse(first.restrictedUntil),
-    );
+  return sortByLatestEnd(
+    restrictions.filter(({ restrictedUntil }) => Date.parse(restrictedUntil) > instantMs),
+  );
 }
 
 /** Returns the restriction that keeps an area or group closed for longest after instant. */
@@ -33,34 +36,4 @@ export function findRestriction(
   return listActiveRestrictions(restrictions, instant).find(({ restrictedAreaIds }) =>
     restrictedAreaIds.some((id) => id === areaId),
   );
-}
-
-/** Returns one restriction per area of tank. The longest re-entry interval of its products applies. */
-export function buildTankRestrictions(
-  tankMixId: string,
-  tank: TankMixCreate,
-  { areas, products }: { areas: AreaRead[]; products: ProductRead[] },
-): RestrictionRead[] {
-  const tankProducts = products.filter(({ id }) =>
-    tank.products.some(({ productId }) => productId === id),
-  );
-  const reEntryHours = Math.max(0, ...tankProducts.map((product) => product.reEntryHours));
-  return areas
-    .filter(({ id }) => tank.areaIds.includes(id))
-    .map((area) => {
-      const memberAreaIds = listMemberIds(area);
-      return {
-        tankMixId,
-        areaId: area.id,
-        areaName: area.name,
-        memberAreaIds,
-        restrictedAreaIds: areas
-          .filter((other) => hasSharedMember(other, memberAreaIds))
-          .map(({ id }) => id),
-        productNames: tankProducts.map(({ name }) => name),
-        startAt: tank.startAt,
-        endAt: tank.endAt,
-        restrictedUntil: calculateRestrictionEnd(tank.endAt, reEntryHours),
-      };
-    });
 }
