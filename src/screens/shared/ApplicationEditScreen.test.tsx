@@ -102,6 +102,14 @@ describe('an unlocked record', () => {
     expect(await screen.findByText('Keep off All greens until 10:40')).toBeVisible();
   });
 
+  test('shows its saved re-entry interval after the product’s has changed', async () => {
+    course.fungicide.reEntryHours = 1;
+
+    await openEditForm(course.addRecord({ reEntryHours: 4 }));
+
+    expect(await screen.findByText(/until 10:35/)).toBeVisible();
+  });
+
   test('needs a reason from a manager who did not log it', async () => {
     await openEditForm(course.addRecord(), 'manager');
 

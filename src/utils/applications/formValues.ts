@@ -125,11 +125,12 @@ export function readTimeRange(
   };
 }
 
-/** The longest re-entry interval in the tank applies. */
+/** The longest re-entry interval in the tank applies. A saved record keeps its own interval. */
 export function readReEntryHours(
   values: ApplicationValues,
-  { products }: ApplicationContext,
+  { products, record }: ApplicationContext,
 ): number {
+  if (record && record.productId === values.products[0]?.productId) return record.reEntryHours;
   return Math.max(
     0,
     ...values.products.map(({ productId }) => products.get(productId)?.reEntryHours ?? 0),
