@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
 import { useAreas } from '../../hooks/areas/useAreas';
+import { useInitialValue } from '../../hooks/common/useInitialValue';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useForm } from '../../hooks/forms/useForm';
 import { useIssueActions } from '../../hooks/issues/useIssueActions';
@@ -48,6 +49,7 @@ export function IssueForm({ issue, machineId }: { issue?: IssueRead; machineId?:
   const { reportIssue, editIssue } = useIssueActions();
   const unsentWrite = useUnsentWrite(issue?.id);
   const reason = useRejectedWriteReason(issue?.id);
+  const initialIssue = useInitialValue(issue);
   const [newIssueId] = useState(randomUUID);
   const [isMapTouched, setIsMapTouched] = useState(false);
   const isReasonRequired = issue !== undefined && issue.reporterId !== user.id;
@@ -59,8 +61,8 @@ export function IssueForm({ issue, machineId }: { issue?: IssueRead; machineId?:
     schema: buildIssueSchema(isReasonRequired),
     draftName: `issue:${issue?.id ?? machineId ?? 'new'}`,
     async onSubmit(values) {
-      if (issue) {
-        await editIssue(issue, readIssueFields(values), values.reason);
+      if (initialIssue) {
+        await editIssue(initialIssue, readIssueFields(values), values.reason);
         showToast({ message: t('common.saved') });
       } else {
         await reportIssue(newIssueId, readIssueFields(values));

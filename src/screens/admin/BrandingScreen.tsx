@@ -14,6 +14,7 @@ import { TextField } from '../../components/forms/TextField';
 import { useCourse } from '../../context/AccountContext';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useToast } from '../../context/ToastContext';
+import { useInitialValue } from '../../hooks/common/useInitialValue';
 import { useCourseActions } from '../../hooks/course/useCourseActions';
 import { useForm } from '../../hooks/forms/useForm';
 import { useDraftImages } from '../../hooks/media/useDraftImages';
@@ -28,7 +29,7 @@ export function BrandingScreen() {
   const showToast = useToast();
   const { updateCourse } = useCourseActions();
   const { isImporting, importImages, deleteImages } = useDraftImages();
-  const savedBranding = getBranding(course);
+  const savedBranding = useInitialValue(getBranding(course));
   const form = useForm({
     initialValues: savedBranding,
     schema: buildBrandingSchema(),

@@ -10,6 +10,7 @@ import { FormSection } from '../../components/forms/FormSection';
 import { TextField } from '../../components/forms/TextField';
 import { useCourse } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
+import { useInitialValue } from '../../hooks/common/useInitialValue';
 import { useCourseActions } from '../../hooks/course/useCourseActions';
 import { useForm } from '../../hooks/forms/useForm';
 import { useWeekdayOptions } from '../../hooks/users/useWeekdayOptions';
@@ -26,7 +27,7 @@ export function CourseFormScreen() {
   const { t } = useTranslation();
   const showToast = useToast();
   const weekdayOptions = useWeekdayOptions();
-  const course = useCourse();
+  const course = useInitialValue(useCourse());
   const { updateCourse } = useCourseActions();
   const { name, address, timezone, grassType, firmnessUnit, units, firstDayOfWeek } = course;
   const form = useForm({

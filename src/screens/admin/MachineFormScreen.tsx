@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RejectionBanner } from '../../components/common/RejectionBanner';
@@ -8,6 +7,7 @@ import { PickerField } from '../../components/forms/PickerField';
 import { NumberField, TextField } from '../../components/forms/TextField';
 import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { useToast } from '../../context/ToastContext';
+import { useInitialValue } from '../../hooks/common/useInitialValue';
 import { useForm } from '../../hooks/forms/useForm';
 import { useMachineActions } from '../../hooks/machines/useMachineActions';
 import { useMachine } from '../../hooks/machines/useMachines';
@@ -25,8 +25,7 @@ function MachineForm({ machine }: { machine: MachineRead | undefined }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const { createMachine, updateMachine } = useMachineActions();
-  // Changes are relative to the form's opening, so saving never rewinds a meter that has advanced.
-  const [initialValues] = useState(() => buildMachineFormValues(machine));
+  const initialValues = useInitialValue(buildMachineFormValues(machine));
   const form = useForm({
     initialValues,
     schema: MACHINE_SCHEMA,

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RejectionBanner } from '../../components/common/RejectionBanner';
@@ -12,6 +11,7 @@ import {
 } from '../../components/products/ProductFormSections';
 import { useCourse } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
+import { useInitialValue } from '../../hooks/common/useInitialValue';
 import { useForm } from '../../hooks/forms/useForm';
 import { useProductActions } from '../../hooks/products/useProductActions';
 import { useProducts } from '../../hooks/products/useProducts';
@@ -29,8 +29,8 @@ function ProductForm({ product }: { product: ProductRead | undefined }) {
   const { units } = useCourse();
   const showToast = useToast();
   const { createProduct, updateProduct } = useProductActions();
-  // Changes are relative to the form's opening, so an untouched rate is not converted twice.
-  const [initialValues] = useState(() => buildProductFormValues(product, units));
+  // Both sides of the comparison are parsed from text, so an untouched rate is never a change.
+  const initialValues = useInitialValue(buildProductFormValues(product, units));
   const form = useForm({
     initialValues,
     schema: PRODUCT_SCHEMA,

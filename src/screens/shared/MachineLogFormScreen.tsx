@@ -13,6 +13,7 @@ import { MachineField } from '../../components/machines/MachineField';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useInitialValue } from '../../hooks/common/useInitialValue';
 import { useToday } from '../../hooks/common/useNow';
 import { useForm } from '../../hooks/forms/useForm';
 import { useMachineLogActions } from '../../hooks/machineLogs/useMachineLogActions';
@@ -63,6 +64,7 @@ function MachineLogForm({ log, machines, machineId = '', taskId }: MachineLogFor
   const { createLog, updateLog } = useMachineLogActions();
   const initialReason = useRejectedWriteReason(log?.id);
   const machinesById = indexById(machines);
+  const initialLog = useInitialValue(log);
   const form = useForm({
     initialValues: {
       ...buildMachineLogFormValues(log, { machine: machinesById.get(machineId), date: today }),
@@ -72,7 +74,7 @@ function MachineLogForm({ log, machines, machineId = '', taskId }: MachineLogFor
     draftName: `machine-log:${log?.id ?? taskId ?? machineId}`,
     async onSubmit(values) {
       const fields = buildMachineLogFields(values);
-      if (log) await updateLog(log, fields, values.reason.trim() || undefined);
+      if (initialLog) await updateLog(initialLog, fields, values.reason.trim() || undefined);
       else await createLog(fields, taskId ?? null);
       showToast({ message: t('machineLogs.saved') });
     },

@@ -15,6 +15,7 @@ import { MeasurementTypeTiles } from '../../components/measurements/MeasurementT
 import { TargetGauge } from '../../components/measurements/TargetGauge';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
+import { useInitialValue } from '../../hooks/common/useInitialValue';
 import { useForm } from '../../hooks/forms/useForm';
 import { useMeasurementActions } from '../../hooks/measurements/useMeasurementActions';
 import { useMeasurementFormat } from '../../hooks/measurements/useMeasurementFormat';
@@ -48,6 +49,7 @@ function MeasurementForm({ measurement, initialType, onStartBatch }: Measurement
   const { createMeasurement, updateMeasurement } = useMeasurementActions();
   const initialReason = useRejectedWriteReason(measurement?.id);
   const [openedAt] = useState(() => new Date().toISOString());
+  const initialMeasurement = useInitialValue(measurement);
   const form = useForm<MeasurementFormValues>({
     initialValues: {
       type: initialType,
@@ -62,7 +64,8 @@ function MeasurementForm({ measurement, initialType, onStartBatch }: Measurement
     draftName: `measurement:${measurement?.id ?? 'new'}`,
     async onSubmit({ input, reason, ...values }) {
       const fields = { ...values, value: requireInputValue(input, getScale(values.type)) };
-      if (measurement) await updateMeasurement(measurement, fields, reason.trim() || undefined);
+      if (initialMeasurement)
+        await updateMeasurement(initialMeasurement, fields, reason.trim() || undefined);
       else await createMeasurement(fields);
       showToast({ message: t('measurements.saved') });
     },
