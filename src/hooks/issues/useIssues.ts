@@ -6,7 +6,6 @@ import type { ApiClient } from '../../services/apiClient';
 import { fetchIssue, fetchIssues } from '../../services/issues';
 import type { IssueRead } from '../../types/api';
 import type { QueryParams } from '../../types/apiRoutes';
-import { isNotFound } from '../../utils/apiError';
 import { addLocalDays, combineLocalTime, getLocalDate } from '../../utils/dates';
 import { filterIssues, RESOLVED_ISSUE_DAY_COUNT } from '../../utils/issues/issues';
 import { matchesRecordFilter } from '../../utils/recordFilters';
@@ -89,16 +88,12 @@ export function useCurrentIssues(): SyncedQuery<IssueRead[]> {
   return pages;
 }
 
-/** data is undefined, with status 'ready', once the issue has been deleted. */
 export function useIssue(issueId: string | undefined): SyncedQuery<IssueRead | undefined> {
   const api = useApi();
-  const query = useSyncedRecord({
+  return useSyncedRecord({
     resourceName: 'issues',
     recordId: issueId,
     fetchRecord: (id) => fetchIssue(api, id),
     applyWrite: useApplyWrite(),
   });
-  return isNotFound(query.error)
-    ? { ...query, data: undefined, status: 'ready', error: null }
-    : query;
 }

@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { isNotFound } from '../../utils/apiError';
 import { getQueryState } from './queryState';
 import { useDataWithWrites, type ApplyWrite, type SyncedQuery } from './useSyncedQuery';
 
@@ -59,12 +60,20 @@ export function useSyncedRecord<Item extends { id: string }>({
     initialData: () => findListedRecord<Item>(queryClient, resourceName, recordId).record,
     initialDataUpdatedAt: () => findListedRecord(queryClient, resourceName, recordId).updatedAtMs,
   });
-  const storedRecords = useMemo(() => (query.data ? [query.data] : []), [query.data]);
+  // The server answers 404 for a deleted record, and for one that exists only in the queue.
+  const isMissing = isNotFound(query.error);
+  const storedRecords = useMemo(
+    () => (query.data && !isMissing ? [query.data] : []),
+    [query.data, isMissing],
+  );
   const data = useDataWithWrites(storedRecords, query.dataUpdatedAt, applyWrite).find(
     ({ id }) => id === recordId,
   );
 
-  // The server answers 404 for a record that so far exists only in the queue.
   const isLocalOnly = data !== undefined && query.data === undefined;
-  return { ...getQueryState(query), ...(isLocalOnly && { status: 'ready', error: null }), data };
+  return {
+    ...getQueryState(query),
+    ...((isMissing || isLocalOnly) && { status: 'ready', error: null }),
+    data,
+  };
 }

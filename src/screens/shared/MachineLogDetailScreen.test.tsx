@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { NOW } from '../../../dev/testing/clock';
 import { fillField, pressButton } from '../../../dev/testing/interactions';
-import { openScreen, renderApp, server, setOnline } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  openScreen,
+  renderApp,
+  server,
+  setOnline,
+} from '../../../dev/testing/renderApp';
 import type { MachineLogRead, Role } from '../../types/api';
 
 async function openCrewLog(role: Role, fields: Partial<MachineLogRead> = {}) {
@@ -113,4 +119,15 @@ test('saving without a change sends nothing', async () => {
   await screen.findByText('Machine use saved');
 
   expect(server.listRequests('PATCH /machine-logs/{id}')).toEqual([]);
+});
+
+test('hides a cached log that another user has deleted', async () => {
+  const log = await openCrewLog('crew');
+  await pressButton('Back');
+  server.machineLogs.records.length = 0;
+
+  await openScreen('MachineLogDetail', { logId: log.id });
+  await advanceTime(1000);
+
+  expect(screen.queryByText('Time used')).toBeNull();
 });
