@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '../../context/AccountContext';
+import { useStoredState } from '../../hooks/common/useStoredState';
 import { useSetupProgress } from '../../hooks/course/useSetupProgress';
 import { spacing } from '../../theme/metrics';
 import type { SetupStep } from '../../utils/course/setupSteps';
@@ -34,7 +35,8 @@ function SetupChecklist() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { steps, doneCount, nextStep } = useSetupProgress();
-  if (!nextStep) return null;
+  const dismissal = useStoredState<boolean>('setup-checklist-dismissed');
+  if (!nextStep || !dismissal.isLoaded || dismissal.value) return null;
 
   const progressText = t('setup.progress', { doneCount, stepCount: steps.length });
   const hasAreas = steps.some(({ name, isDone }) => name === 'areas' && isDone);
@@ -56,11 +58,14 @@ function SetupChecklist() {
           <SetupStepRow key={step.name} {...step} />
         ))}
       </View>
+      {hasAreas && (
+        <Button label={t('setup.skip')} variant="text" onPress={() => dismissal.storeValue(true)} />
+      )}
     </FormSection>
   );
 }
 
-/** Renders nothing for other roles than the administrator, or once every step is done. */
+/** Renders nothing for other roles than the administrator, or once every step is done or skipped. */
 export function SetupChecklistCard() {
   return useCurrentUser().role === 'admin' ? <SetupChecklist /> : null;
 }

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../dev/testing/interactions';
-import { advanceTime, openScreen, renderApp, server } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  openScreen,
+  renderApp,
+  restartApp,
+  server,
+} from '../../../dev/testing/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
 async function openSettings() {
@@ -51,6 +57,17 @@ describe('the set-up checklist on the Dashboard', () => {
 
   test('is hidden from a manager', async () => {
     await renderApp({ role: 'manager' });
+    await advanceTime(1000);
+
+    expect(screen.queryByText('Set up your course')).toBeNull();
+  });
+
+  test('stays hidden after a restart once the remaining steps are skipped', async () => {
+    server.areas.addArea();
+    await renderApp({ role: 'admin' });
+    await pressButton('Skip the remaining steps');
+
+    await restartApp();
     await advanceTime(1000);
 
     expect(screen.queryByText('Set up your course')).toBeNull();
