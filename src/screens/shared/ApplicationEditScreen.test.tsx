@@ -107,7 +107,7 @@ describe('an unlocked record', () => {
 
     await openEditForm(course.addRecord({ reEntryHours: 4 }));
 
-    expect(await screen.findByText(/until 10:35/)).toBeVisible();
+    expect(await screen.findByText('Re-entry from 10:35')).toBeVisible();
   });
 
   test('needs a reason from a manager who did not log it', async () => {
