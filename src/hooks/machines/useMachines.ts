@@ -1,10 +1,13 @@
+import { useCallback } from 'react';
+
 import { useApi } from '../../context/SessionContext';
 import type { ApiClient } from '../../services/apiClient';
 import { fetchMachines } from '../../services/machines';
 import type { QueuedWrite } from '../../sync/writes';
-import type { MachineCreate, MachineRead } from '../../types/api';
+import type { MachineCreate, MachineLogCreate, MachineRead } from '../../types/api';
 import { deriveServiceState } from '../../utils/machines/machines';
 import { insertRecord, updateRecord } from '../../utils/records';
+import { useWriteQueue } from '../sync/useQueuedWrites';
 import {
   NO_ITEMS,
   useSyncedQuery,
@@ -42,16 +45,32 @@ function updateMachine(
   );
 }
 
-function applyMachineWrite(machines: MachineRead[], write: QueuedWrite): MachineRead[] {
+type MeterReading = Pick<MachineLogCreate, 'machineId' | 'meterEnd'>;
+
+function applyReadingWrite(reading: MeterReading, write: QueuedWrite): MeterReading {
+  if (write.route === 'PATCH /machine-logs/{id}') return { ...reading, ...write.body };
+  return write.route === 'DELETE /machine-logs/{id}' ? { ...reading, meterEnd: null } : reading;
+}
+
+function applyMachineWrite(
+  machines: MachineRead[],
+  write: QueuedWrite,
+  queuedWrites: QueuedWrite[],
+): MachineRead[] {
   switch (write.route) {
     case 'POST /machines':
       return insertRecord(machines, buildUnsyncedMachine(write.recordId, write.body));
     case 'PATCH /machines/{id}':
       return updateMachine(machines, write.recordId, () => write.body);
-    case 'POST /machine-logs':
-      return updateMachine(machines, write.body.machineId, ({ hourMeter }) => ({
-        hourMeter: Math.max(hourMeter, write.body.meterEnd ?? 0),
+    case 'POST /machine-logs': {
+      // A maximum cannot be undone, so the log's queued edits and deletion are applied first.
+      const { machineId, meterEnd } = queuedWrites
+        .filter(({ recordId }) => recordId === write.recordId)
+        .reduce<MeterReading>(applyReadingWrite, write.body);
+      return updateMachine(machines, machineId, ({ hourMeter }) => ({
+        hourMeter: Math.max(hourMeter, meterEnd ?? 0),
       }));
+    }
     case 'POST /machines/{id}/services':
       return updateMachine(machines, write.pathParams?.id, ({ lastServiceMeter }) => ({
         lastServiceMeter: Math.max(lastServiceMeter, write.body.hourMeter),
@@ -68,10 +87,16 @@ export function buildMachinesQuery(api: ApiClient): QueryDefinition<MachineRead[
 /** Returns every machine of the course, inactive ones included. */
 export function useMachines(): SyncedQuery<MachineRead[]> {
   const api = useApi();
+  const queue = useWriteQueue();
+  const applyWrite = useCallback(
+    (machines: MachineRead[], write: QueuedWrite) =>
+      applyMachineWrite(machines, write, queue.getWrites()),
+    [queue],
+  );
   return useSyncedQuery({
     ...buildMachinesQuery(api),
     fallbackData: NO_ITEMS,
-    applyWrite: applyMachineWrite,
+    applyWrite,
   });
 }
 

@@ -35,6 +35,33 @@ test('a log saved offline makes the service due', async () => {
   expect(await screen.findByText('Service due')).toBeVisible();
 });
 
+describe('a mistyped reading that has not synced', () => {
+  beforeEach(async () => {
+    await openMachine(addMachine({ hourMeter: 100 }));
+    await setOnline(false);
+    await pressButton('Log use');
+    await fillField('End reading', '120');
+    await pressButton('Save log');
+    await pressButton(/20 h/);
+  });
+
+  test('corrects the hour meter when it is edited', async () => {
+    await pressButton('Edit');
+    await fillField('End reading', '102');
+    await pressButton('Save log');
+    await pressButton('Back');
+
+    expect(screen.getByText('Service in 98 h')).toBeVisible();
+  });
+
+  test('restores the hour meter when it is deleted', async () => {
+    await pressButton('Delete');
+    await pressButton('Yes, delete');
+
+    expect(screen.getByText('Service in 100 h')).toBeVisible();
+  });
+});
+
 test('a service saved offline restarts the interval', async () => {
   await openMachine(addMachine({ hourMeter: 212.5, serviceDue: true }));
   await setOnline(false);

@@ -107,6 +107,7 @@ test('refuses a future date', async () => {
 
 describe('more than 24 hours of use', () => {
   beforeEach(async () => {
+    server.machines.addMachine({ name: 'Cart 2', hourMeter: 10 });
     await openForm();
     await fillField('End reading', '150');
   });
@@ -122,6 +123,14 @@ describe('more than 24 hours of use', () => {
     await pressButton('Save log');
 
     expect(server.machineLogs.records).toMatchObject([{ minutes: 3000 }]);
+  });
+
+  test('is queried again after the machine changes', async () => {
+    await pressControl('checkbox', 'Yes, this is right');
+
+    await chooseOption('Machine', 'Cart 2');
+
+    expect(screen.getByRole('checkbox', { name: 'Yes, this is right' })).not.toBeChecked();
   });
 
   test('is queried again after the reading changes', async () => {

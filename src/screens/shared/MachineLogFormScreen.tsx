@@ -84,6 +84,7 @@ function MachineLogForm({ log, machines, machineId = '', taskId }: MachineLogFor
   function prefillMeterStart(selectedId: string | null): void {
     if (log || !selectedId || selectedId === machine?.id) return;
     void form.setFieldValue('meterStart', formatMeterInput(machinesById.get(selectedId)));
+    void form.setFieldValue('isDurationConfirmed', false);
   }
 
   return (
