@@ -36,6 +36,7 @@ function buildApplicationWrite(course: TrialCourse, time: string, rate: number):
       endAt: time,
       windKph: 8,
       tempC: 16,
+      acknowledgedWarnings: ['missingCertificate'],
     },
     summary: 'Application',
   };
