@@ -23,12 +23,27 @@ const REFERENCE_DATA_SOURCES: Record<string, string[]> = {
   weather: ['course'],
 };
 
+/** Whole crews clock in together, so the clock does not refetch the rest of Today. */
+const CLOCK_INDEPENDENT_RESOURCES = ['notifications', 'plans', 'restrictions'];
+/** Likewise for a plan's notification, which reaches a whole crew at once. */
+const PLAN_INDEPENDENT_RESOURCES = ['restrictions', 'time-entries'];
+
 export function isReferenceData(queryKey: readonly unknown[]): boolean {
   return String(queryKey[0]) in REFERENCE_DATA_SOURCES;
 }
 
 function isAffected(query: Query, resourceName: string): boolean {
-  return REFERENCE_DATA_SOURCES[String(query.queryKey[0])]?.includes(resourceName) ?? true;
+  const queryResourceName = String(query.queryKey[0]);
+  if (resourceName === 'time-entries' && CLOCK_INDEPENDENT_RESOURCES.includes(queryResourceName)) {
+    return false;
+  }
+  return REFERENCE_DATA_SOURCES[queryResourceName]?.includes(resourceName) ?? true;
+}
+
+function isReportedAsChanged({ queryKey }: Query, { payload }: NotificationRead): boolean {
+  if (isReferenceData(queryKey)) return payload.kind === 'riskAlert' && queryKey[0] === 'weather';
+  const isAboutPlan = payload.kind === 'planPublished' || payload.kind === 'planChanged';
+  return !(isAboutPlan && PLAN_INDEPENDENT_RESOURCES.includes(String(queryKey[0])));
 }
 
 /** Returns the function to call after the API has stored a write. */
@@ -57,9 +72,8 @@ export async function refreshNotifiedQueries(
   queryClient: QueryClient,
   notifications: NotificationRead[],
 ): Promise<void> {
-  const hasRiskAlert = notifications.some(({ payload }) => payload.kind === 'riskAlert');
-  const predicate = ({ queryKey }: Query): boolean =>
-    !isReferenceData(queryKey) || (hasRiskAlert && queryKey[0] === 'weather');
+  const predicate = (query: Query): boolean =>
+    notifications.some((notification) => isReportedAsChanged(query, notification));
   await queryClient.cancelQueries({ predicate, type: 'active' });
   await queryClient.invalidateQueries({ predicate });
 }
