@@ -16,7 +16,10 @@ from sqlalchemy.ext.asyncio import (
 )
 from sqlalchemy.orm import DeclarativeBase
 
-POOL_SIZE = 15
+# With the LISTEN connection and the PDF worker's, 8 processes fit PostgreSQL's default of 100.
+POOL_SIZE = 10
+# The default random_page_cost of 4 assumes uncached disks, and makes a join scan a whole table.
+CONNECTION_OPTIONS = "-c timezone=UTC -c random_page_cost=1.1"
 
 JsonObject = dict[str, Any]
 SessionFactory = async_sessionmaker[AsyncSession]
@@ -61,7 +64,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         pool_pre_ping=True,
         # Parameters include token hashes and positions, which must not reach a log.
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC", "client_encoding": "utf8"},
+        connect_args={"options": CONNECTION_OPTIONS, "client_encoding": "utf8"},
     )
 
 

@@ -1,5 +1,7 @@
 """The production entry point: `uvicorn dewline.main:app`."""
 
+import gc
+
 import httpx2
 
 from dewline.app import create_app
@@ -9,6 +11,9 @@ from dewline.push.sender import PostgresPushSender
 from dewline.push.streams import StreamRegistry
 from dewline.settings import read_production_settings
 from dewline.weather.open_meteo import OpenMeteoProvider
+
+# At the default of 700, collections traverse the short-lived objects of requests in progress.
+GC_ALLOCATION_THRESHOLD = 50_000
 
 settings = read_production_settings()
 
@@ -32,3 +37,7 @@ app = create_app(
     ),
     language_model=language_model,
 )
+
+# Modules, routes and schemas live as long as the process, so no collection needs to visit them.
+gc.freeze()
+gc.set_threshold(GC_ALLOCATION_THRESHOLD)

@@ -1,9 +1,10 @@
 """Tenant scoping: every record belongs to one course, and is a 404 to any other."""
 
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, select
+from sqlalchemy import ForeignKey, Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -21,6 +22,18 @@ class CourseRecord(Base):
 RecordT = TypeVar("RecordT", bound=CourseRecord)
 
 
+@cache
+def select_course_record(model: type[CourseRecord], *, for_update: bool) -> Select[Any]:
+    """Cached, because building a statement costs about as much as running it."""
+    statement = select(model).where(
+        model.id == bindparam("record_id"), model.course_id == bindparam("course_id")
+    )
+    if for_update:
+        statement = statement.with_for_update(of=model, key_share=True)
+        statement = statement.execution_options(populate_existing=True)
+    return statement
+
+
 async def get_course_record(
     session: AsyncSession,
     model: type[RecordT],
@@ -30,11 +43,10 @@ async def get_course_record(
     for_update: bool = False,
 ) -> RecordT:
     """Return the course's record. for_update locks its row until the transaction ends."""
-    statement = select(model).where(model.id == record_id, model.course_id == course_id)
-    if for_update:
-        statement = statement.with_for_update(of=model, key_share=True)
-        statement = statement.execution_options(populate_existing=True)
-    record = await session.scalar(statement)
+    record: RecordT | None = await session.scalar(
+        select_course_record(model, for_update=for_update),
+        {"record_id": record_id, "course_id": course_id},
+    )
     if record is None:
         raise NotFoundError(f"{model.__tablename__} has no id {record_id}")
     return record

@@ -14,7 +14,6 @@ from dewline.courses.models import Course
 from dewline.machine_logs.hour_meter import MINUTES_PER_HOUR
 from dewline.machine_logs.models import MachineLog
 from dewline.machines.models import Machine, MachineCategory, MachineService
-from dewline.machines.service import list_machines
 from dewline.plans.models import Plan, Task, TaskStatus
 from dewline.users.models import Role
 from dewline.users.service import list_users
@@ -106,7 +105,8 @@ async def seed_machine_logs(session: AsyncSession, *, course: Course) -> None:
     tasks = {(task.machine_id, plan_date): task for task, plan_date in done_tasks}
 
     rows: list[dict[str, object]] = []
-    for machine in await list_machines(session, course_id=course.id):
+    select_machines = select(Machine).where(Machine.course_id == course.id).order_by(Machine.name)
+    for machine in await session.scalars(select_machines):
         rows += generate_logs(machine, course=course, crew_ids=crew_ids, tasks=tasks)
         services = build_services(machine, today=today, user_id=manager_id)
         session.add_all(services)

@@ -5,8 +5,9 @@ from collections.abc import Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import load_only
 
 from dewline.application_records.models import IS_EFFECTIVE, ApplicationRecord
 from dewline.application_records.schemas import RestrictionRead
@@ -15,6 +16,32 @@ from dewline.clock import get_current_time
 from dewline.notifications.payloads import AreaRestrictedPayload
 from dewline.notifications.service import notify
 from dewline.users.models import User
+
+# Built once, because every phone runs them each morning.
+SELECT_RESTRICTING_RECORDS = (
+    select(ApplicationRecord)
+    .options(
+        load_only(
+            ApplicationRecord.tank_mix_id,
+            ApplicationRecord.area_id,
+            ApplicationRecord.area_name,
+            ApplicationRecord.member_area_ids,
+            ApplicationRecord.product_name,
+            ApplicationRecord.start_at,
+            ApplicationRecord.end_at,
+            ApplicationRecord.restricted_until,
+        )
+    )
+    .where(
+        ApplicationRecord.course_id == bindparam("course_id"),
+        ApplicationRecord.restricted_until > bindparam("ending_after"),
+        IS_EFFECTIVE,
+    )
+    .order_by(ApplicationRecord.restricted_until.desc(), ApplicationRecord.area_name)
+)
+SELECT_GROUPS = select(Area.id, Area.member_ids).where(
+    Area.course_id == bindparam("course_id"), func.cardinality(Area.member_ids) > 0
+)
 
 
 def build_restriction(
@@ -45,26 +72,15 @@ async def list_restrictions(
     session: AsyncSession, *, course_id: UUID, ending_after: datetime
 ) -> list[RestrictionRead]:
     """Return the restrictions that end after the given instant, the last to end first."""
-    records = await session.scalars(
-        select(ApplicationRecord)
-        .where(
-            ApplicationRecord.course_id == course_id,
-            ApplicationRecord.restricted_until > ending_after,
-            IS_EFFECTIVE,
-        )
-        .order_by(ApplicationRecord.restricted_until.desc(), ApplicationRecord.area_name)
-    )
+    parameters = {"course_id": course_id, "ending_after": ending_after}
+    records = await session.scalars(SELECT_RESTRICTING_RECORDS, parameters)
     records_by_tank_and_area = defaultdict(list)
     for record in records:
         records_by_tank_and_area[record.tank_mix_id, record.area_id].append(record)
     if not records_by_tank_and_area:
         return []
 
-    groups = await session.execute(
-        select(Area.id, Area.member_ids).where(
-            Area.course_id == course_id, func.cardinality(Area.member_ids) > 0
-        )
-    )
+    groups = await session.execute(SELECT_GROUPS, {"course_id": course_id})
     member_ids_by_group = {group.id: group.member_ids for group in groups}
     return [
         build_restriction(area_records, member_ids_by_group)

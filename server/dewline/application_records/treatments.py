@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import load_only
 
@@ -57,6 +58,21 @@ async def list_latest_treatments(
     excluded_tank_mix_id: UUID | None = None,
 ) -> list[Treatment]:
     """Return the treatments in the lookback_period up to as_of, newest first."""
+    conditions = [
+        ApplicationRecord.course_id == course_id,
+        ApplicationRecord.product_category == category,
+        ApplicationRecord.start_at.between(as_of - lookback_period, as_of),
+        ApplicationRecord.tank_mix_id.is_distinct_from(excluded_tank_mix_id),
+        IS_EFFECTIVE,
+    ]
+    newest_first = (ApplicationRecord.start_at.desc(), ApplicationRecord.created_at.desc())
+    # A course treats the same few sets of areas repeatedly, and only each set's last tank counts.
+    latest_tank_mix_ids = (
+        select(ApplicationRecord.tank_mix_id)
+        .ext(distinct_on(ApplicationRecord.member_area_ids))
+        .where(*conditions)
+        .order_by(ApplicationRecord.member_area_ids, *newest_first)
+    )
     statement = (
         select(ApplicationRecord)
         .options(
@@ -70,14 +86,8 @@ async def list_latest_treatments(
                 ApplicationRecord.start_at,
             )
         )
-        .where(
-            ApplicationRecord.course_id == course_id,
-            ApplicationRecord.product_category == category,
-            ApplicationRecord.start_at.between(as_of - lookback_period, as_of),
-            ApplicationRecord.tank_mix_id.is_distinct_from(excluded_tank_mix_id),
-            IS_EFFECTIVE,
-        )
-        .order_by(ApplicationRecord.start_at.desc(), ApplicationRecord.created_at.desc())
+        .where(*conditions, ApplicationRecord.tank_mix_id.in_(latest_tank_mix_ids))
+        .order_by(*newest_first)
     )
     treatments = []
     covered_ids: set[UUID] = set()

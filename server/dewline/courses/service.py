@@ -2,8 +2,9 @@ from uuid import UUID
 
 from shapely import Point
 from shapely.geometry.base import BaseGeometry
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm.attributes import set_committed_value
 
 from dewline.courses.models import Course
 from dewline.courses.outlines import serialize_outline
@@ -12,11 +13,13 @@ from dewline.database import JsonObject
 # About 1 km. A clubhouse or maintenance yard may lie this far outside the boundary.
 MAX_LOCATION_OFFSET_DEGREES = 0.01
 
+SELECT_BOUNDARY = select(Course.boundary).where(Course.id == bindparam("course_id"))
+
 
 async def load_boundary(session: AsyncSession, *, course: Course) -> JsonObject | None:
     """Load the deferred boundary column onto course and return it."""
-    await session.flush()
-    await session.refresh(course, ["boundary"])
+    boundary = await session.scalar(SELECT_BOUNDARY, {"course_id": course.id})
+    set_committed_value(course, "boundary", boundary)
     return course.boundary
 
 

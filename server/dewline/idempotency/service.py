@@ -8,6 +8,8 @@ from dewline.idempotency.models import IdempotencyRecord
 
 MAX_KEY_LENGTH = 128
 
+INSERT_RECORD = insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord)
+
 
 class DuplicateRequestError(Exception):
     """The key was used before. Carries the first response."""
@@ -27,12 +29,7 @@ async def claim_idempotency_key(
     """
     if len(key) > MAX_KEY_LENGTH:
         raise InvalidInputError(f"Idempotency-Key length {len(key)} exceeds {MAX_KEY_LENGTH}")
-    record: IdempotencyRecord | None = await session.scalar(
-        insert(IdempotencyRecord)
-        .values(user_id=user_id, key=key)
-        .on_conflict_do_nothing()
-        .returning(IdempotencyRecord)
-    )
+    record = await session.scalar(INSERT_RECORD, {"user_id": user_id, "key": key})
     if record is None:
         raise DuplicateRequestError(await session.get_one(IdempotencyRecord, (user_id, key)))
     return record

@@ -1,9 +1,13 @@
 from uuid import UUID
 
+from fastapi import Response
+
 from dewline.auth.dependencies import CurrentAdmin, CurrentManager, CurrentUser
 from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
+from dewline.json_lists import fetch_json_list, select_json_items
 from dewline.machines import service, service_history
+from dewline.machines.models import Machine
 from dewline.machines.schemas import (
     MachineCreate,
     MachineRead,
@@ -15,11 +19,12 @@ from dewline.pagination import Page
 
 router = create_router("machines")
 
+SELECT_MACHINES = select_json_items(Machine, MachineRead, Machine.name)
 
-@router.get("/machines")
-async def list_machines(session: DatabaseSession, user: CurrentUser) -> Page[MachineRead]:
-    machines = await service.list_machines(session, course_id=user.course_id)
-    return Page(items=[MachineRead.model_validate(machine) for machine in machines])
+
+@router.get("/machines", response_model=Page[MachineRead])
+async def list_machines(session: DatabaseSession, user: CurrentUser) -> Response:
+    return await fetch_json_list(session, SELECT_MACHINES, course_id=user.course_id)
 
 
 @router.post("/machines", status_code=201)

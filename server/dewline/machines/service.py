@@ -1,7 +1,5 @@
-from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dewline.clock import get_current_time
@@ -9,11 +7,6 @@ from dewline.machines.models import Machine
 from dewline.machines.schemas import MachineCreate, MachineUpdate
 from dewline.schemas import apply_changes
 from dewline.scoping import get_course_record
-
-
-async def list_machines(session: AsyncSession, *, course_id: UUID) -> Sequence[Machine]:
-    statement = select(Machine).where(Machine.course_id == course_id).order_by(Machine.name)
-    return (await session.scalars(statement)).all()
 
 
 def build_machine(*, course_id: UUID, body: MachineCreate) -> Machine:

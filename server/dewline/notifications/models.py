@@ -13,6 +13,13 @@ class Notification(CourseRecord):
     __tablename__ = "notifications"
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
+        Index(
+            "ix_notifications_unread",
+            "user_id",
+            "created_at",
+            "id",
+            postgresql_where=text("read_at IS NULL"),
+        ),
         Index(None, "next_attempt_at", postgresql_where=text("next_attempt_at IS NOT NULL")),
     )
 

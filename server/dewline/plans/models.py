@@ -48,9 +48,9 @@ class Plan(CourseRecord):
 
 class Task(CourseRecord):
     __tablename__ = "tasks"
-    __table_args__ = (Index(None, "course_id", "type"),)
+    __table_args__ = (Index(None, "plan_id", "assignee_id"), Index(None, "course_id", "type"))
 
-    plan_id: Mapped[UUID] = mapped_column(ForeignKey("plans.id"), index=True)
+    plan_id: Mapped[UUID] = mapped_column(ForeignKey("plans.id"))
     area_id: Mapped[UUID | None] = mapped_column(ForeignKey("areas.id"))
     type: Mapped[str]
     assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))

@@ -1,7 +1,5 @@
-from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dewline.errors import InvalidInputError
@@ -22,11 +20,6 @@ def validate_label_rate_unit(product: Product) -> None:
             f"label_rate_unit {product.label_rate_unit} does not convert to unit {product.unit}",
             field_errors={"labelRateUnit": LabelUnitMismatchError.code},
         )
-
-
-async def list_products(session: AsyncSession, *, course_id: UUID) -> Sequence[Product]:
-    statement = select(Product).where(Product.course_id == course_id).order_by(Product.name)
-    return (await session.scalars(statement)).all()
 
 
 def build_product(*, course_id: UUID, body: ProductCreate) -> Product:

@@ -1,21 +1,24 @@
 from uuid import UUID
 
+from fastapi import Response
+
 from dewline.auth.dependencies import CurrentManager, CurrentUser
 from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
+from dewline.json_lists import fetch_json_list, select_json_items
 from dewline.pagination import Page
 from dewline.task_templates import service
+from dewline.task_templates.models import TaskTemplate
 from dewline.task_templates.schemas import TaskTemplateCreate, TaskTemplateRead, TaskTemplateUpdate
 
 router = create_router("task-templates")
 
+SELECT_TASK_TEMPLATES = select_json_items(TaskTemplate, TaskTemplateRead, TaskTemplate.name)
 
-@router.get("/task-templates")
-async def list_task_templates(
-    session: DatabaseSession, user: CurrentUser
-) -> Page[TaskTemplateRead]:
-    templates = await service.list_templates(session, course_id=user.course_id)
-    return Page(items=[TaskTemplateRead.model_validate(template) for template in templates])
+
+@router.get("/task-templates", response_model=Page[TaskTemplateRead])
+async def list_task_templates(session: DatabaseSession, user: CurrentUser) -> Response:
+    return await fetch_json_list(session, SELECT_TASK_TEMPLATES, course_id=user.course_id)
 
 
 @router.post("/task-templates", status_code=201)

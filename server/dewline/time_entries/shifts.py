@@ -4,7 +4,7 @@ from datetime import UTC, datetime
 from uuid import UUID
 
 from psycopg.errors import UniqueViolation
-from sqlalchemy import exists, func, select
+from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
@@ -20,6 +20,20 @@ from dewline.time_entries.rules import (
     validate_shift_times,
 )
 from dewline.users.models import User
+
+# Built once, because every phone runs it each morning.
+OTHER_ENTRY = aliased(TimeEntry)
+HAS_OVERLAP = exists().where(
+    OTHER_ENTRY.user_id == TimeEntry.user_id,
+    OTHER_ENTRY.id != TimeEntry.id,
+    OTHER_ENTRY.clock_in >= TimeEntry.clock_in - MAX_SHIFT_DURATION,
+    OTHER_ENTRY.clock_in < func.coalesce(TimeEntry.clock_out, TimeEntry.clock_in),
+    func.coalesce(OTHER_ENTRY.clock_out, OTHER_ENTRY.clock_in) > TimeEntry.clock_in,
+)
+SELECT_OVERLAPS = select(TimeEntry, HAS_OVERLAP).where(
+    TimeEntry.user_id == bindparam("user_id"),
+    TimeEntry.clock_in.between(bindparam("start"), bindparam("end")),
+)
 
 
 class AlreadyClockedInError(ConflictError):
@@ -68,19 +82,12 @@ async def update_overlap_flags(session: AsyncSession, *, user_id: UUID, clock_in
     An open entry counts as the instant of its clock-in, so a forgotten clock-out overlaps no
     later shift.
     """
-    other = aliased(TimeEntry)
-    has_overlap = exists().where(
-        other.user_id == user_id,
-        other.id != TimeEntry.id,
-        other.clock_in >= TimeEntry.clock_in - MAX_SHIFT_DURATION,
-        other.clock_in < func.coalesce(TimeEntry.clock_out, TimeEntry.clock_in),
-        func.coalesce(other.clock_out, other.clock_in) > TimeEntry.clock_in,
-    )
-    statement = select(TimeEntry, has_overlap).where(
-        TimeEntry.user_id == user_id,
-        TimeEntry.clock_in.between(clock_in - MAX_SHIFT_DURATION, clock_in + MAX_SHIFT_DURATION),
-    )
-    for entry, is_overlapping in await session.execute(statement):
+    parameters = {
+        "user_id": user_id,
+        "start": clock_in - MAX_SHIFT_DURATION,
+        "end": clock_in + MAX_SHIFT_DURATION,
+    }
+    for entry, is_overlapping in await session.execute(SELECT_OVERLAPS, parameters):
         if is_overlapping:
             set_flag(entry, TimeEntryFlag.OVERLAP)
         else:

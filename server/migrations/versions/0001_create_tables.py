@@ -564,6 +564,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
     op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
         "notifications",
         ["user_id", "created_at", "id"],
@@ -725,7 +732,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
     )
     op.create_index(op.f("ix_tasks_course_id_type"), "tasks", ["course_id", "type"], unique=False)
-    op.create_index(op.f("ix_tasks_plan_id"), "tasks", ["plan_id"], unique=False)
+    op.create_index(
+        op.f("ix_tasks_plan_id_assignee_id"), "tasks", ["plan_id", "assignee_id"], unique=False
+    )
     op.create_table(
         "time_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1164,13 +1173,18 @@ def downgrade() -> None:
         postgresql_where=sa.text("has_unreviewed_flag"),
     )
     op.drop_table("time_entries")
-    op.drop_index(op.f("ix_tasks_plan_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_plan_id_assignee_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_course_id_type"), table_name="tasks")
     op.drop_table("tasks")
     op.drop_table("task_templates")
     op.drop_index(op.f("ix_one_time_tokens_user_id"), table_name="one_time_tokens")
     op.drop_table("one_time_tokens")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unread",
+        table_name="notifications",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
     op.drop_index(
         op.f("ix_notifications_next_attempt_at"),
         table_name="notifications",
