@@ -59,3 +59,7 @@ export function useCourse(): CourseRead {
 export function useIsManager(): boolean {
   return useCurrentUser().role !== 'crew';
 }
+
+export function useIsAdmin(): boolean {
+  return useCurrentUser().role === 'admin';
+}

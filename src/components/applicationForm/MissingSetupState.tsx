@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentUser } from '../../context/AccountContext';
+import { useIsAdmin } from '../../context/AccountContext';
 import { EmptyState } from '../common/EmptyState';
 
 /** Shown instead of the form while the course has no products or no areas. */
 export function MissingSetupState({ listName }: { listName: 'Products' | 'Areas' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useCurrentUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const action = {
     label: t(`applications.form.add${listName}`),
     onPress: () => navigation.navigate(listName),

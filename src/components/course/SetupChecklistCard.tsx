@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useCurrentUser } from '../../context/AccountContext';
+import { useIsAdmin } from '../../context/AccountContext';
 import { useStoredState } from '../../hooks/common/useStoredState';
 import { useSetupProgress } from '../../hooks/course/useSetupProgress';
 import { spacing } from '../../theme/metrics';
@@ -67,7 +67,7 @@ function SetupChecklist() {
 
 /** Renders nothing for other roles than the administrator, or once every step is done or skipped. */
 export function SetupChecklistCard() {
-  return useCurrentUser().role === 'admin' ? <SetupChecklist /> : null;
+  return useIsAdmin() ? <SetupChecklist /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useIsManager } from '../../context/AccountContext';
-import { useAreas } from '../../hooks/areas/useAreas';
+import { useArea } from '../../hooks/areas/useAreas';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useIssueTask } from '../../hooks/issues/useIssueTask';
-import { useMachines } from '../../hooks/machines/useMachines';
+import { useMachine } from '../../hooks/machines/useMachines';
 import type { IssueRead } from '../../types/api';
 import { STATUS_APPEARANCES } from '../../utils/issues/issues';
 import { joinDetails } from '../../utils/lists';
@@ -19,7 +19,7 @@ import { TaskStatusBadge } from '../tasks/TaskStatusBadge';
 export function IssueLocationCard({ issue }: { issue: IssueRead }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const area = useAreas().data.find(({ id }) => id === issue.areaId);
+  const area = useArea(issue.areaId);
   return (
     <Card isFlush>
       <CourseOutline
@@ -46,7 +46,7 @@ export function IssueMachineCard({ issue }: { issue: IssueRead }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isManager = useIsManager();
-  const machine = useMachines().data.find(({ id }) => id === issue.machineId);
+  const machine = useMachine(issue.machineId).data;
   if (!machine) return null;
   const openMachine = () => navigation.navigate('MachineDetail', { machineId: machine.id });
   return (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { useAreas } from '../../hooks/areas/useAreas';
+import { useArea } from '../../hooks/areas/useAreas';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useNow } from '../../hooks/common/useNow';
 import { radii } from '../../theme/metrics';
@@ -15,7 +15,7 @@ import { IssueBadges } from './IssueBadges';
 export function IssueRow({ issue }: { issue: IssueRead }) {
   const navigation = useNavigation();
   const age = useFormat().formatAge(issue.createdAt, useNow());
-  const area = useAreas().data.find(({ id }) => id === issue.areaId);
+  const area = useArea(issue.areaId);
   const [photoKey] = issue.photoKeys;
   return (
     <ListRow

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Coordinates } from '../../adapters/location';
 import type { MapMarker } from '../../adapters/mapView';
-import { useAreas } from '../../hooks/areas/useAreas';
+import { useArea } from '../../hooks/areas/useAreas';
 import { useCourseMap } from '../../hooks/map/useCourseMap';
 import { useMapFrame } from '../../hooks/map/useMapFrame';
 import { spacing, touchTargets } from '../../theme/metrics';
@@ -40,7 +40,7 @@ interface CourseOutlineProps {
 export function CourseOutline({ areaId, pin, isWholeCourse, height = 200 }: CourseOutlineProps) {
   const { t } = useTranslation();
   const courseMap = useCourseMap();
-  const area = useAreas().data.find(({ id }) => id === areaId);
+  const area = useArea(areaId);
   const { frame, onLayout } = useMapFrame();
 
   const { polygons, shapeBounds } = useMemo(() => {

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useCourse, useCurrentUser } from '../../context/AccountContext';
+import { useCourse, useIsAdmin } from '../../context/AccountContext';
 import { EmptyState } from '../common/EmptyState';
 
 export function WeatherUnavailable({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasLocation = useCourse().lat !== null;
-  const isAdmin = useCurrentUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   return (
     <EmptyState
       icon="weather-cloudy-alert"

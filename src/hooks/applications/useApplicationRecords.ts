@@ -10,7 +10,7 @@ import type { QueryParams } from '../../types/apiRoutes';
 import { hasSharedMember } from '../../utils/areas/areas';
 import { getLocalDate } from '../../utils/dates';
 import { matchesRecordFilter } from '../../utils/recordFilters';
-import { useAreas } from '../areas/useAreas';
+import { useArea } from '../areas/useAreas';
 import { useQueuedWrites } from '../sync/useQueuedWrites';
 import { useSyncedPages, type PagesDefinition, type SyncedPages } from '../sync/useSyncedPages';
 import {
@@ -58,7 +58,7 @@ export function useApplicationRecords(
 
   // Queued writes reach every list, so the server's filter and order are repeated here.
   const { from, to, userId, areaId } = filters;
-  const area = useAreas().data.find(({ id }) => id === areaId);
+  const area = useArea(areaId);
   const data = useMemo(() => {
     function isListed(record: ApplicationRecordRead): boolean {
       const localDate = getLocalDate(record.startAt, timezone);

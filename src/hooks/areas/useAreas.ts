@@ -81,3 +81,7 @@ export function useAreas(): SyncedQuery<AreaRead[]> {
     applyWrite: applyAreaWrite,
   });
 }
+
+export function useArea(areaId: string | null | undefined): AreaRead | undefined {
+  return useAreas().data.find(({ id }) => id === areaId);
+}

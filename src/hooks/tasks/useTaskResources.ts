@@ -1,7 +1,7 @@
 import { useCourse } from '../../context/AccountContext';
 import type { AreaRead, MachineRead, TaskRead } from '../../types/api';
 import { combineLocalTime } from '../../utils/dates';
-import { useAreas } from '../areas/useAreas';
+import { useArea } from '../areas/useAreas';
 import { useToday } from '../common/useNow';
 import { useMachines } from '../machines/useMachines';
 
@@ -16,7 +16,7 @@ export function useTaskResources(task: TaskRead, date: string): TaskResources {
   const { timezone } = useCourse();
   const isFuture = date > useToday();
   return {
-    area: useAreas().data.find(({ id }) => id === task.areaId),
+    area: useArea(task.areaId),
     machine: useMachines().data.find(({ id }) => id === task.machineId),
     restrictionTime: isFuture ? combineLocalTime(date, task.start, timezone) : undefined,
   };

@@ -8,7 +8,7 @@ import { SearchInput } from '../../components/common/SearchInput';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { AddOrImportButtons } from '../../components/spreadsheets/AddOrImportButtons';
 import { UserRow } from '../../components/users/UserRow';
-import { useCurrentUser } from '../../context/AccountContext';
+import { useIsAdmin } from '../../context/AccountContext';
 import { useUsers } from '../../hooks/users/useUsers';
 import type { StackScreenProps } from '../../navigation/routes';
 import { filterUsers, getUserStatus, type UserStatus } from '../../utils/users/users';
@@ -18,7 +18,7 @@ const STATUSES: UserStatus[] = ['active', 'invited', 'deactivated'];
 /** Managers can read it. Only administrators get its actions. */
 export function PeopleScreen({ navigation }: StackScreenProps<'People'>) {
   const { t } = useTranslation();
-  const isAdmin = useCurrentUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const query = useUsers();
   const [selectedStatus, setSelectedStatus] = useState<UserStatus | null>(null);
   const [searchText, setSearchText] = useState('');

@@ -13,7 +13,7 @@ import { DurationField } from '../../components/tasks/DurationPicker';
 import { UserField } from '../../components/users/UserField';
 import { useCourse } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
-import { useAreas } from '../../hooks/areas/useAreas';
+import { useArea } from '../../hooks/areas/useAreas';
 import { useToday } from '../../hooks/common/useNow';
 import { useForm } from '../../hooks/forms/useForm';
 import { useIssueActions } from '../../hooks/issues/useIssueActions';
@@ -41,7 +41,7 @@ function IssueTaskForm({ issue }: { issue: IssueRead }) {
   const today = useToday();
   const showToast = useToast();
   const { convertIssue } = useIssueActions();
-  const area = useAreas().data.find(({ id }) => id === issue.areaId);
+  const area = useArea(issue.areaId);
   const unsentWrite = useUnsentWrite(issue.id);
   const rejectedTask =
     unsentWrite?.route === 'POST /issues/{id}/task' ? unsentWrite.body : undefined;

@@ -9,7 +9,7 @@ import { RecentMachineLogs } from '../../components/machineLogs/RecentMachineLog
 import { HourMeterPanel } from '../../components/machines/HourMeterPanel';
 import { MachineMenu } from '../../components/machines/MachineMenu';
 import { ServiceHistory } from '../../components/machines/ServiceHistory';
-import { useCurrentUser } from '../../context/AccountContext';
+import { useIsAdmin } from '../../context/AccountContext';
 import { useMachineLogs } from '../../hooks/machineLogs/useMachineLogs';
 import { useMachine } from '../../hooks/machines/useMachines';
 import { useMachineServices } from '../../hooks/machines/useMachineServices';
@@ -21,7 +21,7 @@ const RECENT_LOG_COUNT = 5;
 export function MachineDetailScreen({ route, navigation }: StackScreenProps<'MachineDetail'>) {
   const { t } = useTranslation();
   const { machineId } = route.params;
-  const isAdmin = useCurrentUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const machineQuery = useMachine(machineId);
   const servicesQuery = useMachineServices(machineId);
   const logsQuery = useMachineLogs({ machineId, limit: RECENT_LOG_COUNT });

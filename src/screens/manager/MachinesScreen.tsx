@@ -7,7 +7,7 @@ import { SearchInput } from '../../components/common/SearchInput';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { MachineRow } from '../../components/machines/MachineRow';
 import { AddOrImportButtons } from '../../components/spreadsheets/AddOrImportButtons';
-import { useCurrentUser } from '../../context/AccountContext';
+import { useIsAdmin } from '../../context/AccountContext';
 import { useMachines } from '../../hooks/machines/useMachines';
 import type { StackScreenProps } from '../../navigation/routes';
 import { groupItems } from '../../utils/lists';
@@ -32,7 +32,7 @@ const SECTIONS_BY_STATUS = {
 
 export function MachinesScreen({ navigation }: StackScreenProps<'Machines'>) {
   const { t } = useTranslation();
-  const isAdmin = useCurrentUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const query = useMachines();
   const [searchText, setSearchText] = useState('');
   const [selectedStatus, setSelectedStatus] = useState<MachineStatus | null>(null);

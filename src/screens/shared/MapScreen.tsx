@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IssueMap } from '../../components/issues/IssueMap';
 import { UnavailableMapScreen } from '../../components/issues/UnavailableMapScreen';
-import { useCurrentUser } from '../../context/AccountContext';
+import { useIsAdmin } from '../../context/AccountContext';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useCurrentIssues, useIssue } from '../../hooks/issues/useIssues';
 import { TYPICAL_COURSE_RADIUS_M, useCourseMap } from '../../hooks/map/useCourseMap';
@@ -17,7 +17,7 @@ export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const isAdmin = useCurrentUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const courseMap = useCourseMap();
   const currentIssues = useCurrentIssues();
   const focusedIssue = useIssue(route.params?.issueId).data;

@@ -11,12 +11,12 @@ import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { GradientScreen } from '../../components/layout/GradientScreen';
-import { useCourse, useCurrentUser, useIsManager } from '../../context/AccountContext';
+import { useCourse, useIsAdmin, useIsManager } from '../../context/AccountContext';
 
 function ManagementSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useCurrentUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   return (
     <>
       <SectionHeader title={t('account.manageSection')} />
