@@ -27,6 +27,10 @@ export function indexById<Item extends Identified>(records: Item[]): Map<string,
   return new Map(records.map((record) => [record.id, record]));
 }
 
+export function listByIds<Item>(itemsById: Map<string, Item>, ids: string[]): Item[] {
+  return ids.flatMap((id) => itemsById.get(id) ?? []);
+}
+
 /** Returns the fields of next that differ from previous: the body of a PATCH. */
 export function pickChangedFields<Fields extends object>(
   previous: Partial<Record<keyof Fields, unknown>>,

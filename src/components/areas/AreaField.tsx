@@ -49,10 +49,7 @@ export function useAreaOptions({
 }
 
 /** Holds the id of one area or group, or null. */
-export function AreaField({
-  isSelectable,
-  ...fieldProps
-}: Omit<PickerFieldProps<string>, 'options'> & AreaOptionFilter) {
+export function AreaField(fieldProps: Omit<PickerFieldProps<string>, 'options'>) {
   const { t } = useTranslation();
   const { value } = useFormField<string | null>(fieldProps.name);
   return (
@@ -60,7 +57,7 @@ export function AreaField({
       recentName="areas"
       emptyMessage={t('areas.noOptions')}
       {...fieldProps}
-      options={useAreaOptions({ selectedIds: [value], isSelectable })}
+      options={useAreaOptions({ selectedIds: [value] })}
     />
   );
 }

@@ -6,7 +6,7 @@ import { fetchAreas } from '../../services/areas';
 import type { QueuedWrite } from '../../sync/writes';
 import type { AreaCreate, AreaRead, AreaUpdate } from '../../types/api';
 import { isGroup, sumSizesM2 } from '../../utils/areas/areas';
-import { indexById, insertRecord } from '../../utils/records';
+import { indexById, insertRecord, listByIds } from '../../utils/records';
 import {
   NO_ITEMS,
   useSyncedQuery,
@@ -42,7 +42,7 @@ function recalculateGroupSizes(areas: AreaRead[]): AreaRead[] {
   const activeAreasById = indexById(areas.filter((area) => area.active));
   return areas.map((area) => {
     if (!isGroup(area)) return area;
-    const members = area.memberIds.flatMap((id) => activeAreasById.get(id) ?? []);
+    const members = listByIds(activeAreasById, area.memberIds);
     return {
       ...area,
       memberIds: members.map(({ id }) => id),

@@ -14,12 +14,10 @@ import { useToast } from '../../context/ToastContext';
 import { useCourseActions } from '../../hooks/course/useCourseActions';
 import { usePositionRequest } from '../../hooks/course/usePositionRequest';
 import { useForm } from '../../hooks/forms/useForm';
-import { useCourseMap } from '../../hooks/map/useCourseMap';
+import { TYPICAL_COURSE_RADIUS_M, useCourseMap } from '../../hooks/map/useCourseMap';
 import { getCourseLocation, locationSchema } from '../../utils/course/courseForms';
 import { formatCoordinates, parseCoordinates } from '../../utils/map/coordinateText';
 import { getBoundsAround, WORLD_BOUNDS } from '../../utils/map/geometry';
-
-const PIN_VIEW_RADIUS_M = 600;
 
 export function CourseLocationScreen() {
   const { t } = useTranslation();
@@ -38,7 +36,7 @@ export function CourseLocationScreen() {
   });
 
   function centerMap(position: Coordinates | null): void {
-    if (position) mapRef.current?.showBounds(getBoundsAround(position, PIN_VIEW_RADIUS_M));
+    if (position) mapRef.current?.showBounds(getBoundsAround(position, TYPICAL_COURSE_RADIUS_M));
   }
 
   const positionRequest = usePositionRequest((position) => {

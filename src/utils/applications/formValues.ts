@@ -12,13 +12,14 @@ import type {
   TankProduct,
   WindDirection,
 } from '../../types/api';
+import { sumSizesM2 } from '../areas/areas';
 import { addLocalDays, combineLocalTime } from '../dates';
 import { parseDecimal, requireDecimal } from '../numbers';
 import type { QuantityFormatter } from '../quantityFormatter';
-import { pickChangedFields } from '../records';
+import { listByIds, pickChangedFields } from '../records';
 import { convertToStored, M2_PER_HECTARE, type DisplayUnit } from '../units';
 import { AMOUNT_UNITS } from './amounts';
-import { listByIds, sumAreaSizes, type ApplicationReferences } from './recordChanges';
+import type { ApplicationReferences } from './recordChanges';
 import { calculateTotalQuantity } from './rules';
 
 /** Text that the user typed over a calculated figure, or null while the calculation applies. */
@@ -78,7 +79,7 @@ export function readQuantity(text: string | null, unit: DisplayUnit): number | n
 }
 
 export function readAreaSize(values: ApplicationValues, context: ApplicationContext): number {
-  return sumAreaSizes(listByIds(context.areas, values.areaIds));
+  return sumSizesM2(listByIds(context.areas, values.areaIds));
 }
 
 export function readAreaTreated(values: ApplicationValues, context: ApplicationContext): number {

@@ -7,13 +7,14 @@ import type {
   TankMixCreate,
   TankProduct,
 } from '../../types/api';
+import { sumSizesM2 } from '../areas/areas';
 import { getLocalDate, getLocalTime, MS_PER_HOUR, type Instant } from '../dates';
 import { formatDecimal, formatInputNumber } from '../numbers';
 import type { QuantityFormatter } from '../quantityFormatter';
+import { listByIds } from '../records';
 import { M2_PER_HECTARE } from '../units';
 import { formatAmountInput } from './amounts';
 import type { ApplicationContext, ApplicationValues, ProductValues } from './formValues';
-import { listByIds, sumAreaSizes } from './recordChanges';
 import { calculateTotalQuantity } from './rules';
 
 const DEFAULT_DURATION_MS = MS_PER_HOUR;
@@ -164,7 +165,7 @@ export function buildTankValues(
   tank: TankMixCreate,
   { areas, format, timezone }: ApplicationContext,
 ): ApplicationValues {
-  const sizeM2 = sumAreaSizes(listByIds(areas, tank.areaIds));
+  const sizeM2 = sumSizesM2(listByIds(areas, tank.areaIds));
   const areaM2 = tank.areaTreatedM2 ?? sizeM2;
   return {
     taskId: tank.taskId ?? null,

@@ -2,7 +2,8 @@ import type { TFunction } from 'i18next';
 
 import type { ApplicationWarning, ProductCategory, WindDirection } from '../../types/api';
 import type { QuantityFormatter } from '../quantityFormatter';
-import { listByIds, type ApplicationReferences } from './recordChanges';
+import { listByIds } from '../records';
+import type { ApplicationReferences } from './recordChanges';
 import { HIGH_WIND_KPH } from './rules';
 
 const TARGET_KEYS = {

@@ -10,9 +10,9 @@ import type {
   TankMixCreate,
   UserRead,
 } from '../../types/api';
-import { listMemberIds } from '../areas/areas';
+import { listMemberIds, sumSizesM2 } from '../areas/areas';
 import { MS_PER_HOUR } from '../dates';
-import { sumValues } from '../numbers';
+import { listByIds } from '../records';
 import { calculateRestrictionEnd } from './restrictions';
 import { calculateAreaShares, calculateTotalQuantity, deriveRecordId } from './rules';
 
@@ -73,14 +73,6 @@ const RECORD_DEFAULTS = {
   voided: false,
 } satisfies Partial<ApplicationRecordRead>;
 
-export function listByIds<Item>(itemsById: Map<string, Item>, ids: string[]): Item[] {
-  return ids.flatMap((id) => itemsById.get(id) ?? []);
-}
-
-export function sumAreaSizes(areas: AreaRead[]): number {
-  return sumValues(areas.map(({ sizeM2 }) => sizeM2));
-}
-
 /** Only the latest copy of a record counts, and only if it is not voided. */
 export function isEffective({ amendedById, voided }: ApplicationRecordRead): boolean {
   return amendedById === null && !voided;
@@ -130,7 +122,7 @@ export function buildTankRecords(
 ): ApplicationRecordRead[] {
   const { products: tankProducts, areaIds, ...tank } = body;
   const areas = listByIds(references.areas, areaIds);
-  const areaTreatedM2 = tank.areaTreatedM2 ?? sumAreaSizes(areas);
+  const areaTreatedM2 = tank.areaTreatedM2 ?? sumSizesM2(areas);
   const shares = calculateAreaShares(areas.map(({ sizeM2 }) => sizeM2));
   const commonFields = {
     ...RECORD_DEFAULTS,

@@ -6,6 +6,7 @@ import { buildReasonSchema } from '../corrections';
 import { countMinutesBetween, getLocalDate, MINUTES_PER_HOUR } from '../dates';
 import { parseDecimal } from '../numbers';
 import { getProductUnit } from '../products/rateUnits';
+import { listByIds } from '../records';
 import { buildDecimalSchema, MAX_LENGTHS } from '../validation';
 import { formatMaximumRate } from './amounts';
 import {
@@ -16,7 +17,6 @@ import {
   type ApplicationValues,
   type ProductValues,
 } from './formValues';
-import { listByIds } from './recordChanges';
 import { isRateAboveMaximum } from './rules';
 import { listWarnings, requiresAcknowledgement } from './warnings';
 

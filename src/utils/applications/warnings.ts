@@ -1,5 +1,6 @@
 import type { ApplicationWarning } from '../../types/api';
 import { listMemberIds } from '../areas/areas';
+import { listByIds } from '../records';
 import {
   readAreaTreated,
   readQuantity,
@@ -8,7 +9,6 @@ import {
   type ApplicationContext,
   type ApplicationValues,
 } from './formValues';
-import { listByIds } from './recordChanges';
 import { isTotalAboveMaximum, listOperatingWarnings, repeatsResistanceGroup } from './rules';
 
 /** The other warnings inform without blocking the save. */

@@ -1,7 +1,7 @@
 import { i18n } from '../../i18n';
 import type { AreaKind, AreaRead } from '../../types/api';
 import { matchesSearch } from '../search';
-import { isGroup, NO_HOLE_ORDER, sortAreas } from './areas';
+import { isGroup, sortAreas, sortByHole } from './areas';
 
 export type AreaFilter = AreaKind | 'all' | 'groups' | 'inactive';
 
@@ -26,9 +26,7 @@ function matchesAreaSearch({ name, kind, holeNumber }: AreaRead, searchText: str
 
 /** Returns the matching areas in playing order. Areas without a hole come last. */
 export function filterAreas(areas: AreaRead[], filter: AreaFilter, searchText: string): AreaRead[] {
-  const getHoleOrder = (area: AreaRead): number => area.holeNumber ?? NO_HOLE_ORDER;
-  return sortAreas(areas)
+  return sortByHole(sortAreas(areas))
     .filter((area) => matchesAreaFilter(area, filter))
-    .filter((area) => searchText === '' || matchesAreaSearch(area, searchText))
-    .sort((first, second) => getHoleOrder(first) - getHoleOrder(second));
+    .filter((area) => searchText === '' || matchesAreaSearch(area, searchText));
 }

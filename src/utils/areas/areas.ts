@@ -7,7 +7,7 @@ import { sortByName } from '../search';
 export const AREA_KINDS: AreaKind[] = ['green', 'tee', 'fairway', 'rough', 'bunker', 'other'];
 
 /** Sorts an area without a hole after every hole. */
-export const NO_HOLE_ORDER = Number.MAX_SAFE_INTEGER;
+const NO_HOLE_ORDER = Number.MAX_SAFE_INTEGER;
 
 export function isGroup(area: AreaRead): boolean {
   return area.polygon === null;
@@ -40,6 +40,13 @@ export function sortAreas(areas: AreaRead[]): AreaRead[] {
       AREA_KINDS.indexOf(first.kind) - AREA_KINDS.indexOf(second.kind) ||
       getFirstHole(first) - getFirstHole(second) ||
       second.memberIds.length - first.memberIds.length,
+  );
+}
+
+/** Returns a copy in playing order. Areas on the same hole keep their order. */
+export function sortByHole(areas: AreaRead[]): AreaRead[] {
+  return [...areas].sort(
+    (first, second) => (first.holeNumber ?? NO_HOLE_ORDER) - (second.holeNumber ?? NO_HOLE_ORDER),
   );
 }
 

@@ -1,7 +1,7 @@
 import { object, type Schema } from 'yup';
 
 import type { AreaRead, MeasurementCreate, MeasurementType } from '../../types/api';
-import { isGroup, listMemberIds, sortAreas } from '../areas/areas';
+import { isGroup, listMemberIds, sortAreas, sortByHole } from '../areas/areas';
 import { sortByName } from '../search';
 import type { MeasurementFields } from './measurementForms';
 import {
@@ -40,8 +40,7 @@ export function listBatchAreas(
   const batchAreas = areas.filter(
     ({ id, active }) => (active && memberIds.has(id)) || id in entriesByAreaId,
   );
-  const getHoleOrder = ({ holeNumber }: AreaRead): number => holeNumber ?? Number.MAX_SAFE_INTEGER;
-  return sortByName(batchAreas).sort((first, second) => getHoleOrder(first) - getHoleOrder(second));
+  return sortByHole(sortByName(batchAreas));
 }
 
 /** Returns a measurement for each valid entry. An empty entry is a skipped area. */
