@@ -1,8 +1,6 @@
 import type { Write } from '../sync/writes';
 import type { AbsenceRead, AbsenceUpdate } from '../types/api';
-import type { ApiClient } from './apiClient';
-
-const MAX_PAGE_SIZE = 200;
+import { MAX_PAGE_SIZE, type ApiClient } from './apiClient';
 
 /** Returns every absence that ends on or after fromDate. */
 export async function fetchAbsences(api: ApiClient, fromDate: string): Promise<AbsenceRead[]> {

@@ -4,6 +4,9 @@ import type { ErrorResponse } from '../types/api';
 import type { ApiRoute, QueryParams, RequestBody, ResponseBody } from '../types/apiRoutes';
 import { ApiError, NetworkError } from '../utils/apiError';
 
+/** The highest limit that a paginated route accepts. */
+export const MAX_PAGE_SIZE = 200;
+
 const REQUEST_TIMEOUT_MS = 15_000;
 const FILE_TIMEOUT_MS = 120_000;
 

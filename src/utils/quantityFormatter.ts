@@ -1,9 +1,9 @@
 import type { UnitSystem } from '../types/api';
-import { formatInputNumber, parseDecimal } from './numbers';
+import { formatInputNumber } from './numbers';
 import {
   convertToDisplay,
-  convertToStored,
   getDisplayUnit,
+  parseQuantity,
   type DisplayUnit,
   type QuantityKind,
 } from './units';
@@ -77,9 +77,6 @@ export function createQuantityFormatter(language: string, units: UnitSystem): Qu
       if (storedValue === null || storedValue === undefined) return '';
       return formatInputNumber(convertToDisplay(storedValue, getUnit(kind)), fractionDigits);
     },
-    parseQuantityInput(kind, text) {
-      const displayValue = parseDecimal(text);
-      return displayValue === null ? null : convertToStored(displayValue, getUnit(kind));
-    },
+    parseQuantityInput: (kind, text) => parseQuantity(text, getUnit(kind)),
   };
 }

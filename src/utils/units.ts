@@ -1,9 +1,10 @@
 import type { UnitSystem } from '../types/api';
+import { parseDecimal } from './numbers';
 
 export const M2_PER_HECTARE = 10_000;
 export const M2_PER_SQUARE_FOOT = 0.09290304;
 export const M2_PER_ACRE = 4046.8564224;
-export const LITRES_PER_GALLON = 3.785411784;
+const LITRES_PER_GALLON = 3.785411784;
 export const LITRES_PER_FLUID_OUNCE = LITRES_PER_GALLON / 128;
 export const KG_PER_POUND = 0.45359237;
 export const KG_PER_OUNCE = KG_PER_POUND / 16;
@@ -68,4 +69,10 @@ export function convertToDisplay(storedValue: number, unit: DisplayUnit): number
 
 export function convertToStored(displayValue: number, unit: DisplayUnit): number {
   return (displayValue - unit.offset) * unit.size;
+}
+
+/** Returns the stored value of text typed in unit, or null unless text is a number. */
+export function parseQuantity(text: string | null, unit: DisplayUnit): number | null {
+  const displayValue = text ? parseDecimal(text) : null;
+  return displayValue === null ? null : convertToStored(displayValue, unit);
 }

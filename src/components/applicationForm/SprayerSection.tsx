@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { ApplicationMethod } from '../../types/api';
 import {
   readAreaTreated,
-  readQuantity,
   readWater,
   type ApplicationContext,
   type ApplicationValues,
 } from '../../utils/applications/formValues';
 import { formatWaterRateInput } from '../../utils/applications/initialValues';
+import { parseQuantity } from '../../utils/units';
 import { FieldRow } from '../forms/FieldFrame';
 import { FormSection } from '../forms/FormSection';
 import { PickerField } from '../forms/PickerField';
@@ -69,7 +69,7 @@ function WaterFields({ context }: { context: ApplicationContext }) {
 
   function changeWater(water: string): void {
     const waterRate = formatWaterRateInput(
-      readQuantity(water, volumeUnit),
+      parseQuantity(water, volumeUnit),
       readAreaTreated(values, context),
       format,
     );

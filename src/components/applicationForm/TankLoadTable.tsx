@@ -7,13 +7,13 @@ import { radii, spacing } from '../../theme/metrics';
 import { formatDose } from '../../utils/applications/amounts';
 import {
   readAreaTreated,
-  readQuantity,
   readTotal,
   readWater,
   type ApplicationContext,
   type ApplicationValues,
 } from '../../utils/applications/formValues';
 import { listTankLoads } from '../../utils/applications/tankLoads';
+import { parseQuantity } from '../../utils/units';
 import { AppText } from '../common/AppText';
 import { FlexColumn, Row } from '../common/Row';
 
@@ -24,7 +24,7 @@ export function TankLoadTable({ context }: { context: ApplicationContext }) {
   const { values } = useFormikContext<ApplicationValues>();
   const { format, products } = context;
   const areaM2 = readAreaTreated(values, context);
-  const tankSizeL = readQuantity(values.tankSize, format.getUnit('volume')) ?? 0;
+  const tankSizeL = parseQuantity(values.tankSize, format.getUnit('volume')) ?? 0;
   const loads = listTankLoads(readWater(values, context), tankSizeL);
   if (loads.length === 0)
     return <AppText variant="secondary">{t('applications.form.tankHint')}</AppText>;

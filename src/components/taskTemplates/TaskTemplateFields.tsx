@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
-import { MACHINE_CATEGORIES, MACHINE_ICONS } from '../../utils/machines/machines';
+import { buildMachineCategoryOptions } from '../../utils/machines/machines';
 import { AreaField } from '../areas/AreaField';
 import { CheckboxField } from '../forms/CheckboxField';
 import { FormSection } from '../forms/FormSection';
@@ -13,11 +13,7 @@ import { TaskIconField } from './TaskIconField';
 export function TaskTemplateFields({ isMowing }: { isMowing: boolean }) {
   const { t } = useTranslation();
   const { getUnit } = useFormat();
-  const categoryOptions = MACHINE_CATEGORIES.map((category) => ({
-    value: category,
-    label: t(`machines.categories.${category}`),
-    icon: MACHINE_ICONS[category],
-  }));
+
   return (
     <>
       <FormSection title={t('taskForm.job')}>
@@ -53,7 +49,7 @@ export function TaskTemplateFields({ isMowing }: { isMowing: boolean }) {
         <PickerField
           name="machineCategory"
           label={t('taskTemplates.machineCategory')}
-          options={categoryOptions}
+          options={buildMachineCategoryOptions()}
           placeholder={t('taskForm.noMachine')}
           isOptional
         />

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 
 import { useCourse, useCurrentUser } from '../../context/AccountContext';
 import { useApi } from '../../context/SessionContext';
-import type { ApiClient } from '../../services/apiClient';
+import { MAX_PAGE_SIZE, type ApiClient } from '../../services/apiClient';
 import { fetchIssue, fetchIssues } from '../../services/issues';
 import type { IssueRead } from '../../types/api';
 import type { QueryParams } from '../../types/apiRoutes';
@@ -15,8 +15,6 @@ import { useSyncedPages, type PagesDefinition, type SyncedPages } from '../sync/
 import type { ApplyWrite, SyncedQuery } from '../sync/useSyncedQuery';
 import { useSyncedRecord } from '../sync/useSyncedRecord';
 import { applyIssueWrite } from './applyIssueWrite';
-
-const MAX_PAGE_SIZE = 200;
 
 type IssueQuery = Omit<NonNullable<QueryParams<'GET /issues'>>, 'cursor'>;
 

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useCourse } from '../../context/AccountContext';
 import { joinDetails } from '../../utils/lists';
 import { getMaxRate, type ProductLimits } from '../../utils/products/products';
-import { getRateUnitSymbol } from '../../utils/products/rateUnits';
+import { getRateUnitSymbol, RATE_FRACTION_DIGITS } from '../../utils/products/rateUnits';
 import { useFormat } from '../common/useFormat';
-
-const RATE_FRACTION_DIGITS = 4;
 
 interface ProductFormatter {
   formatMaxRate: (product: ProductLimits) => { value: string; unit: string };

@@ -18,7 +18,7 @@ import {
   buildMachineFormValues,
   MACHINE_SCHEMA,
 } from '../../utils/machines/machineForm';
-import { MACHINE_CATEGORIES, MACHINE_ICONS } from '../../utils/machines/machines';
+import { buildMachineCategoryOptions } from '../../utils/machines/machines';
 import { pickChangedFields } from '../../utils/records';
 
 function MachineForm({ machine }: { machine: MachineRead | undefined }) {
@@ -38,11 +38,6 @@ function MachineForm({ machine }: { machine: MachineRead | undefined }) {
       showToast({ message: t('machines.saved') });
     },
   });
-  const categoryOptions = MACHINE_CATEGORIES.map((category) => ({
-    value: category,
-    label: t(`machines.categories.${category}`),
-    icon: MACHINE_ICONS[category],
-  }));
 
   return (
     <FormScreen
@@ -57,7 +52,7 @@ function MachineForm({ machine }: { machine: MachineRead | undefined }) {
         <PickerField
           name="category"
           label={t('machines.form.category')}
-          options={categoryOptions}
+          options={buildMachineCategoryOptions()}
         />
         <NumberField
           name="hourMeter"

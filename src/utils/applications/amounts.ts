@@ -2,11 +2,13 @@
 
 import type { RateUnit } from '../../types/api';
 import { formatInputNumber, removeFloatError } from '../numbers';
-import { convertFromRatePerHa, getRateUnitSymbol } from '../products/rateUnits';
+import {
+  convertFromRatePerHa,
+  getRateUnitSymbol,
+  RATE_FRACTION_DIGITS,
+} from '../products/rateUnits';
 import type { QuantityFormatter } from '../quantityFormatter';
 import { convertToDisplay, getDisplayUnit, type DisplayUnit } from '../units';
-
-const RATE_FRACTION_DIGITS = 4;
 
 /** An amount is shown in the unit in which its rate measures the product. */
 export const AMOUNT_UNITS: Record<RateUnit, DisplayUnit> = {

@@ -17,7 +17,7 @@ import { addLocalDays, combineLocalTime } from '../dates';
 import { parseDecimal, requireDecimal } from '../numbers';
 import type { QuantityFormatter } from '../quantityFormatter';
 import { listByIds, pickChangedFields } from '../records';
-import { convertToStored, M2_PER_HECTARE, type DisplayUnit } from '../units';
+import { convertToStored, M2_PER_HECTARE, parseQuantity } from '../units';
 import { AMOUNT_UNITS } from './amounts';
 import type { ApplicationReferences } from './recordChanges';
 import { calculateTotalQuantity } from './rules';
@@ -72,19 +72,13 @@ export interface ApplicationContext extends ApplicationReferences {
   record?: ApplicationRecordRead;
 }
 
-/** Returns the stored value of text typed in unit, or null unless text is a number. */
-export function readQuantity(text: string | null, unit: DisplayUnit): number | null {
-  const value = text ? parseDecimal(text) : null;
-  return value === null ? null : convertToStored(value, unit);
-}
-
 export function readAreaSize(values: ApplicationValues, context: ApplicationContext): number {
   return sumSizesM2(listByIds(context.areas, values.areaIds));
 }
 
 export function readAreaTreated(values: ApplicationValues, context: ApplicationContext): number {
   return (
-    readQuantity(values.areaTreated, context.format.getUnit('area')) ??
+    parseQuantity(values.areaTreated, context.format.getUnit('area')) ??
     readAreaSize(values, context)
   );
 }
@@ -97,7 +91,7 @@ export function readCalculatedTotal(product: ProductValues, areaM2: number): num
 
 export function readTotal(product: ProductValues, areaM2: number): number {
   return (
-    readQuantity(product.total, AMOUNT_UNITS[product.rateUnit]) ??
+    parseQuantity(product.total, AMOUNT_UNITS[product.rateUnit]) ??
     readCalculatedTotal(product, areaM2) ??
     0
   );
@@ -106,9 +100,9 @@ export function readTotal(product: ProductValues, areaM2: number): number {
 export function readWater(values: ApplicationValues, context: ApplicationContext): number {
   if (values.method === 'spreader') return 0;
   const { getUnit } = context.format;
-  const litresPerHa = readQuantity(values.waterRate, getUnit('waterRate')) ?? 0;
+  const litresPerHa = parseQuantity(values.waterRate, getUnit('waterRate')) ?? 0;
   const calculatedLitres = (litresPerHa * readAreaTreated(values, context)) / M2_PER_HECTARE;
-  return readQuantity(values.water, getUnit('volume')) ?? calculatedLitres;
+  return parseQuantity(values.water, getUnit('volume')) ?? calculatedLitres;
 }
 
 export function endsOnNextDay({ startTime, endTime }: ApplicationValues): boolean {
@@ -209,7 +203,7 @@ export function parseTankMix(
     areaIds: values.areaIds,
     products: parseProducts(values, context),
     tankSizeL:
-      fields.waterL > 0 ? readQuantity(values.tankSize, context.format.getUnit('volume')) : null,
+      fields.waterL > 0 ? parseQuantity(values.tankSize, context.format.getUnit('volume')) : null,
   };
 }
 

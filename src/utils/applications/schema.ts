@@ -7,11 +7,11 @@ import { countMinutesBetween, getLocalDate, MINUTES_PER_HOUR } from '../dates';
 import { parseDecimal } from '../numbers';
 import { getProductUnit } from '../products/rateUnits';
 import { listByIds } from '../records';
+import { parseQuantity } from '../units';
 import { buildDecimalSchema, MAX_LENGTHS } from '../validation';
 import { formatMaximumRate } from './amounts';
 import {
   endsOnNextDay,
-  readQuantity,
   readTimeRange,
   type ApplicationContext,
   type ApplicationValues,
@@ -109,7 +109,7 @@ export function buildApplicationSchema(
   return lazy((values: ApplicationValues) => {
     // Calm air has no direction, and a record that was saved without one can still be corrected.
     const isDirectionOptional =
-      !readQuantity(values.wind, getUnit('speed')) || context.record?.windDir === null;
+      !parseQuantity(values.wind, getUnit('speed')) || context.record?.windDir === null;
     return object({
       areaIds: addError(array(), findAreaError(values, context)),
       areaTreated: positiveNumber.nullable(),

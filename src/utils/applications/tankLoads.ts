@@ -1,7 +1,7 @@
 /** A remainder under this fraction of a tank comes from rounding, and is not mixed separately. */
 const MIN_PART_TANK_FRACTION = 0.001;
 
-export interface TankLoad {
+interface TankLoad {
   isFull: boolean;
   /** How many tanks are mixed like this. */
   count: number;

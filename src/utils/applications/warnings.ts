@@ -1,9 +1,9 @@
 import type { ApplicationWarning } from '../../types/api';
 import { listMemberIds } from '../areas/areas';
 import { listByIds } from '../records';
+import { parseQuantity } from '../units';
 import {
   readAreaTreated,
-  readQuantity,
   readTimeRange,
   readTotal,
   type ApplicationContext,
@@ -62,7 +62,7 @@ export function listWarnings(
   const warnings = listOperatingWarnings({
     ...readCertificate(values, context),
     applicationDate: values.date,
-    windKph: readQuantity(values.wind, context.format.getUnit('speed')) ?? 0,
+    windKph: parseQuantity(values.wind, context.format.getUnit('speed')) ?? 0,
   });
   if (hasTotalAboveMaximum(values, context)) warnings.push('totalAboveMaximum');
   if (hasRepeatedResistanceGroup(values, context)) warnings.push('repeatedResistanceGroup');

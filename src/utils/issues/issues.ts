@@ -31,7 +31,7 @@ export const STATUS_APPEARANCES: Record<IssueStatus, { icon: IconName; tone: Pin
   resolved: { icon: 'check-bold', tone: 'success' },
 };
 
-export const CATEGORY_ICONS: Record<IssueCategory, IconName> = {
+const CATEGORY_ICONS: Record<IssueCategory, IconName> = {
   irrigation: 'sprinkler-variant',
   turfDamage: 'grass',
   hazard: 'alert-outline',

@@ -6,7 +6,7 @@ import { formatInputNumber, parseDecimal } from '../numbers';
 import { buildDecimalSchema, MAX_LENGTHS } from '../validation';
 import { formatMeterInput, MAX_METER_HOURS } from './machines';
 
-export interface MachineFormValues {
+interface MachineFormValues {
   name: string;
   category: MachineCategory | null;
   hourMeter: string;

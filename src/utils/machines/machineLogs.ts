@@ -1,7 +1,5 @@
-import { MINUTES_PER_HOUR } from '../dates';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../dates';
 import { removeFloatError } from '../numbers';
-
-const MAX_PLAUSIBLE_MINUTES = 24 * MINUTES_PER_HOUR;
 
 /** Half a minute rounds up, as on the server. */
 export function calculateMeterMinutes(meterStart: number, meterEnd: number): number {
@@ -10,5 +8,5 @@ export function calculateMeterMinutes(meterStart: number, meterEnd: number): num
 
 /** More than a day's use in one log is usually a mistyped reading. */
 export function isImplausibleDuration(minutes: number): boolean {
-  return minutes > MAX_PLAUSIBLE_MINUTES;
+  return minutes > MINUTES_PER_DAY;
 }

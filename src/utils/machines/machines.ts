@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import type { IconName } from '../../components/common/Icon';
+import type { Option } from '../../components/common/OptionList';
+import { i18n } from '../../i18n';
 import type { Tone } from '../../theme/colors';
 import type { MachineCategory, MachineRead } from '../../types/api';
 import { formatInputNumber, removeFloatError } from '../numbers';
@@ -13,7 +15,7 @@ const METER_FRACTION_DIGITS = 2;
 
 export const MAX_METER_HOURS = 100_000;
 
-export const MACHINE_CATEGORIES: MachineCategory[] = [
+const MACHINE_CATEGORIES: MachineCategory[] = [
   'greensMower',
   'teeMower',
   'fairwayMower',
@@ -44,6 +46,14 @@ export const MACHINE_ICONS: Record<MachineCategory, IconName> = {
   tractor: 'tractor',
   other: 'engine-outline',
 };
+
+export function buildMachineCategoryOptions(): Option<MachineCategory>[] {
+  return MACHINE_CATEGORIES.map((category) => ({
+    value: category,
+    label: i18n.t(`machines.categories.${category}`),
+    icon: MACHINE_ICONS[category],
+  }));
+}
 
 export type MachineStatus = 'inactive' | 'outOfService' | 'serviceDue' | 'serviceSoon' | 'ready';
 

@@ -26,7 +26,7 @@ export interface MeasurementScale {
 
 export const EMPTY_INPUT: MeasurementInput = { value: '', inches: '' };
 
-export function isInputEmpty({ value, inches }: MeasurementInput, type: MeasurementType): boolean {
+function isInputEmpty({ value, inches }: MeasurementInput, type: MeasurementType): boolean {
   return value.trim() === '' && (type !== 'greenSpeedFt' || inches.trim() === '');
 }
 

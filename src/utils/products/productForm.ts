@@ -42,7 +42,7 @@ export interface ProductFormValues {
 }
 
 /** Returns the distinct codes in text such as "FRAC 11 + m05". */
-export function parseResistanceGroups(text: string): string[] {
+function parseResistanceGroups(text: string): string[] {
   const words = text.toUpperCase().match(/\w+/g) ?? [];
   return [...new Set(words)].filter((word) => !GROUP_FILLER_WORDS.includes(word));
 }

@@ -10,6 +10,7 @@ import {
   M2_PER_SQUARE_FOOT,
 } from '../units';
 
+export const RATE_FRACTION_DIGITS = 4;
 const ACRES_PER_HA = M2_PER_HECTARE / M2_PER_ACRE;
 const THOUSAND_FT2_PER_HA = M2_PER_HECTARE / (1000 * M2_PER_SQUARE_FOOT);
 
