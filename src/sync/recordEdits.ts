@@ -1,5 +1,5 @@
 import type { WriteQueue } from './writeQueue';
-import { getResourceName, isDeletion, isUnsent, type Write } from './writes';
+import { getResourceName, isDeletion, isUnsent, type QueuedWrite, type Write } from './writes';
 
 function mergeEdits(rejectedWrite: Write, blockedEdits: Write[], edit: Write): Write {
   const body = Object.assign(
@@ -52,4 +52,15 @@ export async function saveRecordEdit(queue: WriteQueue, edit: Write): Promise<vo
   await queue.replaceRejectedWrite(rejectedWrite.id, mergeEdits(rejectedWrite, blockedEdits, edit));
   // They stay queued, since a creation ignores some of their fields, and must not overwrite edit.
   if (blockedEdits.length > 0) await enqueueEdit(queue, edit);
+}
+
+/** Saves write in place of rejectedWrite, or as a new write without one. */
+export function saveWrite(
+  queue: WriteQueue,
+  write: Write,
+  rejectedWrite: QueuedWrite | undefined,
+): Promise<void> {
+  return rejectedWrite
+    ? queue.replaceRejectedWrite(rejectedWrite.id, write)
+    : queue.enqueueWrite(write);
 }

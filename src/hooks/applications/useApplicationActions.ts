@@ -6,6 +6,7 @@ import {
   buildApplicationUpdate,
   buildTankMixCreation,
 } from '../../services/applications';
+import { saveWrite } from '../../sync/recordEdits';
 import type { Write } from '../../sync/writes';
 import type {
   AmendmentCreate,
@@ -28,23 +29,23 @@ export function useApplicationActions(editedId: string | undefined): Application
   const queue = useWriteQueue();
   const unsentWrite = useUnsentWrite(editedId);
 
-  function saveWrite(write: Write): Promise<void> {
+  function saveApplicationWrite(write: Write): Promise<void> {
     // A rejected write that only creates the record, such as its tank mix, must stay queued.
     const isReplacement = unsentWrite?.rejection && unsentWrite.recordId === editedId;
-    return isReplacement
-      ? queue.replaceRejectedWrite(unsentWrite.id, write)
-      : queue.enqueueWrite(write);
+    return saveWrite(queue, write, isReplacement ? unsentWrite : undefined);
   }
 
   return {
     saveTankMix: (tank, summary) =>
-      saveWrite(buildTankMixCreation(editedId ?? randomUUID(), tank, summary)),
-    updateRecord: (record, changes) => saveWrite(buildApplicationUpdate(record, changes)),
+      saveApplicationWrite(buildTankMixCreation(editedId ?? randomUUID(), tank, summary)),
+    updateRecord: (record, changes) =>
+      saveApplicationWrite(buildApplicationUpdate(record, changes)),
     async amendRecord(record, changes) {
       const amendmentId = randomUUID();
-      await saveWrite(buildApplicationAmendment(record, amendmentId, changes));
+      await saveApplicationWrite(buildApplicationAmendment(record, amendmentId, changes));
       return amendmentId;
     },
-    deleteRecord: (record, reason) => saveWrite(buildApplicationDeletion(record, reason)),
+    deleteRecord: (record, reason) =>
+      saveApplicationWrite(buildApplicationDeletion(record, reason)),
   };
 }

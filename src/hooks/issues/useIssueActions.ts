@@ -6,7 +6,7 @@ import {
   buildIssueDeletion,
   buildIssueUpdate,
 } from '../../services/issues';
-import { saveRecordEdit } from '../../sync/recordEdits';
+import { saveRecordEdit, saveWrite } from '../../sync/recordEdits';
 import type { QueuedWrite, WriteRoute } from '../../sync/writes';
 import type { IssueCreate, IssueRead, IssueStatus, IssueTaskCreate } from '../../types/api';
 import { pickChangedFields } from '../../utils/records';
@@ -49,9 +49,7 @@ export function useIssueActions(): IssueActions {
     convertIssue(issue, fields) {
       const conversion = buildIssueConversion(issue, randomUUID(), fields);
       const rejectedWrite = findRejectedWrite(issue, conversion.route);
-      return rejectedWrite
-        ? queue.replaceRejectedWrite(rejectedWrite.id, conversion)
-        : queue.enqueueWrite(conversion);
+      return saveWrite(queue, conversion, rejectedWrite);
     },
     deleteIssue: (issue) => saveRecordEdit(queue, buildIssueDeletion(issue)),
   };

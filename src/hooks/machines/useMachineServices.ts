@@ -8,6 +8,7 @@ import {
   buildServiceDeletion,
   fetchMachineServices,
 } from '../../services/machines';
+import { saveWrite } from '../../sync/recordEdits';
 import type { QueuedWrite } from '../../sync/writes';
 import type { MachineRead, MachineServiceCreate, MachineServiceRead } from '../../types/api';
 import { insertRecord, removeRecord } from '../../utils/records';
@@ -65,9 +66,7 @@ export function useMachineServiceActions(machine: MachineRead): MachineServiceAc
   return {
     createService(fields, rejectedWrite) {
       const write = buildServiceCreation(machine, rejectedWrite?.recordId ?? randomUUID(), fields);
-      return rejectedWrite
-        ? queue.replaceRejectedWrite(rejectedWrite.id, write)
-        : queue.enqueueWrite(write);
+      return saveWrite(queue, write, rejectedWrite);
     },
     deleteService: (serviceId) => queue.enqueueWrite(buildServiceDeletion(machine, serviceId)),
   };

@@ -7,7 +7,7 @@ import {
   buildMeasurementDeletion,
   buildMeasurementUpdate,
 } from '../../services/measurements';
-import { saveRecordEdit } from '../../sync/recordEdits';
+import { saveRecordEdit, saveWrite } from '../../sync/recordEdits';
 import type { QueuedWrite } from '../../sync/writes';
 import type { MeasurementCreate, MeasurementRead, MeasurementType } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
@@ -65,9 +65,7 @@ export function useMeasurementActions(): MeasurementActions {
         t('measurementBatches.count', { count: items.length }),
       );
       const write = buildMeasurementBatchCreation(randomUUID(), items, summary);
-      return rejectedWrite
-        ? queue.replaceRejectedWrite(rejectedWrite.id, write)
-        : queue.enqueueWrite(write);
+      return saveWrite(queue, write, rejectedWrite);
     },
     updateMeasurement(measurement, fields, reason) {
       const changes = { ...pickChangedFields(measurement, fields), reason };
