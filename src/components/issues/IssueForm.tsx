@@ -28,6 +28,7 @@ import {
   MAX_PHOTO_COUNT,
 } from '../../utils/issues/issues';
 import { findNearestArea } from '../../utils/issues/nearestArea';
+import { RejectionBanner } from '../common/RejectionBanner';
 import { CorrectionReasonField } from '../corrections/CorrectionReasonField';
 import { ChipField, SegmentField } from '../forms/ChoiceField';
 import { FormScreen } from '../forms/FormScreen';
@@ -96,6 +97,7 @@ export function IssueForm({ issue, machineId }: { issue?: IssueRead; machineId?:
       isScrollEnabled={!isMapTouched}
       onSaved={issue ? undefined : openNewIssue}
     >
+      <RejectionBanner recordId={issue?.id} />
       {issue && !isCreationRejected ? (
         <PhotoStrip photoKeys={issue.photoKeys} />
       ) : (

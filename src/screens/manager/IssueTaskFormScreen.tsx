@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RestrictionBanner } from '../../components/applications/RestrictionBanner';
+import { RejectionBanner } from '../../components/common/RejectionBanner';
 import { DateField, TimeField } from '../../components/forms/DateTimeField';
 import { FieldRow } from '../../components/forms/FieldFrame';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -69,6 +70,7 @@ function IssueTaskForm({ issue }: { issue: IssueRead }) {
       subtitle={getIssueTitle(issue)}
       submitLabel={t('issues.task.submit')}
     >
+      <RejectionBanner recordId={issue.id} />
       <RestrictionBanner areaId={issue.areaId} at={combineLocalTime(date, start, timezone)} />
       <FormSection title={t('issues.task.when')}>
         <UserField

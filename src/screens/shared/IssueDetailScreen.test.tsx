@@ -175,6 +175,17 @@ describe('conversion to a task', () => {
     expect(screen.getByText('Choose today or a later day.')).toBeVisible();
   });
 
+  test('shows in the form why the conversion was rejected', async () => {
+    server.failures['POST /issues/{id}/task'] = { status: 403, code: 'forbidden' };
+    await openIssue('manager');
+    await pressButton('Convert to task');
+    await pressButton('Add to plan');
+
+    await pressButton('Convert to task');
+
+    expect(screen.getByText('Your role doesn’t allow this.')).toBeVisible();
+  });
+
   test('sends a rejected conversion again with the values that were entered', async () => {
     server.failures['POST /issues/{id}/task'] = { status: 422, code: 'task_unassigned' };
     await openIssue('manager');

@@ -191,6 +191,17 @@ describe('pin', () => {
 });
 
 describe('edit', () => {
+  test('shows why the report was rejected', async () => {
+    server.failures['POST /issues'] = { status: 403, code: 'forbidden' };
+    await openIssueForm();
+    await takePhoto();
+    await sendReport();
+
+    await pressButton('Edit');
+
+    expect(screen.getByText('Your role doesn’t allow this.')).toBeVisible();
+  });
+
   test('sends only the changed field', async () => {
     const issue = server.issues.addIssue({ reporterId: server.accounts.crew.id });
     await openIssueForm({ issueId: issue.id });
