@@ -111,7 +111,7 @@ test('spraying all greens restricts a task on the front nine after the group is 
   await expect(getText(page, /^Keep off All greens until/)).toBeVisible();
 });
 
-test('a refused save scrolls to the warning that needs confirming', async ({ page }) => {
+test('a failed validation scrolls to the unacknowledged warning', async ({ page }) => {
   const { manager, logTankMix } = await createSprayCourse();
   await logTankMix({ hoursAgo: 240 });
   await openApp(page, manager);

@@ -149,7 +149,7 @@ test('names the row, column and value of an ambiguous number', async ({ page }) 
   await expect(getText(page, /^“1,250” could be thousands or decimals/)).toBeVisible();
 });
 
-test('hands over the people template as a workbook', async ({ page }) => {
+test('downloads the people template as a workbook', async ({ page }) => {
   const { admin } = await createCourse();
   await openApp(page, admin);
   await openScreen(page, 'SpreadsheetImport', { resource: 'users' });

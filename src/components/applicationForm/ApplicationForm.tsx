@@ -62,7 +62,7 @@ export function ApplicationForm({
   const scrollRef = useRef<ScrollViewInstance>(null);
   const sectionViews = useRef<(ViewInstance | null)[]>([]);
 
-  // The form is several screens long, so a refused save scrolls to the first error.
+  // The form is several screens long, so a failed validation scrolls to the first error.
   const scrollToError = useEffectEvent(() => {
     const scrollView = scrollRef.current;
     const contentView = scrollView?.getInnerViewRef();

@@ -17,7 +17,7 @@ interface RemoveApplicationButtonProps {
   onVoided: (amendmentId: string) => void;
 }
 
-/** Deletes an unlocked record, and voids any other. Deleting an amendment would revive its original. */
+/** Deletes an unlocked record, and voids any other. Deleting an amendment would restore its original. */
 export function RemoveApplicationButton({
   record,
   onDeleted,

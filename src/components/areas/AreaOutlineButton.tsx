@@ -25,7 +25,7 @@ interface AreaOutlineButtonProps {
   onPress: () => void;
 }
 
-/** Shows the form's outline and its size, or invites the user to draw one. */
+/** Shows the form's outline and its size, or a prompt to draw one. */
 export function AreaOutlineButton({ name, savedGeometry, kind, onPress }: AreaOutlineButtonProps) {
   const { t } = useTranslation();
   const { formatArea } = useFormat();

@@ -19,7 +19,7 @@ import {
   buildIssueSchema,
   buildIssueValues,
   buildNewIssueValues,
-  readIssueFields,
+  buildIssueFields,
 } from '../../utils/issues/issueForm';
 import {
   buildCategoryOptions,
@@ -63,10 +63,10 @@ export function IssueForm({ issue, machineId }: { issue?: IssueRead; machineId?:
     draftName: `issue:${issue?.id ?? machineId ?? 'new'}`,
     async onSubmit(values) {
       if (initialIssue) {
-        await editIssue(initialIssue, readIssueFields(values), values.reason);
+        await editIssue(initialIssue, buildIssueFields(values), values.reason);
         showToast({ message: t('common.saved') });
       } else {
-        await reportIssue(newIssueId, readIssueFields(values));
+        await reportIssue(newIssueId, buildIssueFields(values));
         showToast({
           message: t(isOnline ? 'issues.form.reported' : 'issues.form.reportedOffline'),
         });

@@ -20,7 +20,7 @@ interface PinMapProps extends Pick<IssuePinState, 'pin' | 'devicePosition'> {
   onChange: (pin: IssuePin) => void;
 }
 
-/** The satellite map with a draggable pin. Offline, the course outline takes its place. */
+/** The satellite map with a draggable pin. Offline, the course outline replaces it. */
 export function PinMap({ pin, devicePosition, onChange }: PinMapProps) {
   const { t } = useTranslation();
   const { MapView } = useAdapters();
@@ -35,7 +35,7 @@ export function PinMap({ pin, devicePosition, onChange }: PinMapProps) {
     mapRef.current?.showBounds(getBoundsAround(pin, PIN_VIEW_RADIUS_M));
   }, [pin]);
 
-  function placePin(position: Coordinates): void {
+  function setManualPin(position: Coordinates): void {
     const manualPin = { ...position, accuracyM: null, isManual: true };
     if (pin) adjustedPinRef.current = manualPin;
     onChange(manualPin);
@@ -65,8 +65,8 @@ export function PinMap({ pin, devicePosition, onChange }: PinMapProps) {
             : []
         }
         userPosition={pin?.isManual ? devicePosition : null}
-        onPress={placePin}
-        onMarkerDragEnd={(_markerId, position) => placePin(position)}
+        onPress={setManualPin}
+        onMarkerDragEnd={(_markerId, position) => setManualPin(position)}
       />
       <View style={styles.buttons}>
         {pin?.isManual && devicePosition && (

@@ -21,7 +21,7 @@ import { getMarkerPlacement, MarkerSymbol } from './MarkerSymbol';
 import { OutlineShapes } from './OutlineShapes';
 
 const SURROUNDINGS_M = 55;
-/** Room for a pin at the edge of the bounds. */
+/** Keeps a pin at the edge of the bounds inside the frame. */
 const PIN_MARGIN = touchTargets.minimum;
 
 interface CourseOutlineProps {

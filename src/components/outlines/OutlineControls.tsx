@@ -22,14 +22,14 @@ function getHintName({ draft, selectedIndex }: OutlineEditor): HintName {
 export function OutlineControls({ editor }: { editor: OutlineEditor }) {
   const { t } = useTranslation();
   const { formatArea } = useFormat();
-  const { draft, geometry, problem } = editor;
+  const { draft, geometry, errorCode } = editor;
   const vertexCount = draft.vertices.length;
   return (
     <MapPanel>
       <Row gap={0}>
         <FlexColumn aria-live="polite">
-          <AppText variant="header" color={geometry && !problem ? 'text' : 'textSecondary'}>
-            {problem === 'selfCrossing'
+          <AppText variant="header" color={geometry && !errorCode ? 'text' : 'textSecondary'}>
+            {errorCode === 'selfCrossing'
               ? '–'
               : formatArea(geometry ? calculateSizeM2(geometry) : 0)}
           </AppText>
@@ -57,8 +57,8 @@ export function OutlineControls({ editor }: { editor: OutlineEditor }) {
         />
       </Row>
       <View style={styles.message}>
-        {geometry && problem ? (
-          <FieldError message={t(`outline.problems.${problem}`)} />
+        {geometry && errorCode ? (
+          <FieldError message={t(`outline.errors.${errorCode}`)} />
         ) : (
           <AppText variant="secondary">{t(`outline.hints.${getHintName(editor)}`)}</AppText>
         )}

@@ -26,7 +26,7 @@ export function OutlineField({ name, savedGeometry, polygonId }: OutlineFieldPro
   const courseMap = useCourseMap();
   const userPosition = useDevicePosition(useLocationPermission().status === 'granted');
   const editor = useOutlineEditor(name, savedGeometry);
-  const { draft, geometry, problem } = editor;
+  const { draft, geometry, errorCode } = editor;
 
   const initialBounds = geometry ? getFramingBounds([geometry]) : courseMap.bounds;
   if (!initialBounds) {
@@ -44,7 +44,7 @@ export function OutlineField({ name, savedGeometry, polygonId }: OutlineFieldPro
   }
 
   const draftPolygons: MapPolygon[] = geometry
-    ? [{ id: 'draft', geometry, variant: problem ? 'invalid' : 'draft' }]
+    ? [{ id: 'draft', geometry, variant: errorCode ? 'invalid' : 'draft' }]
     : [];
   const markers = (editor.isEditable ? draft.vertices : []).map(
     ({ lat, lon }, index): MapMarker => ({

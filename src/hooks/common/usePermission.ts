@@ -5,7 +5,7 @@ import type { PermissionSource, PermissionStatus } from '../../adapters/permissi
 import { logError } from '../../utils/logError';
 
 export interface Permission {
-  /** Null until the phone has answered. */
+  /** Null until getPermission has resolved. */
   status: PermissionStatus | null;
   requestPermission: () => Promise<PermissionStatus>;
 }
@@ -21,9 +21,9 @@ export function usePermission(source: PermissionSource): Permission {
   }, [source]);
 
   const requestPermission = useCallback(async () => {
-    const answer = await source.requestPermission();
-    setStatus(answer);
-    return answer;
+    const newStatus = await source.requestPermission();
+    setStatus(newStatus);
+    return newStatus;
   }, [source]);
 
   return { status, requestPermission };

@@ -48,7 +48,8 @@ export function useCourseImport(): CourseImport {
   });
 
   function getPreviewRequest(): ImportRequest {
-    if (!previewMutation.variables) throw new Error('no file has been chosen');
+    if (!previewMutation.variables)
+      throw new Error('previewMutation.variables is undefined: call chooseFile first');
     return previewMutation.variables;
   }
 

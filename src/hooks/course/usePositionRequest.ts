@@ -10,18 +10,18 @@ interface PositionRequest {
   isPending: boolean;
   isDenied: boolean;
   requestPosition: () => Promise<void>;
-  /** Ignores the fix that is on its way, so that it cannot move a pin placed by hand. */
+  /** Ignores the pending fix, so that it cannot move a manually set pin. */
   cancelRequest: () => void;
 }
 
-/** Asks for one GPS fix. onResult receives null when there is none within POSITION_TIMEOUT_MS. */
+/** Requests one GPS fix. onResult receives null when there is none within POSITION_TIMEOUT_MS. */
 export function usePositionRequest(
   onResult: (position: Coordinates | null) => void,
 ): PositionRequest {
   const { location } = useAdapters();
   const permission = useLocationPermission();
   const [isPending, setIsPending] = useState(false);
-  const [hasAsked, setHasAsked] = useState(false);
+  const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
 
   const finishRequest = useEffectEvent((position: Coordinates | null) => {
     if (!isPending) return;
@@ -40,10 +40,10 @@ export function usePositionRequest(
 
   return {
     isPending,
-    isDenied: hasAsked && permission.status === 'denied',
+    isDenied: hasRequestedPermission && permission.status === 'denied',
     async requestPosition() {
       setIsPending((await permission.requestPermission()) === 'granted');
-      setHasAsked(true);
+      setHasRequestedPermission(true);
     },
     cancelRequest: () => setIsPending(false),
   };

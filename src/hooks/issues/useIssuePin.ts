@@ -15,8 +15,8 @@ export interface IssuePinState {
 }
 
 /**
- * The pin follows the phone until the first photo stores it in the form, so that walking away
- * does not move it. After that only a more exact reading of the same spot does.
+ * The pin follows devicePosition until the first photo stores it in the form.
+ * After that, only a more accurate reading of the same position moves it.
  */
 export function useIssuePin({ values, setFieldValue }: Form<IssueFormValues>): IssuePinState {
   const { status, requestPermission } = useLocationPermission();

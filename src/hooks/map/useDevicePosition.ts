@@ -7,7 +7,7 @@ import { logError } from '../../utils/logError';
 
 /**
  * Returns the latest GPS reading, or null before the first. Set isEnabled once the location
- * permission is granted. The receiver is on only while the screen is in front.
+ * permission is granted. The position is watched only while the screen is focused.
  */
 export function useDevicePosition(isEnabled: boolean): DevicePosition | null {
   const { location } = useAdapters();

@@ -10,7 +10,7 @@ interface MapFrame {
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
-/** Measures a drawn map. The window's size stands in until the first layout. */
+/** Measures a drawn map. The window's size is the fallback until the first layout. */
 export function useMapFrame(
   { top, bottom }: MapViewProps['insets'] = { top: 0, bottom: 0 },
 ): MapFrame {

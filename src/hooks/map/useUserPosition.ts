@@ -9,7 +9,7 @@ import { useDevicePosition } from './useDevicePosition';
 
 interface UserPosition {
   position: DevicePosition | null;
-  /** Asks for the permission if needed. Resolves to null after telling the user why it failed. */
+  /** Requests the permission if needed. On failure it shows a toast and resolves to null. */
   locateUser: () => Promise<DevicePosition | null>;
 }
 

@@ -12,13 +12,13 @@ import {
   moveVertex,
   type OutlineDraft,
 } from '../../utils/map/outlineEditing';
-import { findOutlineProblem, type OutlineProblem } from '../../utils/map/outlineValidation';
+import { findOutlineError, type OutlineErrorCode } from '../../utils/map/outlineValidation';
 import { useFormField } from '../forms/useFormField';
 
 export interface OutlineEditor {
   draft: OutlineDraft;
   geometry: Geometry | null;
-  problem: OutlineProblem | null;
+  errorCode: OutlineErrorCode | null;
   /** False for an imported outline with more than MAX_VERTEX_COUNT vertices. */
   isEditable: boolean;
   selectedIndex: number | null;
@@ -47,7 +47,7 @@ export function useOutlineEditor(fieldName: string, savedGeometry: Geometry | nu
   return {
     draft,
     geometry: useMemo(() => buildOutlineGeometry(draft), [draft]),
-    problem: useMemo(() => value && findOutlineProblem(value), [value]),
+    errorCode: useMemo(() => value && findOutlineError(value), [value]),
     isEditable: draft.vertices.length <= MAX_VERTEX_COUNT,
     selectedIndex,
     canUndo: undoStack.length > 0,

@@ -73,7 +73,7 @@ describe('drawing', () => {
     expect(screen.getByText('4 points')).toBeVisible();
   });
 
-  test('refuses a self-crossing outline with the reason', async () => {
+  test('rejects a self-crossing outline with the reason', async () => {
     await drawNewOutline([SOUTH_WEST, SOUTH_EAST, NORTH_WEST, NORTH_EAST]);
 
     expect(screen.getByText('The outline crosses itself. Move a point, or undo.')).toBeVisible();
@@ -124,7 +124,7 @@ describe('a new area', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Nursery');
   });
 
-  test('needs an outline', async () => {
+  test('requires an outline', async () => {
     await openAreaForm();
 
     await pressButton('Save');
@@ -132,7 +132,7 @@ describe('a new area', () => {
     expect(screen.getByText('Draw the outline before saving.')).toBeVisible();
   });
 
-  test('refuses a name that is in use', async () => {
+  test('rejects a name that is in use', async () => {
     server.areas.addArea({ name: 'green 7' });
     await fillNewArea();
 
@@ -198,7 +198,7 @@ describe('a group', () => {
     expect(screen.getByRole('checkbox', { name: /^Green / })).toHaveAccessibleName('Green 1');
   });
 
-  test('needs a member', async () => {
+  test('requires a member', async () => {
     await openAreaForm({ areaId: server.areas.addGroup([server.areas.addArea()]).id });
     await pressControl('checkbox', 'Greens');
 

@@ -31,7 +31,7 @@ test('accepts a typed colour without the number sign', async () => {
   expect(listSentChanges()).toEqual([{ brandColor: '#7A1F5C' }]);
 });
 
-test('refuses text that is not a colour code', async () => {
+test('rejects text that is not a colour code', async () => {
   await openBranding();
 
   await fillField('Your club’s exact colour', 'green');

@@ -30,7 +30,7 @@ test('sends only the changed settings', async () => {
   });
 });
 
-test('refuses a blank name', async () => {
+test('rejects a blank name', async () => {
   await openCourseForm();
   await fillField('Course name', ' ');
 
@@ -39,7 +39,7 @@ test('refuses a blank name', async () => {
   expect(screen.getByText('This is required.')).toBeVisible();
 });
 
-test('refuses a timezone that the phone does not know', async () => {
+test('rejects a timezone that the phone does not know', async () => {
   server.handlers['GET /timezones'] = () => ({ items: ['Atlantic/Atlantis'], nextCursor: null });
   await openCourseForm();
   await chooseOption('Timezone', 'Atlantis, Atlantic');

@@ -14,7 +14,7 @@ import { useInitialValue } from '../../hooks/common/useInitialValue';
 import { useCourseActions } from '../../hooks/course/useCourseActions';
 import { useForm } from '../../hooks/forms/useForm';
 import { useWeekdayOptions } from '../../hooks/users/useWeekdayOptions';
-import { courseSchema } from '../../utils/course/courseForms';
+import { COURSE_SCHEMA } from '../../utils/course/courseForms';
 import { joinDetails } from '../../utils/lists';
 import { pickChangedFields } from '../../utils/records';
 import { getDisplayUnit } from '../../utils/units';
@@ -32,10 +32,10 @@ export function CourseFormScreen() {
   const { name, address, timezone, grassType, firmnessUnit, units, firstDayOfWeek } = course;
   const form = useForm({
     initialValues: { name, address, timezone, grassType, firmnessUnit, units, firstDayOfWeek },
-    schema: courseSchema,
+    schema: COURSE_SCHEMA,
     draftName: 'course',
     async onSubmit(values) {
-      const trimmedValues = { ...values, ...courseSchema.cast(values) };
+      const trimmedValues = { ...values, ...COURSE_SCHEMA.cast(values) };
       await updateCourse(pickChangedFields(course, trimmedValues));
       showToast({ message: t('course.saved') });
     },

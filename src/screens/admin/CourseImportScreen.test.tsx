@@ -102,7 +102,7 @@ test('keeps the preview when saving fails', async () => {
   expect(screen.getByRole('button', { name: 'Import 1 area' })).toBeEnabled();
 });
 
-test('refuses a file over 20 MB without uploading it', async () => {
+test('rejects a file over 20 MB without uploading it', async () => {
   await previewFile({}, 20 * 1024 * 1024 + 1);
 
   expect(screen.getByText('Nothing was imported').parent).toHaveTextContent(/20\sMB/);

@@ -15,7 +15,7 @@ import { useCourseActions } from '../../hooks/course/useCourseActions';
 import { usePositionRequest } from '../../hooks/course/usePositionRequest';
 import { useForm } from '../../hooks/forms/useForm';
 import { TYPICAL_COURSE_RADIUS_M, useCourseMap } from '../../hooks/map/useCourseMap';
-import { getCourseLocation, locationSchema } from '../../utils/course/courseForms';
+import { getCourseLocation, LOCATION_SCHEMA } from '../../utils/course/courseForms';
 import { formatCoordinates, parseCoordinates } from '../../utils/map/coordinateText';
 import { getBoundsAround, WORLD_BOUNDS } from '../../utils/map/geometry';
 
@@ -28,7 +28,7 @@ export function CourseLocationScreen() {
   const mapRef = useRef<MapHandle>(null);
   const form = useForm({
     initialValues: { coordinates: savedLocation ? formatCoordinates(savedLocation) : '' },
-    schema: locationSchema,
+    schema: LOCATION_SCHEMA,
     async onSubmit({ coordinates }) {
       await updateCourse({ ...parseCoordinates(coordinates) });
       showToast({ message: t('courseLocation.saved') });

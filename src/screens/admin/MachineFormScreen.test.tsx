@@ -29,7 +29,7 @@ test('saves a new machine', async () => {
   ]);
 });
 
-test('refuses a last service above the hour meter', async () => {
+test('rejects a last service above the hour meter', async () => {
   await openForm();
 
   await fillField('Hour meter', '100');

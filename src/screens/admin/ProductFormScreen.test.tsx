@@ -79,7 +79,7 @@ test('the preset gives a regulator 200 degree days at base 0', async () => {
   ]);
 });
 
-test('refuses a regulator target without a base', async () => {
+test('rejects a regulator target without a base', async () => {
   await fillNewProduct({ category: 'Growth regulator' });
 
   await fillField('Reapply at', '200');

@@ -64,7 +64,7 @@ test('names the columns that it ignores', async () => {
   expect(screen.getByText('Serial, Colour')).toBeVisible();
 });
 
-test('refuses a file over 20 MB without uploading it', async () => {
+test('rejects a file over 20 MB without uploading it', async () => {
   await chooseFile(21 * 1024 * 1024);
 
   expect(screen.getByText('That file is over 20 MB. Choose a smaller one.')).toBeVisible();

@@ -28,7 +28,7 @@ import { getIssueTitle } from '../../utils/issues/issues';
 import {
   buildIssueTaskSchema,
   buildIssueTaskValues,
-  readIssueTaskFields,
+  buildIssueTaskFields,
 } from '../../utils/issues/issueTaskForm';
 
 export function IssueTaskFormScreen({ route }: StackScreenProps<'IssueTaskForm'>) {
@@ -56,7 +56,7 @@ function IssueTaskForm({ issue }: { issue: IssueRead }) {
     schema: buildIssueTaskSchema(today, isPlanPublished),
     draftName: `issue-task:${issue.id}`,
     async onSubmit(values) {
-      await convertIssue(issue, readIssueTaskFields(values, issue));
+      await convertIssue(issue, buildIssueTaskFields(values, issue));
       showToast({ message: t('issues.task.added') });
     },
   });

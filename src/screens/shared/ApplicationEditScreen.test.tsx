@@ -110,7 +110,7 @@ describe('an unlocked record', () => {
     expect(await screen.findByText('Re-entry from 10:35')).toBeVisible();
   });
 
-  test('needs a reason from a manager who did not log it', async () => {
+  test('requires a reason from a manager who did not log it', async () => {
     await openEditForm(course.addRecord(), 'manager');
 
     await fillField(RATE_LABEL, '6');

@@ -57,7 +57,7 @@ describe('weather', () => {
     expect(await screen.findByLabelText('Wind')).toHaveDisplayValue('');
   });
 
-  test('is queried when the work was on another day', async () => {
+  test('shows a warning when the work was on another day', async () => {
     await openForm();
 
     await pickDateOrTime('Date', YESTERDAY);

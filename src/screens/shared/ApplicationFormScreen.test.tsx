@@ -105,7 +105,7 @@ describe('rate and total', () => {
 });
 
 describe('validation', () => {
-  test('asks for a product', async () => {
+  test('requires a product', async () => {
     await renderApp({ role: 'crew' });
     await openScreen('ApplicationForm');
 
@@ -126,7 +126,7 @@ describe('validation', () => {
     expect(screen.getByText(expectedMessage)).toBeVisible();
   });
 
-  test('refuses a group together with one of its members', async () => {
+  test('rejects a group together with one of its members', async () => {
     await course.startApplication('8');
     await openPicker('Areas');
     await pressControl('checkbox', 'Green 1');
@@ -136,7 +136,7 @@ describe('validation', () => {
     expect(screen.getByText(/Two of these overlap/)).toBeVisible();
   });
 
-  test('refuses an end shortly before the start', async () => {
+  test('rejects an end shortly before the start', async () => {
     await course.startApplication('8');
     await pickDateOrTime('End', '05:00');
 
@@ -155,7 +155,7 @@ describe('validation', () => {
     ]);
   });
 
-  test('refuses a future date', async () => {
+  test('rejects a future date', async () => {
     await course.startApplication('8');
     await pickDateOrTime('Date', TOMORROW);
 

@@ -165,7 +165,7 @@ describe('conversion to a task', () => {
     expect(screen.getByText('This day is published, so choose who does it.')).toBeVisible();
   });
 
-  test('refuses a past day', async () => {
+  test('rejects a past day', async () => {
     await openIssue('manager');
     await pressButton('Convert to task');
     await pickDateOrTime('Day', YESTERDAY);

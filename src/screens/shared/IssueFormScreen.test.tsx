@@ -42,7 +42,7 @@ describe('report', () => {
   });
 
   test.each(['Add at least one photo.', 'Choose a category.'])(
-    'refuses an empty report with "%s"',
+    'rejects an empty report with "%s"',
     async (expectedMessage) => {
       await openIssueForm();
 
@@ -121,7 +121,7 @@ describe('pin', () => {
     expect(getMapState().markers[0].position).toEqual(DISTANT_READING);
   });
 
-  test('stays at the photographed spot when the user walks away', async () => {
+  test('ignores a distant reading after the first photo', async () => {
     await openIssueForm();
     await takePhoto();
 
@@ -130,7 +130,7 @@ describe('pin', () => {
     expect(getMapState().markers[0].position).toEqual(ON_SITE_POSITION);
   });
 
-  test('takes a more exact reading of the photographed spot', async () => {
+  test('takes a more accurate reading of the same position', async () => {
     adapters.location.position = { lat: 41.3246, lon: -73.8921, accuracyM: 60 };
     await openIssueForm();
     await takePhoto();

@@ -87,7 +87,7 @@ test('saves minutes without readings', async () => {
   ]);
 });
 
-test('refuses an end below the start', async () => {
+test('rejects an end below the start', async () => {
   await openForm();
 
   await fillField('End reading', '99');
@@ -96,7 +96,7 @@ test('refuses an end below the start', async () => {
   expect(screen.getByText('The end reading is below the start.')).toBeVisible();
 });
 
-test('refuses a future date', async () => {
+test('rejects a future date', async () => {
   await openForm();
 
   await pickDateOrTime('Date', TOMORROW);
@@ -112,7 +112,7 @@ describe('more than 24 hours of use', () => {
     await fillField('End reading', '150');
   });
 
-  test('is queried before saving', async () => {
+  test('requires confirmation before saving', async () => {
     await pressButton('Save log');
 
     expect(screen.getByText('Correct the figures, or tick to confirm.')).toBeVisible();
@@ -125,7 +125,7 @@ describe('more than 24 hours of use', () => {
     expect(server.machineLogs.records).toMatchObject([{ minutes: 3000 }]);
   });
 
-  test('is queried again after the machine changes', async () => {
+  test('requires confirmation again after the machine changes', async () => {
     await pressControl('checkbox', 'Yes, this is right');
 
     await chooseOption('Machine', 'Cart 2');
@@ -133,7 +133,7 @@ describe('more than 24 hours of use', () => {
     expect(screen.getByRole('checkbox', { name: 'Yes, this is right' })).not.toBeChecked();
   });
 
-  test('is queried again after the reading changes', async () => {
+  test('requires confirmation again after the reading changes', async () => {
     await pressControl('checkbox', 'Yes, this is right');
 
     await fillField('End reading', '1500');

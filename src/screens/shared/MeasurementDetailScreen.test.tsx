@@ -55,7 +55,7 @@ test('a new target applies to the measurement', async () => {
   expect(await screen.findByText('Above target')).toBeVisible();
 });
 
-test('refuses a reversed target', async () => {
+test('rejects a reversed target', async () => {
   await openCrewMeasurement('manager');
 
   await pressButton('Set a target');

@@ -36,7 +36,7 @@ test('stores a soil temperature typed in °F as °C', async () => {
   expect(server.measurements.records).toMatchObject([{ type: 'soilTemperatureC', value: 10 }]);
 });
 
-test('refuses an implausible value', async () => {
+test('rejects an implausible value', async () => {
   await openForm('Moisture');
 
   await fillField('Reading', '215');

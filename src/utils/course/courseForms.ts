@@ -18,7 +18,7 @@ function isKnownTimezone(timeZone: string): boolean {
   }
 }
 
-export const courseSchema = object({
+export const COURSE_SCHEMA = object({
   name: string().trim().required().max(MAX_LENGTHS.name),
   address: string().trim().max(MAX_LENGTHS.shortText),
   timezone: string()
@@ -27,7 +27,7 @@ export const courseSchema = object({
   firmnessUnit: string().trim().required().max(MAX_FIRMNESS_UNIT_LENGTH),
 });
 
-export const locationSchema = object({
+export const LOCATION_SCHEMA = object({
   coordinates: string().test(
     'coordinates',
     () => i18n.t('courseLocation.invalid'),

@@ -44,7 +44,7 @@ export function buildIssueSchema(isReasonRequired: boolean): Schema {
   });
 }
 
-export function readIssueFields(values: IssueFormValues): IssueCreate {
+export function buildIssueFields(values: IssueFormValues): IssueCreate {
   const { photoKeys, pin, category, priority, description, machineId } = values;
   if (!pin || !category) throw new Error('pin and category must be set in validated values');
   return {

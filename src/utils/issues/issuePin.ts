@@ -4,7 +4,7 @@ import { measureOffsetM } from '../map/mapProjection';
 /** A pin that the user has placed has no accuracyM. */
 export type IssuePin = DevicePosition & { isManual?: boolean };
 
-/** Returns whether reading is a more exact measurement of the spot that pin was taken at. */
+/** Returns whether reading is a more accurate measurement of pin's position. */
 export function isRefinement(pin: IssuePin, reading: DevicePosition): boolean {
   if (pin.isManual || pin.accuracyM === null || reading.accuracyM === null) return false;
   const { x, y } = measureOffsetM(pin, reading);

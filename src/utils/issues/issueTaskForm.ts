@@ -46,7 +46,7 @@ export function buildIssueTaskSchema(today: string, isPlanPublished: boolean): S
   });
 }
 
-export function readIssueTaskFields(values: IssueTaskValues, issue: IssueRead): IssueTaskCreate {
+export function buildIssueTaskFields(values: IssueTaskValues, issue: IssueRead): IssueTaskCreate {
   return {
     ...values,
     type: values.type.trim(),

@@ -11,7 +11,7 @@ import {
 
 const MAX_DISTANCE_M = 100;
 
-/** A cheap test that spares most of a course's polygons the exact measurement. */
+/** A bounding-box test that excludes most polygons before the exact measurement. */
 function isNearBounds(position: Coordinates, polygon: Geometry, distanceM: number): boolean {
   const bounds = getGeometryBounds([polygon]);
   return bounds !== null && isWithinBounds(position, expandBounds(bounds, distanceM));

@@ -6,7 +6,7 @@ import {
   EMPTY_OUTLINE,
   moveVertex,
 } from './outlineEditing';
-import { findOutlineProblem } from './outlineValidation';
+import { findOutlineError } from './outlineValidation';
 
 /** text is "x y, x y, …" in thousandths of a degree. */
 function parseRing(text: string) {
@@ -86,7 +86,7 @@ test.each([
 test('deleting a vertex of the only triangle leaves too few vertices', () => {
   const draft = deleteVertex(createOutlineDraft(buildPolygon(INNER_TRIANGLE)), 0);
 
-  expect(findOutlineProblem(draft)).toBe('tooFewVertices');
+  expect(findOutlineError(draft)).toBe('tooFewVertices');
 });
 
 test.each([
@@ -96,6 +96,6 @@ test.each([
   ['a hole that leaves its polygon', 'selfCrossing', buildPolygon(SQUARE, '3 3, 12 3, 3 6')],
   ['collinear vertices', 'tooSmall', buildPolygon('0 0, 1 0, 2 0')],
   ['a polygon over 100 km²', 'tooLarge', buildPolygon('0 0, 100 0, 100 100, 0 100')],
-])('the problem of %s is %s', (_name, expectedProblem, geometry) => {
-  expect(findOutlineProblem(createOutlineDraft(geometry))).toBe(expectedProblem);
+])('the error code of %s is %s', (_name, expectedErrorCode, geometry) => {
+  expect(findOutlineError(createOutlineDraft(geometry))).toBe(expectedErrorCode);
 });

@@ -121,7 +121,7 @@ function listDeletedVertices(vertices: Vertex[], vertex: Vertex): Vertex[] {
   if (vertex.ringIndex > 0) return ring;
   const polygon = vertices.filter(({ polygonIndex }) => polygonIndex === vertex.polygonIndex);
   if (polygon.length < vertices.length) return polygon;
-  // The only outer ring stays open, so that the user can draw on.
+  // The only outer ring is kept with too few vertices, so that the user can add more.
   return [vertex, ...polygon.filter(({ ringIndex }) => ringIndex > 0)];
 }
 

@@ -10,7 +10,7 @@ import { buildOutlineGeometry, type OutlineDraft } from './outlineEditing';
 export const SIZE_LIMITS_M2 = { minimum: 0.1, maximum: 100_000_000 } as const;
 const TOUCH_TOLERANCE_M = 0.001;
 
-export type OutlineProblem = 'tooFewVertices' | 'selfCrossing' | 'tooSmall' | 'tooLarge';
+export type OutlineErrorCode = 'tooFewVertices' | 'selfCrossing' | 'tooSmall' | 'tooLarge';
 
 function isAtVertex([lon = 0, lat = 0]: number[], { vertices }: OutlineDraft): boolean {
   return vertices.some((vertex) => {
@@ -19,7 +19,7 @@ function isAtVertex([lon = 0, lat = 0]: number[], { vertices }: OutlineDraft): b
   });
 }
 
-export function findOutlineProblem(draft: OutlineDraft): OutlineProblem | null {
+export function findOutlineError(draft: OutlineDraft): OutlineErrorCode | null {
   const geometry = buildOutlineGeometry(draft);
   if (!geometry) return 'tooFewVertices';
   // Rings may touch at a vertex, as the two parts of a repaired figure of eight do.
@@ -36,7 +36,7 @@ export function buildOutlineSchema({ hasSavedOutline }: { hasSavedOutline: boole
     .nullable()
     .test('outline', (draft, { createError }) => {
       if (!draft) return hasSavedOutline || createError({ message: i18n.t('outline.required') });
-      const problem = findOutlineProblem(draft);
-      return !problem || createError({ message: i18n.t(`outline.problems.${problem}`) });
+      const errorCode = findOutlineError(draft);
+      return !errorCode || createError({ message: i18n.t(`outline.errors.${errorCode}`) });
     });
 }
