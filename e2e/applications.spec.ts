@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { callApi } from './support/accounts';
 import { getButton, getField, getText, openApp, openScreen } from './support/app';
 import { addProduct, createSprayCourse } from './support/applications';
+import { startTapCounter } from './support/taps';
 
 const RATE_LABEL = 'Rate, Greens fungicide';
 
@@ -59,12 +60,14 @@ test('repeats a three-product mix on all greens in three taps from Today', async
   const { crew, logTankMix } = await createSprayCourse();
   await logTankMix({ hoursAgo: 240 });
   await openApp(page, crew);
+  const getTapCount = await startTapCounter(page);
 
   await getButton(page, 'Log spray').tap();
   await getButton(page, /Greens fungicide \+ Greens regulator \+ Wetting agent/).tap();
   await getButton(page, 'Save record').tap();
 
   await expect.poll(() => listRecords(crew)).toHaveLength(6);
+  expect(getTapCount()).toBe(3);
 });
 
 test('an edit queued before the lock is offered as an amendment', async ({ page, context }) => {

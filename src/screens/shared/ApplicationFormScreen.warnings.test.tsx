@@ -66,25 +66,34 @@ test('drops an acknowledgement whose cause was corrected', async () => {
   expect(listSentBodies('POST /tank-mixes')).toMatchObject([{ acknowledgedWarnings: [] }]);
 });
 
-test('warns of an expired certificate without blocking', async () => {
-  server.accounts.crew.sprayCertExpiry = YESTERDAY;
-  await course.startApplication('8');
-  expect(screen.getByText('The spray certificate has expired')).toBeVisible();
-
-  await pressButton('Save record');
-
-  expect(listSentBodies('POST /tank-mixes')).toHaveLength(1);
-});
-
-test('warns of a repeated resistance group without blocking', async () => {
-  server.applicationRecords.addFungicideStatus({
-    memberAreaIds: [course.firstGreen.id],
-    resistanceGroups: ['11'],
+describe.each([
+  {
+    warning: 'expiredCertificate',
+    expectedTitle: 'The spray certificate has expired',
+    arrangeCause: () => Object.assign(server.accounts.crew, { sprayCertExpiry: YESTERDAY }),
+  },
+  {
+    warning: 'repeatedResistanceGroup',
+    expectedTitle: /^Same resistance group/,
+    arrangeCause: () =>
+      server.applicationRecords.addFungicideStatus({
+        memberAreaIds: [course.firstGreen.id],
+        resistanceGroups: ['11'],
+      }),
+  },
+])('$warning', ({ expectedTitle, arrangeCause }) => {
+  beforeEach(async () => {
+    arrangeCause();
+    await course.startApplication('8');
   });
-  await course.startApplication('8');
-  expect(screen.getByText(/^Same resistance group/)).toBeVisible();
 
-  await pressButton('Save record');
+  test('is shown', () => {
+    expect(screen.getByText(expectedTitle)).toBeVisible();
+  });
 
-  expect(listSentBodies('POST /tank-mixes')).toHaveLength(1);
+  test('does not prevent saving', async () => {
+    await pressButton('Save record');
+
+    expect(listSentBodies('POST /tank-mixes')).toHaveLength(1);
+  });
 });

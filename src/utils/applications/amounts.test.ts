@@ -22,9 +22,11 @@ test.each([
   expect(formatDose(amount, rateUnit, format)).toBe(expected);
 });
 
-test('rounds a converted maximum down', () => {
-  expect(formatMaximumRate(10, 'floz/acre', format)).toBe('136.8 fl oz/acre');
-  expect(formatMaximumRate(1.2, 'floz/1000ft2', format)).toBe('0.376 fl oz/1000 ft²');
+test.each([
+  [10, 'floz/acre', '136.8 fl oz/acre'],
+  [1.2, 'floz/1000ft2', '0.376 fl oz/1000 ft²'],
+])('rounds a maximum of %d L/ha down in %s', (maxRatePerHa, rateUnit, expected) => {
+  expect(formatMaximumRate(maxRatePerHa, rateUnit, format)).toBe(expected);
 });
 
 test('shows a maximum that converts exactly without rounding it down', () => {
