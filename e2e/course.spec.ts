@@ -19,7 +19,7 @@ import {
   drawVertices,
   openEmptyCourse,
 } from './support/courseSetup';
-import { getCourseDate, listPlans } from './support/plans';
+import { getPlanDate, listPlans } from './support/plans';
 import { startTapCounter } from './support/taps';
 
 const EXTERNAL_DATA_DIRECTORY = process.env.EXTERNAL_DATA_DIRECTORY;
@@ -79,7 +79,7 @@ test('a new administrator goes from an empty course to a published first plan', 
   const areaId = await findRecordId(admin, 'GET /areas', 'All greens');
   const assigneeId = await findRecordId(admin, 'GET /users', 'Ana Ruiz');
   await expect
-    .poll(() => listPlans(admin, getCourseDate()))
+    .poll(() => listPlans(admin, getPlanDate()))
     .toMatchObject([{ status: 'published', tasks: [{ type: 'Mow greens', areaId, assigneeId }] }]);
 });
 

@@ -6,10 +6,11 @@ import {
   server,
   setOnline,
 } from '../../../dev/testing/renderApp';
+import { RARELY_CHANGED_STALE_TIME_MS } from '../../sync/queryCache';
 
 async function refetchQueries() {
   await setOnline(false);
-  await advanceTime(60_000);
+  jest.setSystemTime(Date.now() + RARELY_CHANGED_STALE_TIME_MS);
   await setOnline(true);
   await advanceTime(1000);
 }
