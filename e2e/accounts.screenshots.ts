@@ -121,3 +121,14 @@ for (const [stateName, interceptRoute] of Object.entries({
     await captureScreen(page, `notifications-${stateName}`);
   });
 }
+
+test('reset token', async ({ page }) => {
+  const { admin, crew } = await createCourse();
+  await openApp(page, admin);
+  await openScreen(page, 'PersonDetail', { userId: crew.user.id });
+  await getButton(page, 'Get a reset code').waitFor();
+  await captureScreen(page, 'person-reset', { height: 1100 });
+  await getButton(page, 'Get a reset code').click();
+  await getText(page, 'Reset code ready').waitFor();
+  await captureScreen(page, 'reset-token');
+});

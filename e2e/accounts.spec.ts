@@ -2,12 +2,13 @@ import { expect, test, type Page } from '@playwright/test';
 
 import devAccounts from '../dev/accounts.json';
 import { callApi, createCourse } from './support/accounts';
-import { getButton, getField, getText, openApp, openTab } from './support/app';
+import { getButton, getField, getText, openApp, openScreen, openTab } from './support/app';
 import { API_URL } from './support/environment';
 import { signIn } from './support/signIn';
 
 const NO_PLAN_MESSAGE = 'No plan published for today yet.';
 const DISABLED_MESSAGE = 'Account disabled – contact your administrator.';
+const TOKEN_PATTERN = /^\w{4}-\w{4}-\w{4}$/;
 const NEW_PASSWORD = 'first-light-27';
 
 async function signOut(page: Page) {
@@ -34,7 +35,7 @@ test('check 1: an invited crew member signs in and sees that no plan is publishe
   await getField(page, 'Full name').fill('Ana Ruiz');
   await getField(page, 'Email').fill(email);
   await getButton(page, 'Send invitation').click();
-  const token = await getText(page, /^\w{4}-\w{4}-\w{4}$/).innerText();
+  const token = await getText(page, TOKEN_PATTERN).innerText();
 
   const crewPage = await browser.newPage();
   await openApp(crewPage);
@@ -62,6 +63,27 @@ test('the link of a reset mail starts the app on the password form', async ({ pa
   await submitNewPassword(page);
 
   await expect(getText(page, NO_PLAN_MESSAGE)).toBeVisible();
+});
+
+test("an administrator's reset token signs a crew member in without mail", async ({
+  page,
+  browser,
+}) => {
+  const { admin, crew } = await createCourse();
+  await openApp(page, admin);
+  await openScreen(page, 'PersonDetail', { userId: crew.user.id });
+  await getButton(page, 'Get a reset code').click();
+  const token = await getText(page, TOKEN_PATTERN).innerText();
+
+  const crewPage = await browser.newPage();
+  await openApp(crewPage);
+  await getButton(crewPage, 'Forgot your password?').click();
+  await getButton(crewPage, 'I already have a code').click();
+  await getField(crewPage, 'Code').fill(token);
+  await submitNewPassword(crewPage);
+
+  await expect(getText(crewPage, NO_PLAN_MESSAGE)).toBeVisible();
+  await crewPage.close();
 });
 
 test('a changed password signs in', async ({ page }) => {

@@ -115,6 +115,7 @@ OPERATIONS = {
     "POST /users": Operation("admin", body={"name": "Ben", "email": "$unused_name@example.com"}),
     "POST /users/import": Operation("admin", query={"dryRun": True}, file=b"Name,Email\nA,a@b.io"),
     "POST /users/{id}/invitation": Operation("admin", "$invited_user_id"),
+    "POST /users/{id}/reset-token": Operation("admin", "$user_id"),
     "PATCH /users/{id}": Operation("admin", "$user_id", {"name": "Ben"}),
     "GET /import-templates/{kind}": Operation("admin", "users"),
     "GET /areas": Operation("crew"),

@@ -19,6 +19,10 @@ export function renewInvitation(api: ApiClient, id: string): Promise<InvitedUser
   return api.sendRequest('POST /users/{id}/invitation', { id });
 }
 
+export async function createResetToken(api: ApiClient, id: string): Promise<string | null> {
+  return (await api.sendRequest('POST /users/{id}/reset-token', { id })).resetToken;
+}
+
 export function buildUserCreation(id: string, fields: UserCreate): Write {
   return { route: 'POST /users', recordId: id, body: { ...fields, id }, summary: fields.name };
 }

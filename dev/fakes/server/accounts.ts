@@ -36,6 +36,10 @@ export class AccountStore {
     'GET /users': () => buildPage(this.records),
     'POST /users': ({ body }) => this.inviteUser(this.addUser({ ...body, invitationPending: true })),
     'POST /users/{id}/invitation': ({ id }) => this.inviteUser(getRecord(this.records, id)),
+    'POST /users/{id}/reset-token': ({ id }) => {
+      this.oneTimeTokenUser = getRecord(this.records, id);
+      return { resetToken: ONE_TIME_TOKEN };
+    },
     'PATCH /users/{id}': ({ id, body }) => Object.assign(getRecord(this.records, id), body),
   };
 

@@ -2,17 +2,18 @@ from uuid import UUID
 
 from fastapi import BackgroundTasks, Request
 
-from dewline.accounts import editing
+from dewline.accounts import editing, password_resets
 from dewline.accounts.invitations import Invitation, invite_user, renew_invitation, send_invitations
 from dewline.accounts.validation import require_unused_email
 from dewline.auth.dependencies import CurrentAdmin, CurrentManager
+from dewline.auth.mail_messages import build_reset_message
 from dewline.auth.routing import create_router, set_replay_body
 from dewline.database import DatabaseSession
-from dewline.mail.sender import AppMailSender
+from dewline.mail.sender import AppMailSender, send_or_log_failure
 from dewline.pagination import Page
 from dewline.settings import AppSettings
 from dewline.users import service
-from dewline.users.schemas import InvitedUserRead, UserCreate, UserRead, UserUpdate
+from dewline.users.schemas import InvitedUserRead, ResetTokenRead, UserCreate, UserRead, UserUpdate
 
 router = create_router("users")
 
@@ -64,6 +65,24 @@ async def resend_invitation(
         send_invitations, mail_sender, invitations=[invitation], public_url=settings.public_url
     )
     return build_invitation_response(request, invitation)
+
+
+@router.post("/users/{id}/reset-token")
+async def create_reset_token(
+    request: Request,
+    background_tasks: BackgroundTasks,
+    session: DatabaseSession,
+    mail_sender: AppMailSender,
+    settings: AppSettings,
+    admin: CurrentAdmin,
+    id: UUID,
+) -> ResetTokenRead:
+    """Return a password reset token to hand over. It is also mailed, so that its user knows."""
+    user, token = await password_resets.create_reset_token(session, admin=admin, user_id=id)
+    message = build_reset_message(user=user, token=token, public_url=settings.public_url)
+    background_tasks.add_task(send_or_log_failure, mail_sender, message)
+    set_replay_body(request, ResetTokenRead(reset_token=None))
+    return ResetTokenRead(reset_token=token)
 
 
 @router.patch("/users/{id}")

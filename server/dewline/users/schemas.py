@@ -85,3 +85,9 @@ class InvitedUserRead(UserRead):
     """invitationToken is null when a request is repeated, because the token is not stored."""
 
     invitation_token: str | None = None
+
+
+class ResetTokenRead(ApiModel):
+    """resetToken is null when a request is repeated, because the token is not stored."""
+
+    reset_token: str | None

@@ -4,29 +4,34 @@ import { useSession } from '../../context/SessionContext';
 import {
   buildUserCreation,
   buildUserUpdate,
+  createResetToken,
   createUser,
   renewInvitation,
 } from '../../services/users';
 import { saveRecordEdit } from '../../sync/recordEdits';
-import type { InvitedUserRead, UserCreate, UserRead, UserUpdate } from '../../types/api';
+import type { UserCreate, UserRead, UserUpdate } from '../../types/api';
 import { pickChangedFields } from '../../utils/records';
 
-export type Invitation = Pick<UserRead, 'name' | 'email' | 'language'> & { token: string };
+/** A token that lets its user set a password, for an administrator to hand over. */
+export interface OneTimeToken extends Pick<UserRead, 'name' | 'email' | 'language'> {
+  purpose: 'invitation' | 'passwordReset';
+  token: string;
+}
 
 interface UserActions {
   /** Resolves to null when the token is only mailed: for a queued or a repeated request. */
-  inviteUser: (id: string, fields: UserCreate) => Promise<Invitation | null>;
-  resendInvitation: (user: UserRead) => Promise<Invitation | null>;
+  inviteUser: (id: string, fields: UserCreate) => Promise<OneTimeToken | null>;
+  /** Replaces the user's earlier tokens. */
+  issueToken: (user: UserRead, purpose: OneTimeToken['purpose']) => Promise<OneTimeToken | null>;
   updateUser: (user: UserRead, fields: UserUpdate) => Promise<void>;
 }
 
-function readInvitation({
-  name,
-  email,
-  language,
-  invitationToken,
-}: InvitedUserRead): Invitation | null {
-  return invitationToken ? { name, email, language, token: invitationToken } : null;
+function buildOneTimeToken(
+  { name, email, language }: UserRead,
+  purpose: OneTimeToken['purpose'],
+  token: string | null,
+): OneTimeToken | null {
+  return token ? { name, email, language, purpose, token } : null;
 }
 
 export function useUserActions(): UserActions {
@@ -39,9 +44,15 @@ export function useUserActions(): UserActions {
       }
       const user = await createUser(api, id, fields);
       void queryClient.invalidateQueries();
-      return readInvitation(user);
+      return buildOneTimeToken(user, 'invitation', user.invitationToken);
     },
-    resendInvitation: (user) => renewInvitation(api, user.id).then(readInvitation),
+    async issueToken(user, purpose) {
+      const token =
+        purpose === 'invitation'
+          ? (await renewInvitation(api, user.id)).invitationToken
+          : await createResetToken(api, user.id);
+      return buildOneTimeToken(user, purpose, token);
+    },
     updateUser: (user, fields) =>
       saveRecordEdit(queue, buildUserUpdate(user, pickChangedFields(user, fields))),
   };

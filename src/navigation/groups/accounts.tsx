@@ -1,5 +1,5 @@
-import type { Invitation } from '../../hooks/users/useUserActions';
-import { InvitationScreen } from '../../screens/admin/InvitationScreen';
+import type { OneTimeToken } from '../../hooks/users/useUserActions';
+import { OneTimeTokenScreen } from '../../screens/admin/OneTimeTokenScreen';
 import { PeopleScreen } from '../../screens/admin/PeopleScreen';
 import { PersonDetailScreen } from '../../screens/admin/PersonDetailScreen';
 import { PersonFormScreen } from '../../screens/admin/PersonFormScreen';
@@ -19,7 +19,7 @@ export type AccountsRoutes = {
   People: undefined;
   PersonDetail: { userId: string };
   PersonForm: { userId: string } | undefined;
-  Invitation: Invitation;
+  OneTimeToken: OneTimeToken;
 };
 
 export const accountsScreens: ScreenGroups = {
@@ -41,7 +41,7 @@ export const accountsScreens: ScreenGroups = {
   admin: (
     <>
       <Stack.Screen name="PersonForm" component={PersonFormScreen} />
-      <Stack.Screen name="Invitation" component={InvitationScreen} />
+      <Stack.Screen name="OneTimeToken" component={OneTimeTokenScreen} />
     </>
   ),
 };

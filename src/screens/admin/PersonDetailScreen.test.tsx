@@ -61,3 +61,21 @@ test('says that resending needs a connection', async () => {
 
   expect(screen.getByText('Offline – try again when connected.')).toBeOnTheScreen();
 });
+
+test('shows a reset token for a person who has a password', async () => {
+  await openPerson(server.accounts.crew);
+
+  await pressButton('Get a reset code');
+
+  expect(await screen.findByText('K7QM-2XWD-4RTA')).toBeVisible();
+  expect(screen.getByText('Works once, for 1 hour')).toBeVisible();
+});
+
+test.each([
+  ['admin', 'admin'],
+  ['manager', 'crew'],
+])('does not offer the %s a reset token for the %s', async (role, personRole) => {
+  await openPerson(server.accounts[personRole], role);
+
+  expect(screen.queryByRole('button', { name: 'Get a reset code' })).toBeNull();
+});

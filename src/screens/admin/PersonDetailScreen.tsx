@@ -5,15 +5,15 @@ import { RejectionBanner } from '../../components/common/RejectionBanner';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { ActivationButton } from '../../components/users/ActivationButton';
 import { CertificateCard } from '../../components/users/CertificateCard';
-import { ActivationButton, PendingInvitationCard } from '../../components/users/UserAccessControls';
+import { OneTimeTokenCard } from '../../components/users/OneTimeTokenCard';
 import { UserSummaryCard } from '../../components/users/UserSummaryCard';
 import { WorkingWeekCard } from '../../components/users/WorkingWeekCard';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
 import { useUsers } from '../../hooks/users/useUsers';
 import type { StackScreenProps } from '../../navigation/routes';
-import { getUserStatus } from '../../utils/users/users';
 
 export function PersonDetailScreen({ navigation, route }: StackScreenProps<'PersonDetail'>) {
   const { userId } = route.params;
@@ -26,7 +26,7 @@ export function PersonDetailScreen({ navigation, route }: StackScreenProps<'Pers
 
   const isAdmin = currentUser.role === 'admin';
   // An unsent write may create the user, or change the address that the mail would go to.
-  const canResend = isAdmin && getUserStatus(user) === 'invited' && !unsentWrite;
+  const canIssueToken = isAdmin && user.active && userId !== currentUser.id && !unsentWrite;
   return (
     <ScrollScreen
       title={user.name}
@@ -47,11 +47,12 @@ export function PersonDetailScreen({ navigation, route }: StackScreenProps<'Pers
     >
       <RejectionBanner recordId={userId} />
       <UserSummaryCard user={user} />
-      {canResend && <PendingInvitationCard user={user} />}
+      {canIssueToken && user.invitationPending && <OneTimeTokenCard user={user} />}
       <SectionHeader title={t('people.schedule')} />
       <WorkingWeekCard user={user} />
       <SectionHeader title={t('people.certificate.title')} />
       <CertificateCard user={user} />
+      {canIssueToken && !user.invitationPending && <OneTimeTokenCard user={user} />}
     </ScrollScreen>
   );
 }

@@ -15,6 +15,7 @@ import {
   server,
   setOnline,
 } from '../../../dev/testing/renderApp';
+import { MS_PER_MINUTE } from '../../utils/dates';
 
 const TOAST_DURATION_MS = 6000;
 
@@ -126,3 +127,22 @@ describe('editing', () => {
     expect(server.accounts.crew.workingDays).toEqual([1, 2, 3, 4, 5, 6]);
   });
 });
+
+test.each(['PersonForm', 'Profile'])(
+  '%s keeps a field that someone else changed while it was open',
+  async (screenName) => {
+    const { admin } = server.accounts;
+    await renderApp({ role: 'admin' });
+    await openScreen(screenName, { userId: admin.id });
+    await fillField('Full name', 'Alex Reed');
+    admin.sprayCertNo = 'C3-881204';
+    await setOnline(false);
+    await advanceTime(MS_PER_MINUTE);
+    await setOnline(true);
+    await advanceTime(1000);
+
+    await pressButton('Save');
+
+    expect(admin).toMatchObject({ name: 'Alex Reed', sprayCertNo: 'C3-881204' });
+  },
+);

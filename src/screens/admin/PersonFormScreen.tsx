@@ -20,7 +20,7 @@ import { useCurrentUser } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useForm } from '../../hooks/forms/useForm';
-import { useUserActions, type Invitation } from '../../hooks/users/useUserActions';
+import { useUserActions, type OneTimeToken } from '../../hooks/users/useUserActions';
 import { useUsers } from '../../hooks/users/useUsers';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { UserRead } from '../../types/api';
@@ -30,7 +30,7 @@ import { DEFAULT_USER_FIELDS } from '../../utils/users/users';
 interface PersonFormProps {
   /** Without a user, the form invites one. */
   user: UserRead | undefined;
-  onSaved: (invitation: Invitation | null) => void;
+  onSaved: (invitation: OneTimeToken | null) => void;
 }
 
 function PersonForm({ user, onSaved }: PersonFormProps) {
@@ -41,7 +41,9 @@ function PersonForm({ user, onSaved }: PersonFormProps) {
   const { inviteUser, updateUser } = useUserActions();
   // One id per form, so that a retry after a lost response invites nobody twice.
   const [newUserId] = useState(randomUUID);
-  const [invitation, setInvitation] = useState<Invitation | null>(null);
+  // Changes are relative to the form's opening, so saving reverts nothing that was refetched since.
+  const [originalUser] = useState(user);
+  const [invitation, setInvitation] = useState<OneTimeToken | null>(null);
   const form = useForm({
     initialValues: buildUserValues(
       user ?? { ...DEFAULT_USER_FIELDS, name: '', email: '', language: currentUser.language },
@@ -50,8 +52,8 @@ function PersonForm({ user, onSaved }: PersonFormProps) {
     draftName: user ? undefined : 'person',
     fieldNamesByErrorCode: { email_taken: 'email' },
     async onSubmit(values) {
-      if (user) {
-        await updateUser(user, parseUserValues(values));
+      if (originalUser) {
+        await updateUser(originalUser, parseUserValues(values));
         return showToast({ message: t('common.saved') });
       }
       const newInvitation = await inviteUser(newUserId, parseUserValues(values));
@@ -99,7 +101,7 @@ export function PersonFormScreen({ navigation, route }: StackScreenProps<'Person
     <PersonForm
       user={user}
       onSaved={(invitation) =>
-        invitation ? navigation.replace('Invitation', invitation) : navigation.goBack()
+        invitation ? navigation.replace('OneTimeToken', invitation) : navigation.goBack()
       }
     />
   );

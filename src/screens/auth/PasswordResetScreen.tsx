@@ -36,6 +36,7 @@ export function PasswordResetScreen({ navigation, route }: AuthScreenProps<'Pass
     >
       <EmailField
         name="email"
+        hint={t('auth.noMailboxHint')}
         autoComplete="email"
         returnKeyType="send"
         onSubmitEditing={form.submitForm}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoteBox } from '../../components/common/NoteBox';
@@ -11,6 +12,7 @@ import { useCurrentUser } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
 import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { useForm } from '../../hooks/forms/useForm';
+import { pickChangedFields } from '../../utils/records';
 import { buildProfileValues, parseProfileValues, profileSchema } from '../../utils/users/userForm';
 
 export function ProfileScreen() {
@@ -18,11 +20,15 @@ export function ProfileScreen() {
   const showToast = useToast();
   const user = useCurrentUser();
   const { updateProfile } = useAccountActions();
+  // Changes are relative to the form's opening, so saving reverts nothing that was refetched since.
+  const [initialValues] = useState(() => buildProfileValues(user));
   const form = useForm({
-    initialValues: buildProfileValues(user),
+    initialValues,
     schema: profileSchema,
     async onSubmit(values) {
-      await updateProfile(parseProfileValues(values));
+      await updateProfile(
+        pickChangedFields(parseProfileValues(initialValues), parseProfileValues(values)),
+      );
       showToast({ message: t('common.saved') });
     },
   });

@@ -25,9 +25,9 @@ const STEPS = [
   { id: 'password', icon: 'lock-outline' },
 ] as const;
 
-/** Shows a new invitation's token, which the server returns only once. */
-export function InvitationScreen({ navigation, route }: StackScreenProps<'Invitation'>) {
-  const { name, email, language, token } = route.params;
+/** Shows an invitation or reset token, which the server returns only once. */
+export function OneTimeTokenScreen({ navigation, route }: StackScreenProps<'OneTimeToken'>) {
+  const { name, email, language, purpose, token } = route.params;
   const { t } = useTranslation();
   const { sharing } = useAdapters();
   const course = useCourse();
@@ -39,28 +39,28 @@ export function InvitationScreen({ navigation, route }: StackScreenProps<'Invita
     setStringAsync(code).then(() => showToast({ message: t('invitation.copied') }), showError);
   }
 
-  function shareInvitation(): void {
+  function shareCode(): void {
     sharing
-      .shareText(t('invitation.shareText', { lng: language, course: course.name, code, email }))
+      .shareText(t(`${purpose}.shareText`, { lng: language, course: course.name, code, email }))
       .catch(showError);
   }
 
   return (
     <ScrollScreen
-      title={t('invitation.title')}
+      title={t(`${purpose}.title`)}
       subtitle={name}
       actions={<Button label={t('common.done')} flex={1} onPress={navigation.goBack} />}
     >
       <View style={styles.codeCard}>
         <BrandBackground />
         <AppText variant="label" color="onHeaderSecondary" isCentered>
-          {t('invitation.code')}
+          {t(`${purpose}.code`)}
         </AppText>
         <AppText variant="title" color="accent" isCentered selectable>
           {code}
         </AppText>
         <AppText variant="secondary" color="onHeaderSecondary" isCentered>
-          {t('invitation.validity')}
+          {t(`${purpose}.validity`)}
         </AppText>
         <Row gap={spacing.gap} style={styles.codeActions}>
           <Button
@@ -75,15 +75,15 @@ export function InvitationScreen({ navigation, route }: StackScreenProps<'Invita
             variant="accent"
             isCompact
             flex={1}
-            onPress={shareInvitation}
+            onPress={shareCode}
           />
         </Row>
       </View>
       <Banner
         tone="info"
         icon="email-fast-outline"
-        title={t('invitation.emailed', { email })}
-        message={t('invitation.shownOnce')}
+        title={t(`${purpose}.emailed`, { email })}
+        message={t(`${purpose}.shownOnce`)}
       />
       <SectionHeader title={t('invitation.stepsTitle')} />
       <Card>
@@ -93,7 +93,9 @@ export function InvitationScreen({ navigation, route }: StackScreenProps<'Invita
             icon,
             tone: 'success',
             title: t(`invitation.steps.${id}.title`),
-            subtitle: t(`invitation.steps.${id}.subtitle`),
+            subtitle: t(
+              id === 'open' ? `${purpose}.steps.open.subtitle` : `invitation.steps.${id}.subtitle`,
+            ),
           }))}
         />
       </Card>
