@@ -60,9 +60,12 @@ test('draft instructions and work that does not fit', async ({ page }) => {
   });
   await openDemoPlan(page, 1);
   await getButton(page, 'Draft with AI').click();
+  await getButton(page, /Add instructions/).click();
   await captureScreen(page, 'plan-draft-instructions');
   await getField(page, 'Instructions').fill('Club championship on Saturday');
   await getButton(page, 'Suggest tasks').click();
+  await getText(page, 'Change your instructions').waitFor();
+  await captureScreen(page, 'plan-draft-instructions-ignored');
   await getText(page, '3 jobs don’t fit').click();
   await captureScreen(page, 'plan-unscheduled');
 });

@@ -3,7 +3,9 @@ import { expect, test, type Page } from '@playwright/test';
 import { addLocalDays, getWeekStart } from '../src/utils/dates';
 import { callApi, createCourse } from './support/accounts';
 import { chooseOption, getButton, getText, openApp, openPicker, openTab } from './support/app';
+import { stubResponse } from './support/network';
 import { createDraftPlan, getPlanDate, listPlans, openPlanEditor } from './support/plans';
+import { startTapCounter } from './support/taps';
 
 const PUSH_TIMEOUT_MS = 60_000;
 
@@ -19,10 +21,7 @@ async function createStaffedCourse() {
 /** Opens the Plan tab, and returns a function that gives the number of taps since. */
 async function openPlanTabAndCountTaps(page: Page) {
   await openTab(page, 'Plan');
-  let tapCount = 0;
-  await page.exposeFunction('countTap', () => tapCount++);
-  await page.evaluate(() => addEventListener('pointerdown', () => window.countTap(), true));
-  return () => tapCount;
+  return startTapCounter(page);
 }
 
 test('check 2: publishing a plan notifies the assignee and shows the task on Today', async ({
@@ -87,6 +86,47 @@ test('copying the day before and publishing takes 4 taps', async ({ page }) => {
     .poll(() => listPlans(manager, getPlanDate()))
     .toMatchObject([{ status: 'published', tasks: [{ type: 'Mow greens', assigneeId }] }]);
   expect(getTapCount()).toBe(4);
+});
+
+test('copying the day before and publishing takes 5 taps with a warning', async ({ page }) => {
+  const { manager, assigneeId } = await createStaffedCourse();
+  await createDraftPlan(manager, getPlanDate(-1), [
+    { assigneeId },
+    { assigneeId, type: 'Mow tees' },
+  ]);
+  await openApp(page, manager);
+  const getTapCount = await openPlanTabAndCountTaps(page);
+
+  await getButton(page, 'More actions').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Copy a day' }).click();
+  await getButton(page, 'Copy 2 tasks').click();
+  await getButton(page, 'Publish').click();
+  await getButton(page, 'Publish anyway').click();
+
+  await expect
+    .poll(() => listPlans(manager, getPlanDate()))
+    .toMatchObject([{ status: 'published' }]);
+  expect(getTapCount()).toBe(5);
+});
+
+test('drafting and publishing takes 5 taps with a language model and a warning', async ({
+  page,
+}) => {
+  const { manager, assigneeId } = await createStaffedCourse();
+  const nextMonday = getWeekStart(getPlanDate(7), 1);
+  await createDraftPlan(manager, nextMonday, [{ assigneeId }, { assigneeId, type: 'Mow tees' }]);
+  await stubResponse(page, 'GET /ai/capabilities', { acceptsInstructions: true });
+  await openApp(page, manager);
+  const getTapCount = await openPlanTabAndCountTaps(page);
+
+  await getButton(page, 'Next week').click();
+  await getButton(page, 'Draft with AI').click();
+  await getButton(page, 'Accept all').click();
+  await getButton(page, 'Publish').click();
+  await getButton(page, 'Publish anyway').click();
+
+  await expect.poll(() => listPlans(manager, nextMonday)).toMatchObject([{ status: 'published' }]);
+  expect(getTapCount()).toBe(5);
 });
 
 test('drafting, accepting all and publishing takes 4 taps', async ({ page }) => {

@@ -134,18 +134,44 @@ test('says that drafting needs a connection', async () => {
   expect(screen.getByText('Offline – try again when connected.')).toBeOnTheScreen();
 });
 
+test('offers no instructions without a language model', async () => {
+  await requestDraft();
+
+  expect(screen.queryByText(/Add instructions/)).toBeNull();
+});
+
 describe('with a language model', () => {
   beforeEach(async () => {
     server.drafts.capabilities.acceptsInstructions = true;
     await requestDraft();
+    await pressButton(/Add instructions/);
     await fillField('Instructions', 'Club championship on Saturday');
     await pressButton('Suggest tasks');
   });
 
   test('sends the instructions', () => {
-    expect(server.listRequests('POST /ai/draft')[0].body.instructions).toBe(
+    expect(server.listRequests('POST /ai/draft').at(-1).body.instructions).toBe(
       'Club championship on Saturday',
     );
+  });
+
+  test('keeps the instructions after a failed request', async () => {
+    server.failures['POST /ai/draft'] = 'timeout';
+    await pressButton('Draft with AI');
+
+    await pressButton(/Change your instructions/);
+
+    expect(screen.getByLabelText('Instructions')).toHaveDisplayValue(
+      'Club championship on Saturday',
+    );
+  });
+
+  test("does not send one day's instructions for another day", async () => {
+    await pressControl('tab', /^Tomorrow/);
+
+    await pressButton('Draft with AI');
+
+    expect(server.listRequests('POST /ai/draft').at(-1).body.instructions).toBeNull();
   });
 
   test('says when the instructions were not applied', () => {

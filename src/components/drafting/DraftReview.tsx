@@ -5,6 +5,7 @@ import type { PlanScope } from '../../types/api';
 import type { PlanningData } from '../../utils/plans/daySchedule';
 import { Banner } from '../common/Banner';
 import { Skeleton } from '../common/Skeleton';
+import { DraftInstructions } from './DraftInstructions';
 import { SuggestionCard } from './SuggestionCard';
 import { UnscheduledWork } from './UnscheduledWork';
 
@@ -40,6 +41,7 @@ export function DraftReview({ draft, scope, data }: DraftReviewProps) {
         />
       )}
       <SuggestionCard draft={draft} scope={scope} data={data} />
+      {draft.acceptsInstructions && <DraftInstructions draft={draft} />}
       <UnscheduledWork items={draft.unscheduled} data={data} />
     </>
   );

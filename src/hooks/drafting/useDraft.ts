@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../context/SessionContext';
 import { useToast } from '../../context/ToastContext';
 import { fetchDraft, fetchDraftCapabilities } from '../../services/drafts';
-import type { SuggestionRead, UnscheduledRead } from '../../types/api';
+import type { PlanCreate, SuggestionRead, UnscheduledRead } from '../../types/api';
 import { buildSuggestedTask } from '../../utils/plans/planUpdates';
 import type { PlanRange } from '../../utils/plans/stagedUpdates';
 import { useErrorToast } from '../common/useErrorToast';
@@ -14,13 +14,16 @@ import { useTaskAddition } from '../plans/useTaskAddition';
 /** The latest AI draft, as far as it concerns the days on screen. */
 export interface Draft {
   isLoading: boolean;
+  /** True once the days on screen have been drafted, if the server has a language model. */
   acceptsInstructions: boolean;
+  /** Those of the latest request for the days on screen. */
+  instructions: string;
   hasIgnoredInstructions: boolean;
   /** Those not yet accepted or discarded. */
   suggestions: SuggestionRead[];
   suggestionCount: number;
   unscheduled: UnscheduledRead[];
-  requestDraft: (instructions?: string) => void;
+  requestDraft: (instructions: string) => void;
   acceptSuggestions: (suggestions: SuggestionRead[]) => void;
   discardSuggestions: (suggestions: SuggestionRead[]) => void;
 }
@@ -37,7 +40,8 @@ export function useDraft({ scope, startDate, plans }: PlanRange): Draft {
     queryFn: () => fetchDraftCapabilities(api),
   });
   const request = useMutation({
-    mutationFn: (instructions: string) => fetchDraft(api, { scope, date: startDate }, instructions),
+    mutationFn: ({ instructions, ...plan }: PlanCreate & { instructions: string }) =>
+      fetchDraft(api, plan, instructions),
     onError: showError,
     onSuccess({ items }) {
       setReviewedIds(new Set());
@@ -45,6 +49,9 @@ export function useDraft({ scope, startDate, plans }: PlanRange): Draft {
     },
   });
 
+  const isRangeRequested =
+    request.variables?.scope === scope && request.variables.date === startDate;
+  const instructions = (isRangeRequested && request.variables?.instructions) || '';
   const isOnScreen = (item: { date: string }): boolean =>
     plans.some(({ date }) => date === item.date);
   const items = request.data?.items.filter(isOnScreen) ?? [];
@@ -61,15 +68,16 @@ export function useDraft({ scope, startDate, plans }: PlanRange): Draft {
 
   return {
     isLoading: request.isPending,
-    acceptsInstructions: capabilities.data?.acceptsInstructions ?? false,
-    hasIgnoredInstructions:
-      Boolean(request.variables) && request.data?.instructionsApplied === false,
+    acceptsInstructions: isRangeRequested && capabilities.data?.acceptsInstructions === true,
+    instructions,
+    hasIgnoredInstructions: instructions !== '' && request.data?.instructionsApplied === false,
     suggestions,
     suggestionCount: items.length,
     unscheduled: request.data?.unscheduled.filter(isOnScreen) ?? [],
-    requestDraft(instructions = '') {
-      if (onlineManager.isOnline()) request.mutate(instructions.trim());
-      else showToast({ tone: 'danger', message: t('errors.offline') });
+    requestDraft(text) {
+      if (!onlineManager.isOnline())
+        return showToast({ tone: 'danger', message: t('errors.offline') });
+      request.mutate({ scope, date: startDate, instructions: text.trim() });
     },
     acceptSuggestions: (accepted) =>
       addTasks(

@@ -1,39 +1,34 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsNarrowScreen } from '../../hooks/common/useIsNarrowScreen';
-import { useIsOnline } from '../../hooks/common/useIsOnline';
 import type { Draft } from '../../hooks/drafting/useDraft';
 import { MAX_LENGTHS } from '../../utils/validation';
+import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Input } from '../common/Input';
 import { NoteBox } from '../common/NoteBox';
 import { Sheet } from '../common/Sheet';
 import { FieldFrame } from '../forms/FieldFrame';
 
-/** Drafts in one tap, unless the server takes instructions: then it asks for those first. */
-export function DraftButton({ draft, onStart }: { draft: Draft; onStart: () => void }) {
+/** Takes free-text instructions, and requests the draft again with them. */
+export function DraftInstructions({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const isNarrow = useIsNarrowScreen();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [instructions, setInstructions] = useState('');
+  const [instructions, setInstructions] = useState(draft.instructions);
 
   function startDraft(): void {
     setIsSheetOpen(false);
     draft.requestDraft(instructions);
-    onStart();
   }
 
   return (
     <>
-      <Button
-        label={t('drafting.title')}
-        icon={isNarrow ? undefined : 'creation'}
-        variant="suggestion"
-        flex={1}
-        isBusy={draft.isLoading}
-        onPress={draft.acceptsInstructions && isOnline ? () => setIsSheetOpen(true) : startDraft}
+      <Banner
+        tone="suggestion"
+        icon="message-text-outline"
+        title={t(draft.instructions ? 'drafting.changeInstructions' : 'drafting.addInstructions')}
+        message={draft.instructions}
+        onPress={() => setIsSheetOpen(true)}
       />
       <Sheet
         isOpen={isSheetOpen}
