@@ -217,3 +217,11 @@ test.each([
 
   expect(navigationRef.getCurrentRoute().name).toBe(expectedRoute);
 });
+
+test('shows an area under a re-entry restriction', async () => {
+  server.applicationRecords.addRestriction({ areaName: 'Fairway 7' });
+
+  await renderApp({ role: 'manager' });
+
+  expect(await screen.findByText(/Fairway 7.*10:35/)).toBeVisible();
+});

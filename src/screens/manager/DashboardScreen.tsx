@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { RestrictionBanner } from '../../components/applications/RestrictionBanner';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { SetupChecklistCard } from '../../components/course/SetupChecklistCard';
@@ -16,6 +17,7 @@ import { StaleWeatherBanner } from '../../components/weather/StaleWeatherBanner'
 import { useFormat } from '../../hooks/common/useFormat';
 import { useToday } from '../../hooks/common/useNow';
 import { useDashboard } from '../../hooks/dashboard/useDashboard';
+import { useRefetchActiveQueries } from '../../hooks/sync/useRefetchActiveQueries';
 import { useWeatherText } from '../../hooks/weather/useWeatherText';
 import { joinDetails } from '../../utils/lists';
 import { findWeatherDay } from '../../utils/weather/weather';
@@ -27,6 +29,7 @@ export function DashboardScreen() {
   const today = useToday();
   const query = useDashboard();
   const dashboard = query.data;
+  const refetch = useRefetchActiveQueries();
 
   return (
     <GradientScreen
@@ -37,9 +40,10 @@ export function DashboardScreen() {
       )}
       headerAction={<NotificationBell />}
       headerContent={dashboard && <HeaderForecast days={dashboard.weather.days} />}
-      query={query}
+      query={{ ...query, refetch }}
     >
       <SetupChecklistCard />
+      <RestrictionBanner />
       <QueryBoundary query={query}>
         {dashboard && (
           <>
