@@ -27,6 +27,11 @@ async function addToPlan() {
   return server.plans.listTasks(TODAY);
 }
 
+function addGreensMowers() {
+  server.machines.addMachine({ id: 'first', name: 'Triplex 1', category: 'greensMower' });
+  server.machines.addMachine({ id: 'second', name: 'Triplex 2', category: 'greensMower' });
+}
+
 beforeEach(() => {
   server.taskTemplates.addTemplate({
     durationMin: 150,
@@ -53,8 +58,7 @@ test('saves a free-text type', async () => {
 });
 
 test('creates one task for each person, each on their own machine', async () => {
-  server.machines.addMachine({ id: 'first', name: 'Triplex 1', category: 'greensMower' });
-  server.machines.addMachine({ id: 'second', name: 'Triplex 2', category: 'greensMower' });
+  addGreensMowers();
   await startTask();
 
   await togglePeople('Tom Olsen', server.accounts.crew.name);
@@ -63,6 +67,26 @@ test('creates one task for each person, each on their own machine', async () => 
     { assigneeId: 'tom', machineId: 'first' },
     { assigneeId: server.accounts.crew.id, machineId: 'second' },
   ]);
+});
+
+test("keeps a person's machine when someone else is deselected", async () => {
+  addGreensMowers();
+  await startTask();
+  await togglePeople('Tom Olsen', server.accounts.crew.name);
+
+  await togglePeople('Tom Olsen');
+
+  expect(await addToPlan()).toMatchObject([{ machineId: 'second' }]);
+});
+
+test('keeps a machine that was chosen before the person', async () => {
+  addGreensMowers();
+  await startTask();
+  await chooseOption('Machine', 'Triplex 2');
+
+  await togglePeople('Tom Olsen');
+
+  expect(await addToPlan()).toMatchObject([{ machineId: 'second' }]);
 });
 
 test("starts a new task when the person's last one ends", async () => {

@@ -39,18 +39,23 @@ export function buildBlankTask(
   });
 }
 
-/** Gives each assignee from firstIndex on a free machine of the template's category. */
+/** Each task without an entry in keptMachineIds gets a free machine of the template's category. */
 function selectMachines(
   values: TaskFormValues,
-  firstIndex: number,
+  keptMachineIds: (string | null | undefined)[],
   context: TaskFormContext,
 ): TaskFormValues {
   const { plan, data } = context;
   const category = findSelectedTemplate(values, context)?.machineCategory;
-  const day = { date: plan.date, tasks: [...removeRecord(plan.tasks, context.task.id)] };
-  const machineIds = buildFormTasks(values, context).map((task, index) => {
-    const freeMachineId = category ? findFreeMachineId(category, task, day, data) : null;
-    const machineId = index < firstIndex ? task.machineId : freeMachineId;
+  const initialMachineIds = Array.from(
+    { length: Math.max(values.assigneeIds.length, 1) },
+    (_, index) => keptMachineIds[index] ?? null,
+  );
+  const tasks = buildFormTasks({ ...values, machineIds: initialMachineIds }, context);
+  const day = { date: plan.date, tasks: [...removeRecord(plan.tasks, context.task.id), ...tasks] };
+  const machineIds = tasks.map((task, index) => {
+    if (keptMachineIds[index] !== undefined || !category) return task.machineId;
+    const machineId = findFreeMachineId(category, task, day, data);
     day.tasks.push({ ...task, machineId });
     return machineId;
   });
@@ -101,7 +106,22 @@ export function applyTemplate(
     durationMin: template.durationMin,
     cutHeight: formatCutHeightInput(template.cutHeightMm, context.format),
   };
-  return selectMachines(applyLastCut(templateValues, context), 0, context);
+  return selectMachines(applyLastCut(templateValues, context), [], context);
+}
+
+/** A person who stays keeps their machine, and a new one takes that of a person who left. */
+function listKeptMachineIds(
+  values: TaskFormValues,
+  assigneeIds: string[],
+): (string | null | undefined)[] {
+  if (assigneeIds.length === 0) return values.machineIds;
+  const releasedIds = values.machineIds.filter(
+    (_, index) => !assigneeIds.some((id) => id === values.assigneeIds[index]),
+  );
+  return assigneeIds.map((id) => {
+    const index = values.assigneeIds.indexOf(id);
+    return index >= 0 ? values.machineIds[index] : releasedIds.shift();
+  });
 }
 
 export function applyAssignees(
@@ -113,13 +133,15 @@ export function applyAssignees(
   // The task, with its progress, stays with its current assignee for as long as they are selected.
   const currentIds = selectedIds.filter((id) => id === task.assigneeId);
   const assigneeIds = [...new Set([...currentIds, ...selectedIds])];
-  const machineIds = Array.from(
-    { length: Math.max(assigneeIds.length, 1) },
-    (_, index) => values.machineIds[index] ?? null,
-  );
+
   const hasDefaultStart =
     !task.type && values.start === findNextStart(values.assigneeIds[0], plan, data);
   const start = hasDefaultStart ? findNextStart(assigneeIds[0], plan, data) : values.start;
-  const firstIndex = start === values.start ? values.machineIds.length : 0;
-  return selectMachines({ ...values, assigneeIds, machineIds, start }, firstIndex, context);
+  // A machine that the user chose stays; a default one may not be free at the new start.
+  const hasDefaultMachines = selectMachines(values, [], context).machineIds.every(
+    (id, index) => id === values.machineIds[index],
+  );
+  const keptMachineIds =
+    start !== values.start && hasDefaultMachines ? [] : listKeptMachineIds(values, assigneeIds);
+  return selectMachines({ ...values, assigneeIds, start }, keptMachineIds, context);
 }
