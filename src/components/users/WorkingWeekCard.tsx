@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useWeekdayOptions } from '../../hooks/users/useWeekdayOptions';
 import { radii, spacing } from '../../theme/metrics';
 import type { UserRead } from '../../types/api';
-import { calculateWeeklyMinutes, formatWorkingHours } from '../../utils/users/users';
+import { formatWorkingHours, getShiftMinutes } from '../../utils/users/users';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -38,7 +38,7 @@ export function WorkingWeekCard({ user }: { user: UserRead }) {
         <AppText variant="header">{formatWorkingHours(user, formatter)}</AppText>
         <AppText variant="secondary">
           {t('people.weeklyHours', {
-            duration: formatter.formatDuration(calculateWeeklyMinutes(user)),
+            duration: formatter.formatDuration(workingDays.length * getShiftMinutes(user)),
           })}
         </AppText>
       </Row>

@@ -15,3 +15,9 @@ export function sortAbsences(absences: AbsenceRead[], today: string): AbsenceRea
   const isPast = (absence: AbsenceRead): boolean => getAbsencePeriod(absence, today) === 'past';
   return [...sorted.filter((absence) => !isPast(absence)), ...sorted.filter(isPast).reverse()];
 }
+
+export function isUserAbsent(absences: AbsenceRead[], userId: string, date: string): boolean {
+  return absences.some(
+    (absence) => absence.userId === userId && getAbsencePeriod(absence, date) === 'current',
+  );
+}

@@ -1,5 +1,6 @@
 import { TODAY, TOMORROW, YESTERDAY } from '../../../dev/testing/clock';
 import { buildPlannedTask, buildPlanningData } from '../../../dev/testing/planningData';
+import { localizeHour } from '../weather/weatherHours';
 import { indexWarnings } from './daySchedule';
 
 const SPRAYER = { id: 'sprayer', category: 'sprayer', active: true };
@@ -31,7 +32,8 @@ test.each([
   ['2027-06-15T06:00:00Z', undefined],
   ['2027-06-16T10:00:00Z', undefined],
 ])('wind at %s gives a spray at 06:00 course time %p', (time, expected) => {
-  const data = { machines: [SPRAYER], weatherHours: [{ time, windKph: 30 }] };
+  const hour = localizeHour({ time, windKph: 30 }, 'America/New_York');
+  const data = { machines: [SPRAYER], weatherHours: [hour] };
 
   expect(getWarnings(TODAY, { machineId: 'sprayer' }, data)).toEqual(expected);
 });

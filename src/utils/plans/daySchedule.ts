@@ -9,20 +9,18 @@ import type {
   TaskRead,
   TaskTemplateRead,
   UserRead,
-  WeatherHourRead,
 } from '../../types/api';
 import {
-  addLocalDays,
-  combineLocalTime,
   countDaysBetween,
   getLocalDate,
   getLocalTime,
   getMinuteOfDay,
   MINUTES_PER_DAY,
-  MINUTES_PER_HOUR,
 } from '../dates';
 import { findTaskTemplate } from '../tasks/tasks';
-import { getAbsencePeriod } from './absences';
+import { getShiftMinutes } from '../users/users';
+import type { LocalWeatherHour } from '../weather/weatherHours';
+import { isUserAbsent } from './absences';
 import {
   listTaskWarnings,
   type DayConditions,
@@ -41,7 +39,7 @@ export interface PlanningData {
   templates: TaskTemplateRead[];
   absences: AbsenceRead[];
   restrictions: RestrictionRead[];
-  weatherHours: WeatherHourRead[];
+  weatherHours: LocalWeatherHour[];
 }
 
 export type DayTasks = Pick<PlanRead, 'date' | 'tasks'>;
@@ -59,18 +57,12 @@ export function getTaskNames(
   };
 }
 
-export function getShiftMinutes(user: UserRead): number {
-  return getMinuteOfDay(user.shiftEnd) - getMinuteOfDay(user.shiftStart);
-}
-
 function buildWorker(user: UserRead, date: string, absences: AbsenceRead[]): Worker {
   return {
     workingDays: user.workingDays,
     shiftMinutes: getShiftMinutes(user),
     active: user.active,
-    isAbsent: absences.some(
-      (absence) => absence.userId === user.id && getAbsencePeriod(absence, date) === 'current',
-    ),
+    isAbsent: isUserAbsent(absences, user.id, date),
     hasCertificate: Boolean(user.sprayCertNo),
     certificateExpiry: user.sprayCertExpiry,
   };
@@ -94,15 +86,8 @@ function indexRestrictionEnds(date: string, data: PlanningData): Record<string, 
 }
 
 function indexWindSpeeds(date: string, data: PlanningData): Record<number, number> {
-  const startMs = Date.parse(combineLocalTime(date, '00:00', data.timezone));
-  const endMs = Date.parse(combineLocalTime(addLocalDays(date, 1), '00:00', data.timezone));
-  const windKphByHour: Record<number, number> = {};
-  for (const { time, windKph } of data.weatherHours) {
-    if (windKph === null || Date.parse(time) < startMs || Date.parse(time) >= endMs) continue;
-    const minuteOfDay = getMinuteOfDay(getLocalTime(time, data.timezone));
-    windKphByHour[Math.floor(minuteOfDay / MINUTES_PER_HOUR)] = windKph;
-  }
-  return windKphByHour;
+  const hours = data.weatherHours.filter((hour) => hour.date === date);
+  return Object.fromEntries(hours.map(({ hourOfDay, windKph }) => [hourOfDay, windKph ?? 0]));
 }
 
 export function buildDayConditions(date: string, data: PlanningData): DayConditions {

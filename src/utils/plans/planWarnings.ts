@@ -5,8 +5,7 @@
 
 import { getIsoWeekday, MINUTES_PER_HOUR } from '../dates';
 import { sumValues } from '../numbers';
-
-const DEFAULT_SPRAY_WIND_LIMIT_KPH = 20;
+import { MAX_SPRAY_WIND_KPH } from '../weather/weatherHours';
 
 export type Unavailability = 'assigneeInactive' | 'assigneeAbsent' | 'assigneeDayOff';
 
@@ -122,7 +121,7 @@ function isAreaRestricted(task: ScheduledTask, conditions: DayConditions): boole
 }
 
 function exceedsWindLimit(task: ScheduledTask, conditions: DayConditions): boolean {
-  const limitKph = task.maxWindKph ?? (task.isSpraying ? DEFAULT_SPRAY_WIND_LIMIT_KPH : null);
+  const limitKph = task.maxWindKph ?? (task.isSpraying ? MAX_SPRAY_WIND_KPH : null);
   if (limitKph === null) return false;
   const endHour = Math.ceil(getEndMinute(task) / MINUTES_PER_HOUR);
   for (let hour = Math.floor(task.startMinute / MINUTES_PER_HOUR); hour < endHour; hour++) {

@@ -2,12 +2,8 @@ import type { TaskRead, UserRead } from '../../types/api';
 import { groupItems } from '../lists';
 import { sumValues } from '../numbers';
 import { sortByName } from '../search';
-import {
-  buildDayConditions,
-  getShiftMinutes,
-  type DayTasks,
-  type PlanningData,
-} from './daySchedule';
+import { getShiftMinutes } from '../users/users';
+import { buildDayConditions, type DayTasks, type PlanningData } from './daySchedule';
 import { findUnavailability, type Unavailability } from './planWarnings';
 
 /** One user's part of a day. */

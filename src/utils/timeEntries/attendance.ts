@@ -1,6 +1,6 @@
 import type { AbsenceRead, TimeEntryRead, UserRead } from '../../types/api';
 import { getIsoWeekday } from '../dates';
-import { getAbsencePeriod } from '../plans/absences';
+import { isUserAbsent } from '../plans/absences';
 import { sortByName } from '../search';
 
 interface AttendanceRecords {
@@ -33,16 +33,13 @@ export function summarizeAttendance({
   openEntries,
   dayEntries,
 }: AttendanceRecords): CrewAttendance {
-  const absentIds = absences
-    .filter((absence) => getAbsencePeriod(absence, date) === 'current')
-    .map(({ userId }) => userId);
   const scheduledUsers = users.filter(
     ({ id, active, invitationPending, role, workingDays }) =>
       active &&
       !invitationPending &&
       role === 'crew' &&
       workingDays.includes(getIsoWeekday(date)) &&
-      !absentIds.includes(id),
+      !isUserAbsent(absences, id, date),
   );
   const presentIds = openEntries.map(({ userId }) => userId);
   const arrivedIds = new Set([...presentIds, ...dayEntries.map(({ userId }) => userId)]);

@@ -42,8 +42,8 @@ export function formatWorkingHours(user: UserRead, { formatLocalTime }: DateForm
   return `${formatLocalTime(user.shiftStart)} – ${formatLocalTime(user.shiftEnd)}`;
 }
 
-export function calculateWeeklyMinutes({ workingDays, shiftStart, shiftEnd }: UserRead): number {
-  return workingDays.length * (getMinuteOfDay(shiftEnd) - getMinuteOfDay(shiftStart));
+export function getShiftMinutes({ shiftStart, shiftEnd }: UserRead): number {
+  return getMinuteOfDay(shiftEnd) - getMinuteOfDay(shiftStart);
 }
 
 /** Orders the matches by descending role and then by name, with deactivated users last. */

@@ -1,7 +1,7 @@
 import type { WeatherHourRead } from '../../types/api';
 import { getLocalDate, getLocalTime, MS_PER_HOUR } from '../dates';
 
-/** The server's limits for an hour's sprayRating, repeated here for labels only. */
+/** The server's limits for an hour's sprayRating, repeated here for labels and plan warnings. */
 export const GOOD_SPRAY_WIND_KPH = 12;
 export const MAX_SPRAY_WIND_KPH = 20;
 
