@@ -3,7 +3,6 @@
 import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { resolve } from 'node:path';
-import concurrently from 'concurrently';
 
 const MIN_NODE_MAJOR_VERSION = 22;
 const API_PORT = process.env.API_PORT ?? '8000';
@@ -25,7 +24,11 @@ function findNetworkAddress(): string | undefined {
   return addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address;
 }
 
-function startProcesses(isLoopbackOnly: boolean): Promise<unknown> {
+async function startProcesses(isLoopbackOnly: boolean): Promise<unknown> {
+  // concurrently is an ES module, and this file runs as CommonJS.
+  const { concurrently } = await import('concurrently');
+  // The project uses no Expo account, so starting needs no internet.
+  process.env.EXPO_OFFLINE ??= '1';
   const apiHost = (!isLoopbackOnly && findNetworkAddress()) || '127.0.0.1';
   const courseFile = process.env.COURSE_FILE;
   console.info(`Preview: http://localhost:${PREVIEW_PORT} (logins are in dev/accounts.json)`);
