@@ -20,7 +20,11 @@ export const MS_PER_DAY = HOURS_PER_DAY * MS_PER_HOUR;
 /** An ISO timestamp, epoch milliseconds or a Date. */
 export type Instant = string | number | Date;
 
+const MAX_CACHED_CLOCK_COUNT = 10_000;
+
 const formatsByTimezone = new Map<string, Intl.DateTimeFormat>();
+// Most renders convert the current minute, and on Hermes each Intl call goes to the platform.
+const clockMsByZoneMinute = new Map<string, number>();
 
 function getZoneFormat(timezone: string): Intl.DateTimeFormat {
   const format =
@@ -38,15 +42,22 @@ function getZoneFormat(timezone: string): Intl.DateTimeFormat {
   return format;
 }
 
-/**
- * Returns a Date whose fields are what clocks in timezone show at instant, to the minute.
- * It reads Intl directly, because @date-fns/tz needs its own timezone database on Hermes.
- */
-export function convertToZone(instant: Instant, timezone: string): Date {
-  const digits = getZoneFormat(timezone).format(new Date(instant)).match(/\d+/g) ?? [];
+/** It reads Intl directly, because @date-fns/tz needs its own timezone database on Hermes. */
+function readClockMs(date: Date, timezone: string): number {
+  const digits = getZoneFormat(timezone).format(date).match(/\d+/g) ?? [];
   const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = digits.map(Number);
   // Some engines write midnight as 24:00.
-  return new UTCDate(year, month - 1, day, hour % HOURS_PER_DAY, minute);
+  return Date.UTC(year, month - 1, day, hour % HOURS_PER_DAY, minute);
+}
+
+/** Returns a Date whose fields are what clocks in timezone show at instant, to the minute. */
+export function convertToZone(instant: Instant, timezone: string): Date {
+  const date = new Date(instant);
+  const key = `${timezone} ${Math.floor(date.getTime() / MS_PER_MINUTE)}`;
+  const clockMs = clockMsByZoneMinute.get(key) ?? readClockMs(date, timezone);
+  if (clockMsByZoneMinute.size >= MAX_CACHED_CLOCK_COUNT) clockMsByZoneMinute.clear();
+  clockMsByZoneMinute.set(key, clockMs);
+  return new UTCDate(clockMs);
 }
 
 /** Returns a Date whose calendar fields are those of localDate. */

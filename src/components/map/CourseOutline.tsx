@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -37,7 +37,12 @@ interface CourseOutlineProps {
  * A still drawing of the course, centred on the pin or else on the highlighted area.
  * It works offline, and renders nothing for a course without shapes.
  */
-export function CourseOutline({ areaId, pin, isWholeCourse, height = 200 }: CourseOutlineProps) {
+export const CourseOutline = memo(function CourseOutline({
+  areaId,
+  pin,
+  isWholeCourse,
+  height = 200,
+}: CourseOutlineProps) {
   const { t } = useTranslation();
   const courseMap = useCourseMap();
   const area = useArea(areaId);
@@ -52,6 +57,8 @@ export function CourseOutline({ areaId, pin, isWholeCourse, height = 200 }: Cour
       shapeBounds: areaBounds ? expandBounds(areaBounds, SURROUNDINGS_M) : courseMap.bounds,
     };
   }, [area, courseMap]);
+  // A course has hundreds of shapes, so the screen appears first and they follow.
+  const drawnPolygons = useDeferredValue(polygons, []);
   if (!shapeBounds || polygons.length === 0) return null;
 
   const bounds = pin ? getBoundsAround(pin, SURROUNDINGS_M) : shapeBounds;
@@ -71,7 +78,7 @@ export function CourseOutline({ areaId, pin, isWholeCourse, height = 200 }: Cour
       onLayout={onLayout}
       style={[styles.outline, { height }]}
     >
-      <OutlineShapes polygons={polygons} projection={projection} />
+      <OutlineShapes polygons={drawnPolygons} projection={projection} />
       {pin && (
         <View style={getMarkerPlacement('pin', projection.convertToPixels(pin))}>
           <MarkerSymbol shape="pin" tone={pin.tone} icon={pin.icon} isSelected />
@@ -79,7 +86,7 @@ export function CourseOutline({ areaId, pin, isWholeCourse, height = 200 }: Cour
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   outline: { overflow: 'hidden' },

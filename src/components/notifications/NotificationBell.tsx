@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +12,7 @@ import { IconButton } from '../common/IconButton';
 const MAX_SHOWN_COUNT = 9;
 
 /** The headerAction of a GradientScreen. It opens the inbox and shows the unread count. */
-export function NotificationBell() {
+export const NotificationBell = memo(function NotificationBell() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -33,7 +34,7 @@ export function NotificationBell() {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   count: {

@@ -1,16 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
 
-import type { TaskRead } from '../../types/api';
-import { indexWarnings, type PlanningData } from '../../utils/plans/daySchedule';
+import type { DayWorkloads } from '../../hooks/plans/useDayWorkloads';
+import type { PlanningData } from '../../utils/plans/daySchedule';
 import type { EditablePlan } from '../../utils/plans/stagedUpdates';
-import {
-  listUnassignedTasks,
-  listWorkloads,
-  sumAvailableMinutes,
-} from '../../utils/plans/workload';
+import { listUnassignedTasks, sumAvailableMinutes } from '../../utils/plans/workload';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 import { ListRow } from '../common/ListRow';
@@ -19,41 +13,27 @@ import { Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
 import { TextLink } from '../common/TextLink';
 import { CarryOverBanner } from './CarryOverBanner';
-import { CrewWithoutTasks } from './CrewWithoutTasks';
 import { DaySummaryCard } from './DaySummaryCard';
 import { EmptyPlan } from './EmptyPlan';
 import type { PlanSheetName } from './PlanMenu';
 import { PlanTaskRow } from './PlanTaskRow';
-import { WorkloadCard } from './WorkloadCard';
 
-interface DayPlanViewProps {
+interface DayOverviewProps {
   plan: EditablePlan;
+  day: DayWorkloads;
   data: PlanningData;
   onOpenSheet: (name: PlanSheetName) => void;
 }
 
-/** A day's summary and its tasks, grouped by person. */
-export function DayPlanView({ plan, data, onOpenSheet }: DayPlanViewProps) {
+/** What precedes a day's workloads: its unassigned tasks, its summary and the filter. */
+export function DayOverview({ plan, day, data, onOpenSheet }: DayOverviewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isFilterOn, setIsFilterOn] = useState(false);
-  const warningsByTaskId = useMemo(() => indexWarnings(plan, data), [plan, data]);
-  const workloads = useMemo(() => listWorkloads(plan, data), [plan, data]);
+  const { workloads, warningsByTaskId, canFilter, isFilterOn, toggleFilter } = day;
   const unassignedTasks = listUnassignedTasks(plan);
-  const busyWorkloads = workloads.filter(({ tasks }) => tasks.length > 0);
-  const flaggedWorkloads = workloads.filter(({ tasks }) =>
-    tasks.some((task) => task.status === 'blocked' || warningsByTaskId.has(task.id)),
-  );
-  const canFilter = flaggedWorkloads.length > 0 && flaggedWorkloads.length < busyWorkloads.length;
-  const visibleWorkloads = canFilter && isFilterOn ? flaggedWorkloads : busyWorkloads;
 
-  function addTask(assigneeId?: string): void {
-    navigation.navigate('TaskForm', { date: plan.date, assigneeId });
-  }
-
-  function renderTask(task: TaskRead) {
-    const warnings = warningsByTaskId.get(task.id);
-    return <PlanTaskRow key={task.id} plan={plan} task={task} warnings={warnings} data={data} />;
+  function addTask(): void {
+    navigation.navigate('TaskForm', { date: plan.date });
   }
 
   return (
@@ -67,7 +47,15 @@ export function DayPlanView({ plan, data, onOpenSheet }: DayPlanViewProps) {
             title={t('plans.unassigned')}
             subtitle={t('plans.unassignedHint')}
           />
-          {unassignedTasks.map(renderTask)}
+          {unassignedTasks.map((task) => (
+            <PlanTaskRow
+              key={task.id}
+              plan={plan}
+              task={task}
+              warnings={warningsByTaskId.get(task.id)}
+              data={data}
+            />
+          ))}
         </RowGroup>
       )}
       <DaySummaryCard
@@ -86,7 +74,7 @@ export function DayPlanView({ plan, data, onOpenSheet }: DayPlanViewProps) {
               icon="filter-variant"
               label={t('plans.flaggedFilter')}
               isSelected={isFilterOn}
-              onPress={() => setIsFilterOn(!isFilterOn)}
+              onPress={toggleFilter}
             />
           ) : (
             <AppText role="heading" variant="cardTitle">
@@ -96,14 +84,6 @@ export function DayPlanView({ plan, data, onOpenSheet }: DayPlanViewProps) {
           <TextLink label={t('plans.addTask')} onPress={addTask} />
         </Row>
       )}
-      {visibleWorkloads.map((workload) => (
-        <Animated.View key={workload.user.id} entering={FadeIn} layout={LinearTransition}>
-          <WorkloadCard workload={workload} onAddTask={() => addTask(workload.user.id)}>
-            {workload.tasks.map(renderTask)}
-          </WorkloadCard>
-        </Animated.View>
-      ))}
-      <CrewWithoutTasks date={plan.date} workloads={workloads} />
     </>
   );
 }

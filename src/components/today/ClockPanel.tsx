@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeInDown, LayoutAnimationConfig } from 'react-native-reanimated';
@@ -82,7 +83,7 @@ function LocationExplanation() {
 }
 
 /** One large button before the day's first shift, and that shift's status from then on. */
-export function ClockPanel() {
+export const ClockPanel = memo(function ClockPanel() {
   const { t } = useTranslation();
   const { openEntry, closedEntry } = useCurrentShift();
   const { isLocating, toggleClock } = useClock();
@@ -117,7 +118,7 @@ export function ClockPanel() {
       )}
     </LayoutAnimationConfig>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: 14 },

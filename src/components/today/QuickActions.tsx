@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionTile } from '../common/ActionTile';
 import { Row } from '../common/Row';
 
-export function QuickActions() {
+export const QuickActions = memo(function QuickActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -29,4 +30,4 @@ export function QuickActions() {
       />
     </Row>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
@@ -6,6 +7,7 @@ import { useIsManager } from '../../context/AccountContext';
 import { useToday } from '../../hooks/common/useNow';
 import type { OwnDay } from '../../hooks/tasks/useOwnDay';
 import { useTaskProgress } from '../../hooks/tasks/useTaskProgress';
+import type { TaskRead } from '../../types/api';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';
@@ -32,10 +34,29 @@ function UnpublishedDay({ date }: { date: string }) {
   );
 }
 
+interface TaskListItemProps {
+  task: TaskRead;
+  date: string;
+  isFuture: boolean;
+}
+
+const TaskListItem = memo(function TaskListItem({ task, date, isFuture }: TaskListItemProps) {
+  const { advanceTask } = useTaskProgress();
+  return (
+    <Animated.View layout={LinearTransition}>
+      <SwipeToFinish
+        isEnabled={!isFuture && task.status !== 'done'}
+        onFinish={() => advanceTask(task, 'done')}
+      >
+        <TaskCard task={task} date={date} />
+      </SwipeToFinish>
+    </Animated.View>
+  );
+});
+
 export function TaskList({ day: { date, isPublished, tasks } }: { day: OwnDay }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { advanceTask } = useTaskProgress();
   if (!isPublished) return <UnpublishedDay date={date} />;
   if (tasks.length === 0) {
     return (
@@ -69,14 +90,7 @@ export function TaskList({ day: { date, isPublished, tasks } }: { day: OwnDay })
         />
       )}
       {tasks.map((task) => (
-        <Animated.View key={task.id} layout={LinearTransition}>
-          <SwipeToFinish
-            isEnabled={!isFuture && task.status !== 'done'}
-            onFinish={() => advanceTask(task, 'done')}
-          >
-            <TaskCard task={task} date={date} />
-          </SwipeToFinish>
-        </Animated.View>
+        <TaskListItem key={task.id} task={task} date={date} isFuture={isFuture} />
       ))}
       {!isFuture && doneCount < taskCount && (
         <AppText variant="caption" isCentered>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,7 +15,7 @@ import { Touchable } from '../common/Touchable';
 import { WeatherIcon } from './WeatherIcon';
 
 /** One line for a gradient header, which opens the hourly forecast. Empty without weather. */
-export function CurrentConditions() {
+export const CurrentConditions = memo(function CurrentConditions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTemperature, formatWind } = useWeatherText();
@@ -42,7 +43,7 @@ export function CurrentConditions() {
       <Icon name="chevron-right" size={18} color="onHeaderSecondary" />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: {

@@ -1,16 +1,19 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ScrollViewInstance } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { CachedDataBanner } from '../../components/common/CachedDataBanner';
 import { IconButton } from '../../components/common/IconButton';
+import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { Row } from '../../components/common/Row';
 import { DraftReview } from '../../components/drafting/DraftReview';
-import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { Screen } from '../../components/layout/Screen';
 import { CarryOverSheet } from '../../components/plans/CarryOverSheet';
 import { CopySheet } from '../../components/plans/CopySheet';
-import { DayPlanView } from '../../components/plans/DayPlanView';
+import { DayOverview } from '../../components/plans/DayOverview';
 import { DayStrip } from '../../components/plans/DayStrip';
 import { DelaySheet } from '../../components/plans/DelaySheet';
 import { PlanActionButtons } from '../../components/plans/PlanActionButtons';
@@ -19,10 +22,12 @@ import { ScopeToggle } from '../../components/plans/ScopeToggle';
 import { StagedChangesBanners } from '../../components/plans/StagedChangesBanners';
 import { WeekNavigator } from '../../components/plans/WeekNavigator';
 import { WeekPlanView } from '../../components/plans/WeekPlanView';
+import { WorkloadList } from '../../components/plans/WorkloadList';
 import { useCourse } from '../../context/AccountContext';
 import { useIsNarrowScreen } from '../../hooks/common/useIsNarrowScreen';
 import { useToday } from '../../hooks/common/useNow';
 import { useDraft } from '../../hooks/drafting/useDraft';
+import { useDayWorkloads } from '../../hooks/plans/useDayWorkloads';
 import { useEditablePlan, useEditablePlans } from '../../hooks/plans/useEditablePlans';
 import { usePlanningData } from '../../hooks/plans/usePlanningData';
 import { combineQueryStates } from '../../hooks/sync/queryState';
@@ -31,6 +36,7 @@ import { spacing } from '../../theme/metrics';
 import { getWeekStart } from '../../utils/dates';
 import { joinDetails } from '../../utils/lists';
 import type { PlanRange } from '../../utils/plans/stagedUpdates';
+import type { Workload } from '../../utils/plans/workload';
 
 /** How often today's task statuses are refreshed while the editor is in front. */
 const LIVE_STATUS_INTERVAL_MS = 15_000;
@@ -41,7 +47,7 @@ export function PlanEditorScreen({ navigation, route }: BottomTabScreenProps<Tab
   const { date = today, scope = 'day' } = route.params ?? {};
   const weekStart = getWeekStart(date, useCourse().firstDayOfWeek);
   const isNarrow = useIsNarrowScreen();
-  const scrollRef = useRef<ScrollViewInstance>(null);
+  const listRef = useRef<FlashListRef<Workload>>(null);
   const [openSheet, setOpenSheet] = useState<PlanSheetName | null>(null);
 
   const isLive = useIsFocused() && date === today;
@@ -56,6 +62,7 @@ export function PlanEditorScreen({ navigation, route }: BottomTabScreenProps<Tab
       ? { scope, startDate: date, plans: [plan] }
       : { scope, startDate: weekStart, plans: week.data };
   const draft = useDraft(range);
+  const day = useDayWorkloads(plan, data);
 
   const taskCount = range.plans.flatMap(({ tasks }) => tasks).length;
   const subtitle = joinDetails(
@@ -64,19 +71,41 @@ export function PlanEditorScreen({ navigation, route }: BottomTabScreenProps<Tab
   );
   const closeSheet = (): void => setOpenSheet(null);
   const selectDate = (selectedDate: string): void => navigation.setParams({ date: selectedDate });
-  const scrollToTop = (): void => scrollRef.current?.scrollTo({ y: 0 });
+  const scrollToTop = (): void => listRef.current?.scrollToTop({ animated: true });
 
   function openDay(selectedDate: string): void {
     navigation.setParams({ date: selectedDate, scope: 'day' });
     scrollToTop();
   }
 
+  const listHeader = (
+    <>
+      <WeekNavigator date={date} onChange={selectDate} />
+      {scope === 'day' && (
+        <DayStrip plans={week.data} isLoaded={isReady} selectedDate={date} onSelect={selectDate} />
+      )}
+      <CachedDataBanner query={query} />
+      <QueryBoundary query={query}>
+        <StagedChangesBanners openDate={scope === 'day' ? date : null} onOpenDay={openDay} />
+        <DraftReview draft={draft} scope={scope} data={data} />
+        {scope === 'day' ? (
+          <DayOverview plan={plan} day={day} data={data} onOpenSheet={setOpenSheet} />
+        ) : (
+          <WeekPlanView
+            plans={week.data}
+            data={data}
+            onOpenDay={openDay}
+            onCopy={() => setOpenSheet('copy')}
+          />
+        )}
+      </QueryBoundary>
+    </>
+  );
+
   return (
-    <ScrollScreen
+    <Screen
       title={t('tabs.plan')}
       subtitle={isReady ? subtitle : undefined}
-      query={query}
-      scrollRef={scrollRef}
       headerAction={
         <Row gap={0} style={styles.headerActions}>
           <ScopeToggle
@@ -91,19 +120,6 @@ export function PlanEditorScreen({ navigation, route }: BottomTabScreenProps<Tab
           />
         </Row>
       }
-      controls={
-        <>
-          <WeekNavigator date={date} onChange={selectDate} />
-          {scope === 'day' && (
-            <DayStrip
-              plans={week.data}
-              isLoaded={isReady}
-              selectedDate={date}
-              onSelect={selectDate}
-            />
-          )}
-        </>
-      }
       actions={
         isReady && (
           <PlanActionButtons
@@ -116,18 +132,14 @@ export function PlanEditorScreen({ navigation, route }: BottomTabScreenProps<Tab
         )
       }
     >
-      <StagedChangesBanners openDate={scope === 'day' ? date : null} onOpenDay={openDay} />
-      <DraftReview draft={draft} scope={scope} data={data} />
-      {scope === 'day' ? (
-        <DayPlanView key={date} plan={plan} data={data} onOpenSheet={setOpenSheet} />
-      ) : (
-        <WeekPlanView
-          plans={week.data}
-          data={data}
-          onOpenDay={openDay}
-          onCopy={() => setOpenSheet('copy')}
-        />
-      )}
+      <WorkloadList
+        ref={listRef}
+        query={query}
+        header={listHeader}
+        day={isReady && scope === 'day' ? day : null}
+        plan={plan}
+        data={data}
+      />
       <PlanMenu
         isOpen={openSheet === 'menu'}
         scope={scope}
@@ -143,7 +155,7 @@ export function PlanEditorScreen({ navigation, route }: BottomTabScreenProps<Tab
         onClose={closeSheet}
       />
       <DelaySheet isOpen={openSheet === 'delay'} plan={plan} onClose={closeSheet} />
-    </ScrollScreen>
+    </Screen>
   );
 }
 
