@@ -27,7 +27,7 @@ export async function prepareCourse(baseUrl: string, sessionToken: string): Prom
   });
   const machine = await admin.sendRequest('POST /machines', { body: { name } });
   const product = await admin.sendRequest('POST /products', {
-    body: { name, unit: 'L', maxRatePerHa: 10 },
+    body: { name, unit: 'L', maxRatePerHa: 10, reEntryHours: 0 },
   });
   return { admin, areaId: area.id, machineId: machine.id, productId: product.id };
 }

@@ -17,8 +17,8 @@ const PRODUCTS = [
     activeIngredient: 'Azoxystrobin',
     resistanceGroups: ['11'],
   },
-  { name: 'Greens regulator', category: 'growthRegulator', maxRatePerHa: 0.8 },
-  { name: 'Wetting agent', category: 'wettingAgent', maxRatePerHa: 20 },
+  { name: 'Greens regulator', category: 'growthRegulator', maxRatePerHa: 0.8, reEntryHours: 0 },
+  { name: 'Wetting agent', category: 'wettingAgent', maxRatePerHa: 20, reEntryHours: 0 },
 ];
 
 function buildGreen(holeNumber: number) {

@@ -132,8 +132,10 @@ OPERATIONS = {
     ),
     "DELETE /machines/{id}/services/{service_id}": Operation("manager", "$machine_id $service_id"),
     "GET /products": Operation("crew"),
-    "POST /products": Operation("admin", body={"name": "Iron", "unit": "L", "maxRatePerHa": 5}),
-    "POST /products/import": Operation("admin", file=b"Name,Max rate,Unit\nIron,5,L/ha"),
+    "POST /products": Operation(
+        "admin", body={"name": "Iron", "unit": "L", "maxRatePerHa": 5, "reEntryHours": 0}
+    ),
+    "POST /products/import": Operation("admin", file=b"Name,Max rate,Unit,REI\nIron,5,L/ha,0"),
     "PATCH /products/{id}": Operation("admin", "$product_id", {"name": "Iron"}),
     "POST /media": Operation("crew", body={}, file=build_photo()),
     "GET /media/{key}": Operation("crew", "$media_id"),

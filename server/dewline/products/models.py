@@ -33,7 +33,7 @@ class Product(CourseRecord):
     max_rate_per_ha: Mapped[float]  # in unit per hectare
     # The unit in which the maximum was entered and is displayed. Null means the course's default.
     label_rate_unit: Mapped[RateUnit | None]
-    re_entry_hours: Mapped[int] = mapped_column(default=0)
+    re_entry_hours: Mapped[int]
     regulator_base_c: Mapped[float | None]
     regulator_target_degree_days: Mapped[float | None]
     active: Mapped[bool] = mapped_column(default=True)

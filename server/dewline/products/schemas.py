@@ -45,7 +45,8 @@ class ProductCreate(ApiModel):
     unit: ProductUnit
     max_rate_per_ha: RatePerHa
     label_rate_unit: RateUnit | None = None
-    re_entry_hours: ReEntryHours = 0
+    # No default: 0 would reopen a sprayed area at once, and any other value is a guess.
+    re_entry_hours: ReEntryHours
     regulator_base_c: BaseTemperatureC | None = None
     regulator_target_degree_days: DegreeDays | None = None
     active: bool = True

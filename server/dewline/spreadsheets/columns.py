@@ -2,9 +2,12 @@
 
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from typing import Any
 
 from dewline.spreadsheets.sheets import Cell
 from dewline.spreadsheets.text import Labels, parse_text
+
+FieldValues = dict[str, Any]
 
 
 @dataclass(frozen=True)
@@ -13,6 +16,8 @@ class Column:
     titles: Labels
     examples: Labels
     required: bool = False
+    # Returns the value of an empty cell from those of the row's earlier columns, or None.
+    get_default: Callable[[FieldValues], object] = lambda _values: None
 
 
 @dataclass(frozen=True)

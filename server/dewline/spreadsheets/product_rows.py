@@ -5,11 +5,11 @@ import re
 from dewline.products.models import ProductCategory
 from dewline.products.rate_units import RateUnit, convert_to_rate_per_ha, get_product_unit
 from dewline.products.schemas import ProductCreate
-from dewline.spreadsheets.columns import NumberColumn, TextColumn
+from dewline.spreadsheets.columns import FieldValues, NumberColumn, TextColumn
 from dewline.spreadsheets.sheets import Cell
 from dewline.spreadsheets.tables import Table, read_table
 from dewline.spreadsheets.text import Choices, parse_text
-from dewline.spreadsheets.validation import FieldValues, ValidRow, validate_rows
+from dewline.spreadsheets.validation import ValidRow, validate_rows
 from dewline.users.models import Language
 
 CATEGORIES = Choices(
@@ -28,6 +28,7 @@ CATEGORIES = Choices(
         ProductCategory.OTHER: ("Other", "Otro"),
     }
 )
+NON_PESTICIDE_CATEGORIES = {ProductCategory.FERTILISER, ProductCategory.WETTING_AGENT}
 RATE_UNITS = Choices(
     {
         RateUnit.L_PER_HA: ("L/ha", "L/ha", "L", "Litres", "Liters", "Litros"),
@@ -46,6 +47,11 @@ RATE_UNITS = Choices(
 WORD_PER = re.compile(r" (per|por) ", re.IGNORECASE)
 GROUP_CODE = re.compile(r"\w+")
 GROUP_FILLER_WORDS = {"frac", "hrac", "irac", "wssa", "group", "groups", "grupo", "and", "y"}
+
+
+def get_default_re_entry_hours(values: FieldValues) -> int | None:
+    """A product that may be a pesticide has no default: only its label gives a safe value."""
+    return 0 if values.get("category") in NON_PESTICIDE_CATEGORIES else None
 
 
 def parse_rate_unit(cell: Cell) -> RateUnit:
@@ -107,6 +113,8 @@ PRODUCT_COLUMNS = (
         "reEntryHours",
         ("Re-entry (h)", "Reentrada (h)", "Re-entry interval", "REI", "REI hours"),
         ("12", "12"),
+        required=True,
+        get_default=get_default_re_entry_hours,
     ),
     NumberColumn("regulatorBaseC", ("Regulator base (°C)", "Base del regulador (°C)"), ("0", "0")),
     NumberColumn(

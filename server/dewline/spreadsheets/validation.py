@@ -2,11 +2,11 @@
 
 from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass
-from typing import Any, Generic, TypeVar
+from typing import Generic, TypeVar
 
 from pydantic import BaseModel, ValidationError
 
-from dewline.spreadsheets.columns import Column, DateColumn, NumberColumn, TextColumn
+from dewline.spreadsheets.columns import Column, DateColumn, FieldValues, NumberColumn, TextColumn
 from dewline.spreadsheets.dates import DateOrder, detect_date_order, parse_date
 from dewline.spreadsheets.errors import CellErrorCode, CellParseError
 from dewline.spreadsheets.numbers import detect_decimal_separator, parse_number
@@ -26,7 +26,6 @@ CODE_BY_PYDANTIC_TYPE = {
 }
 
 BodyT = TypeVar("BodyT", bound=BaseModel)
-FieldValues = dict[str, Any]
 
 
 @dataclass(frozen=True)
@@ -69,7 +68,9 @@ def parse_row(table: Table, row: Row, columns: Sequence[Column], locale: FileLoc
     for column in columns:
         cell = table.get_cell(row, column.field)
         if is_null(cell):
-            if column.required:
+            if (default := column.get_default(values)) is not None:
+                values[column.field] = default
+            elif column.required:
                 table.add_error(row, column.field, CellErrorCode.MISSING_VALUE)
             continue
         try:

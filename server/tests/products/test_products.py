@@ -3,7 +3,7 @@ import pytest
 from dewline.products.rate_units import RateUnit, convert_to_rate_per_ha
 from tests.support.products import create_product
 
-MINIMAL_PRODUCT = {"name": "Soluble iron", "unit": "kg", "maxRatePerHa": 12}
+MINIMAL_PRODUCT = {"name": "Soluble iron", "unit": "kg", "maxRatePerHa": 12, "reEntryHours": 0}
 
 
 def test_maximum_rate_is_stored_unrounded(admin):
@@ -78,3 +78,9 @@ def test_only_the_course_administrator_updates_a_product(request, admin, role, e
 )
 def test_rate_unit_converts_to_hectares(rate_unit, expected_rate):
     assert round(convert_to_rate_per_ha(1, RateUnit(rate_unit)), 4) == expected_rate
+
+
+def test_re_entry_hours_are_required(admin):
+    response = admin.post("/products", json={"name": "Azora", "unit": "L", "maxRatePerHa": 6})
+
+    assert response.json()["fieldErrors"] == {"reEntryHours": "missing"}

@@ -20,7 +20,6 @@ function buildUnsyncedProduct(id: string, fields: ProductCreate): ProductRead {
     activeIngredient: '',
     resistanceGroups: [],
     labelRateUnit: null,
-    reEntryHours: 0,
     regulatorBaseC: null,
     regulatorTargetDegreeDays: null,
     active: true,
