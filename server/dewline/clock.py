@@ -5,6 +5,11 @@ from zoneinfo import ZoneInfo
 
 from dewline.errors import InvalidInputError
 
+SECONDS_PER_MINUTE = 60
+MINUTES_PER_HOUR = 60
+MINUTES_PER_DAY = 1440
+DAYS_PER_WEEK = 7
+
 
 class InvalidDateRangeError(InvalidInputError):
     code = "invalid_date_range"
@@ -39,3 +44,9 @@ def get_day_end(local_date: date, timezone: str) -> datetime:
 def validate_date_range(from_date: date | None, to_date: date | None) -> None:
     if from_date and to_date and to_date < from_date:
         raise InvalidDateRangeError(f"to {to_date} precedes from {from_date}")
+
+
+def validate_range_length(from_date: date, to_date: date, max_day_count: int) -> None:
+    validate_date_range(from_date, to_date)
+    if (to_date - from_date).days >= max_day_count:
+        raise InvalidDateRangeError(f"{from_date} to {to_date} exceeds {max_day_count} days")

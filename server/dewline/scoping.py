@@ -52,6 +52,15 @@ async def get_course_record(
     return record
 
 
+async def get_optional_course_record(
+    session: AsyncSession, model: type[RecordT], *, course_id: UUID, record_id: UUID | None
+) -> RecordT | None:
+    """Return None for a null record_id. Any other record_id must exist on the course."""
+    if record_id is None:
+        return None
+    return await get_course_record(session, model, course_id=course_id, record_id=record_id)
+
+
 async def get_course_records(
     session: AsyncSession, model: type[RecordT], *, course_id: UUID, record_ids: set[UUID]
 ) -> dict[UUID, RecordT]:

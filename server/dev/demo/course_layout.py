@@ -10,8 +10,8 @@ from shapely import LineString, Point, Polygon, affinity
 from shapely.geometry import mapping
 from shapely.geometry.base import BaseGeometry
 
-from dewline.areas.importing.shapes import METERS_PER_DEGREE
 from dewline.database import JsonObject
+from dewline.projection import METERS_PER_DEGREE
 
 ORIGIN_LAT = 41.3243
 ORIGIN_LON = -73.8921

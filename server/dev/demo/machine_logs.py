@@ -9,9 +9,8 @@ from sqlalchemy import insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.machines import SERVICE_INTERVAL_HOURS
-from dewline.clock import combine_local_time, get_current_date, get_day_start
+from dewline.clock import MINUTES_PER_HOUR, combine_local_time, get_current_date, get_day_start
 from dewline.courses.models import Course
-from dewline.machine_logs.hour_meter import MINUTES_PER_HOUR
 from dewline.machine_logs.models import MachineLog
 from dewline.machines.models import Machine, MachineCategory, MachineService
 from dewline.plans.models import Plan, Task, TaskStatus

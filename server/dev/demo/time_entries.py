@@ -13,7 +13,8 @@ from dewline.clock import combine_local_time, get_current_date, get_current_time
 from dewline.courses.models import Course
 from dewline.courses.service import load_boundary
 from dewline.database import JsonObject
-from dewline.time_entries.geofence import METERS_PER_DEGREE, calculate_boundary_distance_m
+from dewline.projection import METERS_PER_DEGREE
+from dewline.time_entries.geofence import calculate_boundary_distance_m
 from dewline.time_entries.models import TimeEntry, TimeEntryFlag
 from dewline.time_entries.rules import calculate_auto_open_time
 from dewline.users.models import Role, User

@@ -25,8 +25,9 @@ from dewline.audit.service import add_audit_entry
 from dewline.clock import get_current_time
 from dewline.courses.models import Course
 from dewline.errors import ConflictError
+from dewline.machines.models import Machine
 from dewline.products.models import Product
-from dewline.scoping import get_course_record
+from dewline.scoping import get_course_record, get_optional_course_record
 from dewline.users.models import User
 
 EDITABLE_FIELDS = set(ApplicationRecordChanges.model_fields) - {"acknowledged_warnings"}
@@ -61,13 +62,13 @@ async def copy_changed_references(
         snapshots.copy_area(record, snapshot)
         record.area_treated_m2 = snapshot.area.size_m2
     if "machine_id" in changed_fields:
-        machine = await snapshots.load_machine(
-            session, course_id=course.id, machine_id=changes.machine_id
+        machine = await get_optional_course_record(
+            session, Machine, course_id=course.id, record_id=changes.machine_id
         )
         snapshots.copy_machine(record, machine)
     if "supervisor_id" in changed_fields:
-        supervisor = await snapshots.load_supervisor(
-            session, course_id=course.id, supervisor_id=changes.supervisor_id
+        supervisor = await get_optional_course_record(
+            session, User, course_id=course.id, record_id=changes.supervisor_id
         )
         snapshots.copy_supervisor(record, supervisor)
 

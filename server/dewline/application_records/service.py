@@ -19,9 +19,10 @@ from dewline.application_records.snapshots import AreaSnapshot
 from dewline.application_records.validation import finalize_records, validate_rate
 from dewline.clock import get_current_time
 from dewline.errors import ConflictError
+from dewline.machines.models import Machine
 from dewline.plans.models import Task
 from dewline.products.models import Product
-from dewline.scoping import get_course_record, get_course_records
+from dewline.scoping import get_course_record, get_course_records, get_optional_course_record
 from dewline.users.models import User
 
 
@@ -78,9 +79,11 @@ async def prepare_tank_records(
         session, Product, course_id=course_id, record_ids=product_ids
     )
     areas = await snapshots.load_area_snapshots(session, course=user.course, area_ids=tank.area_ids)
-    machine = await snapshots.load_machine(session, course_id=course_id, machine_id=tank.machine_id)
-    supervisor = await snapshots.load_supervisor(
-        session, course_id=course_id, supervisor_id=tank.supervisor_id
+    machine = await get_optional_course_record(
+        session, Machine, course_id=course_id, record_id=tank.machine_id
+    )
+    supervisor = await get_optional_course_record(
+        session, User, course_id=course_id, record_id=tank.supervisor_id
     )
     if tank.task_id:
         await get_course_record(session, Task, course_id=course_id, record_id=tank.task_id)

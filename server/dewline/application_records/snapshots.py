@@ -14,7 +14,7 @@ from dewline.areas.models import Area
 from dewline.courses.models import Course
 from dewline.machines.models import Machine
 from dewline.products.models import Product
-from dewline.scoping import get_course_record, get_course_records
+from dewline.scoping import get_course_records
 from dewline.users.models import User
 
 
@@ -55,22 +55,6 @@ async def load_area_snapshots(
         members = [areas[member_id] for member_id in areas[area_id].member_ids or [area_id]]
         snapshots.append(build_area_snapshot(areas[area_id], members, course))
     return snapshots
-
-
-async def load_machine(
-    session: AsyncSession, *, course_id: UUID, machine_id: UUID | None
-) -> Machine | None:
-    if machine_id is None:
-        return None
-    return await get_course_record(session, Machine, course_id=course_id, record_id=machine_id)
-
-
-async def load_supervisor(
-    session: AsyncSession, *, course_id: UUID, supervisor_id: UUID | None
-) -> User | None:
-    if supervisor_id is None:
-        return None
-    return await get_course_record(session, User, course_id=course_id, record_id=supervisor_id)
 
 
 def copy_area(record: ApplicationRecord, snapshot: AreaSnapshot) -> None:

@@ -8,10 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dewline.auth.errors import InvalidTokenError
 from dewline.auth.models import OneTimeToken
-from dewline.auth.push_tokens import lock_user
 from dewline.auth.sessions import hash_token
 from dewline.clock import get_current_time
 from dewline.users.models import User
+from dewline.users.service import lock_user
 
 INVITATION_LIFETIME = timedelta(days=7)
 RESET_LIFETIME = timedelta(hours=1)
@@ -52,7 +52,7 @@ async def consume_one_time_token(session: AsyncSession, *, typed_token: str) -> 
     )
     if token is None:
         raise InvalidTokenError("oneTimeToken is unknown, used or expired")
-    await lock_user(session, token.user)
+    await lock_user(session, course_id=token.user.course_id, user_id=token.user.id)
     if token_hash not in await delete_one_time_tokens(session, user=token.user):
         raise InvalidTokenError("oneTimeToken was used by a concurrent request")
     return token.user

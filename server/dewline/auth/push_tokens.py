@@ -5,21 +5,15 @@ import secrets
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dewline.auth.models import AuthSession
-from dewline.scoping import get_course_record
-from dewline.users.models import User
-
-
-async def lock_user(session: AsyncSession, user: User) -> None:
-    """Serialize changes to user.push_tokens, and reload it."""
-    await get_course_record(
-        session, User, course_id=user.course_id, record_id=user.id, for_update=True
-    )
+from dewline.users.service import lock_user
 
 
 async def register_push_token(session: AsyncSession, *, auth_session: AuthSession) -> str:
     """Return the session's push token, creating it on the first call."""
     if auth_session.push_token is None:
-        await lock_user(session, auth_session.user)
+        await lock_user(
+            session, course_id=auth_session.user.course_id, user_id=auth_session.user.id
+        )
         await session.refresh(auth_session, ["push_token"])
     if auth_session.push_token is None:
         auth_session.push_token = secrets.token_urlsafe()

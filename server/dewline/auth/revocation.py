@@ -4,17 +4,17 @@ from sqlalchemy import ColumnElement, delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dewline.auth.models import AuthSession
-from dewline.auth.push_tokens import lock_user
 from dewline.push.broadcast import broadcast_signal
 from dewline.push.streams import StreamSignal
 from dewline.users.models import User
+from dewline.users.service import lock_user
 
 
 async def revoke_sessions(
     session: AsyncSession, *, user: User, condition: ColumnElement[bool]
 ) -> None:
     """Delete those of user's sessions that match condition."""
-    await lock_user(session, user)
+    await lock_user(session, course_id=user.course_id, user_id=user.id)
     statement = (
         delete(AuthSession)
         .where(AuthSession.user_id == user.id, condition)

@@ -7,9 +7,9 @@ from enum import IntEnum
 from statistics import median, median_low
 from uuid import UUID
 
+from dewline.clock import MINUTES_PER_DAY
 from dewline.drafting.context import DatedTask, DraftContext
 from dewline.machines.models import MachineCategory
-from dewline.plans.schemas import MINUTES_PER_DAY
 
 SLOT_MINUTES = 15
 DEFAULT_DURATION_MIN = 60

@@ -15,7 +15,13 @@ from dewline.application_records import treatment_status
 from dewline.application_records.restrictions import list_restrictions
 from dewline.application_records.schemas import RestrictionRead
 from dewline.areas.models import Area
-from dewline.clock import get_current_date, get_day_end, get_day_start
+from dewline.clock import (
+    MINUTES_PER_DAY,
+    SECONDS_PER_MINUTE,
+    get_current_date,
+    get_day_end,
+    get_day_start,
+)
 from dewline.courses.models import Course
 from dewline.drafting.context import CrewMember, DatedTask, DraftArea, DraftContext, DraftDay
 from dewline.issues.models import Issue, IssueStatus
@@ -23,9 +29,8 @@ from dewline.machines.models import Machine
 from dewline.plans.models import Plan, PlanScope, PlanStatus, Task
 from dewline.plans.plan_ids import derive_plan_id
 from dewline.plans.queries import list_covered_dates
-from dewline.plans.schemas import MINUTES_PER_DAY
 from dewline.plans.warnings import DayConditions, Worker, get_minute_of_day
-from dewline.plans.worked_time import SECONDS_PER_MINUTE, WORKED_MINUTES
+from dewline.plans.worked_time import WORKED_MINUTES
 from dewline.scoping import get_course_record
 from dewline.settings import Settings
 from dewline.task_templates.service import find_default_area_id, list_templates

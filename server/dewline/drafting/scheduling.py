@@ -8,6 +8,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from uuid import UUID
 
+from dewline.clock import MINUTES_PER_DAY
 from dewline.drafting.context import CrewMember, DraftContext, DraftDay
 from dewline.drafting.jobs import SLOT_MINUTES, Job, Proposal
 from dewline.drafting.schemas import DraftRead, UnscheduledCause, UnscheduledRead
@@ -20,7 +21,6 @@ from dewline.drafting.slots import (
     list_spray_ratings,
 )
 from dewline.drafting.suggestions import build_suggestion
-from dewline.plans.schemas import MINUTES_PER_DAY
 from dewline.plans.warnings import (
     ScheduledTask,
     find_unavailability,

@@ -2,11 +2,12 @@
 
 from datetime import time
 
+from dewline.clock import MINUTES_PER_HOUR
 from dewline.drafting.context import DatedTask, DraftContext, DraftDay
 from dewline.drafting.jobs import Job, Proposal
 from dewline.drafting.schemas import SuggestionRead
 from dewline.plans.models import CleanupPass
-from dewline.plans.warnings import MINUTES_PER_HOUR, ScheduledTask, get_minute_of_day
+from dewline.plans.warnings import ScheduledTask, get_minute_of_day
 
 # 12–6, 2–8, 3–9 and 4–10 o'clock in turn. The two other lines rejoin that rotation.
 NEXT_CUT_DIRECTION = {None: 6, 6: 2, 2: 3, 3: 4, 4: 6, 1: 2, 5: 6}

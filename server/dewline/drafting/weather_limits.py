@@ -2,8 +2,8 @@
 
 from datetime import date
 
+from dewline.clock import MINUTES_PER_DAY
 from dewline.drafting.context import DraftContext
-from dewline.plans.schemas import MINUTES_PER_DAY
 from dewline.plans.warnings import get_minute_of_day
 
 

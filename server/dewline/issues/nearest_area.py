@@ -2,7 +2,6 @@
 
 import asyncio
 from collections.abc import Mapping
-from math import cos, radians
 from uuid import UUID
 
 import shapely
@@ -12,22 +11,19 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dewline.areas.models import Area
 from dewline.database import JsonObject
+from dewline.projection import project_to_meters
 
 MAX_DISTANCE_M = 100
-METERS_PER_DEGREE = 111_195  # of latitude, on the mean sphere
 
 
 def select_nearest_area_id(
     polygons_by_area_id: Mapping[UUID, JsonObject], *, lat: float, lon: float
 ) -> UUID | None:
     """Return the nearest area within MAX_DISTANCE_M. Of nested areas, the smallest wins."""
-    # An equirectangular projection around the pin, in metres.
-    scale = (METERS_PER_DEGREE * cos(radians(lat)), METERS_PER_DEGREE)
-    polygons = shapely.transform(
-        [shape(polygon) for polygon in polygons_by_area_id.values()],
-        lambda positions: (positions - (lon, lat)) * scale,
+    pin, *polygons = project_to_meters(
+        [Point(lon, lat), *map(shape, polygons_by_area_id.values())], lat
     )
-    distances_m = shapely.distance(polygons, Point(0, 0))
+    distances_m = shapely.distance(polygons, pin)
     candidates = zip(distances_m, shapely.area(polygons), polygons_by_area_id, strict=True)
     distance_m, _, area_id = min(candidates)
     return area_id if distance_m <= MAX_DISTANCE_M else None

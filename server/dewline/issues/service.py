@@ -19,7 +19,7 @@ from dewline.media.service import validate_media_keys
 from dewline.notifications.payloads import IssueReportedPayload
 from dewline.notifications.service import notify
 from dewline.schemas import apply_changes
-from dewline.scoping import get_course_record
+from dewline.scoping import get_optional_course_record
 from dewline.users.models import User
 from dewline.users.service import list_manager_ids
 
@@ -44,13 +44,6 @@ async def notify_managers(session: AsyncSession, *, issue: Issue) -> None:
     notify(session, course_id=issue.course_id, user_ids=recipient_ids, payload=payload)
 
 
-async def validate_machine_id(
-    session: AsyncSession, *, course_id: UUID, machine_id: UUID | None
-) -> None:
-    if machine_id:
-        await get_course_record(session, Machine, course_id=course_id, record_id=machine_id)
-
-
 async def create_issue(session: AsyncSession, *, user: User, body: IssueCreate) -> Issue:
     """Store the report. The reporter's repeat of body.id returns the stored issue."""
     if existing_issue := await session.get(Issue, body.id):
@@ -59,7 +52,9 @@ async def create_issue(session: AsyncSession, *, user: User, body: IssueCreate) 
         return existing_issue
     course_id = user.course_id
     await validate_media_keys(session, course_id=course_id, keys=body.photo_keys)
-    await validate_machine_id(session, course_id=course_id, machine_id=body.machine_id)
+    await get_optional_course_record(
+        session, Machine, course_id=course_id, record_id=body.machine_id
+    )
 
     issue = Issue(course_id=course_id, reporter=user, **body.model_dump(by_alias=False))
     # A phone clock that runs ahead must not date the report in the future.
@@ -80,7 +75,9 @@ async def edit_report(
     if not user.is_manager and user.id != issue.reporter_id:
         raise ForbiddenError(f"user {user.id} did not report issue {issue.id}")
     authorize_change(user=user, record=issue, reason=changes.reason)
-    await validate_machine_id(session, course_id=user.course_id, machine_id=changes.machine_id)
+    await get_optional_course_record(
+        session, Machine, course_id=user.course_id, record_id=changes.machine_id
+    )
 
     was_urgent = is_urgent(issue)
     apply_changes(issue, changes, exclude=NON_REPORT_FIELDS)

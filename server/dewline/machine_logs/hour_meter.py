@@ -6,12 +6,11 @@ from uuid import UUID
 from sqlalchemy import func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dewline.clock import MINUTES_PER_HOUR
 from dewline.errors import InvalidInputError
 from dewline.machine_logs.models import MachineLog
 from dewline.machines.models import Machine
 from dewline.scoping import get_course_record
-
-MINUTES_PER_HOUR = 60
 
 
 class InvalidMeterRangeError(InvalidInputError):

@@ -13,7 +13,7 @@ from dewline.machine_logs.schemas import MachineLogCreate, MachineLogRead, Machi
 from dewline.machines.models import Machine
 from dewline.plans.models import Task
 from dewline.schemas import apply_changes
-from dewline.scoping import get_course_record
+from dewline.scoping import get_course_record, get_optional_course_record
 from dewline.users.models import User
 
 
@@ -30,9 +30,9 @@ async def create_machine_log(
     machine = await get_course_record(
         session, Machine, course_id=course_id, record_id=body.machine_id
     )
-    task = None
-    if body.task_id:
-        task = await get_course_record(session, Task, course_id=course_id, record_id=body.task_id)
+    task = await get_optional_course_record(
+        session, Task, course_id=course_id, record_id=body.task_id
+    )
     log = MachineLog(
         id=body.id,
         course_id=course_id,

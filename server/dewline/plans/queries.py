@@ -6,13 +6,16 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, and_, bindparam, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dewline.clock import InvalidDateRangeError, get_current_date, validate_date_range
+from dewline.clock import (
+    DAYS_PER_WEEK,
+    get_current_date,
+    validate_range_length,
+)
 from dewline.plans.models import Plan, PlanScope, PlanStatus, Task
 from dewline.plans.plan_ids import derive_plan_id
 from dewline.plans.schemas import PlanQuery, PlanRead, TaskRead
 from dewline.users.models import User
 
-DAYS_PER_WEEK = 7
 MAX_RANGE_DAYS = 42
 
 
@@ -79,7 +82,5 @@ async def list_plans(session: AsyncSession, *, user: User, query: PlanQuery) -> 
             return []
         return [await read_plan(session, user=user, plan=plan)]
     to_date = query.to or from_date
-    validate_date_range(from_date, to_date)
-    if (to_date - from_date).days >= MAX_RANGE_DAYS:
-        raise InvalidDateRangeError(f"{from_date} to {to_date} exceeds {MAX_RANGE_DAYS} days")
+    validate_range_length(from_date, to_date, MAX_RANGE_DAYS)
     return await read_day_plans(session, user=user, from_date=from_date, to_date=to_date)

@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from pydantic import Field, model_validator
 
-from dewline.clock import get_current_time
+from dewline.clock import MINUTES_PER_DAY, get_current_time
 from dewline.plans.models import CleanupPass, PlanScope, PlanStatus, TaskStatus
 from dewline.schemas import (
     OMITTED,
@@ -18,7 +18,6 @@ from dewline.schemas import (
 )
 
 MAX_TASKS_PER_DAY = 1000
-MINUTES_PER_DAY = 1440
 
 DurationMinutes = Annotated[int, Field(ge=1, le=MINUTES_PER_DAY)]
 CutDirection = Annotated[int, Field(ge=1, le=6)]

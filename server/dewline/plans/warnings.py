@@ -10,7 +10,8 @@ from enum import StrEnum
 from math import ceil
 from uuid import UUID
 
-MINUTES_PER_HOUR = 60
+from dewline.clock import MINUTES_PER_HOUR
+
 DEFAULT_SPRAY_WIND_LIMIT_KPH = 20
 
 

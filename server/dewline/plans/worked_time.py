@@ -1,8 +1,8 @@
 from sqlalchemy import Double, case, extract
 
+from dewline.clock import SECONDS_PER_MINUTE
 from dewline.plans.models import Task
 
-SECONDS_PER_MINUTE = 60
 # Outside this ratio to the planned time, Start or Done was tapped at the wrong moment.
 MAX_WORKED_TIME_RATIO = 3
 

@@ -8,8 +8,8 @@ from zoneinfo import ZoneInfo
 
 from babel import dates, numbers
 
+from dewline.clock import MINUTES_PER_HOUR
 from dewline.courses.models import UnitSystem
-from dewline.plans.warnings import MINUTES_PER_HOUR
 from dewline.task_templates.starters import translate_task_type
 from dewline.units import DisplayUnit, QuantityKind, get_display_unit
 from dewline.users.models import User

@@ -5,6 +5,7 @@ from collections.abc import Iterable
 from datetime import UTC, date, datetime, time
 from enum import Enum, auto
 
+from dewline.clock import DAYS_PER_WEEK
 from dewline.spreadsheets.errors import CellErrorCode, CellParseError
 from dewline.spreadsheets.sheets import Cell
 from dewline.spreadsheets.text import Choices, format_cell
@@ -37,7 +38,6 @@ WEEKDAYS = Choices(
         7: ("Sun", "Dom", "Sunday", "Domingo"),
     }
 )
-DAYS_PER_WEEK = 7
 RANGE_SEPARATOR = re.compile(r" ?[-–] ?| (?:to|a) ", re.IGNORECASE)
 LIST_ITEM = re.compile("[^,;/ ]+")
 

@@ -6,9 +6,9 @@ from sqlalchemy import Integer, desc, extract, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dewline.areas.filters import select_related_area_ids
+from dewline.clock import DAYS_PER_WEEK
 from dewline.pagination import RecordFilter
 from dewline.plans.models import Plan, PlanScope, Task, TaskStatus
-from dewline.plans.queries import DAYS_PER_WEEK
 from dewline.plans.worked_time import WORKED_MINUTES
 from dewline.summaries.schemas import HoursSummary, PersonHours, TaskTypeMinutes, WeekMinutes
 from dewline.time_entries.totals import select_counted_minutes

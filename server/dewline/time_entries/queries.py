@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dewline.audit.corrections import require_record_access
 from dewline.clock import get_current_date, get_current_time
-from dewline.errors import NotFoundError
 from dewline.pagination import RecordFilter, build_date_conditions, fetch_page
 from dewline.scoping import get_course_record
 from dewline.time_entries.models import TimeEntry
@@ -70,6 +70,5 @@ async def get_time_entry(session: AsyncSession, *, user: User, entry_id: UUID) -
     entry = await get_course_record(
         session, TimeEntry, course_id=user.course_id, record_id=entry_id
     )
-    if not user.is_manager and entry.user_id != user.id:
-        raise NotFoundError(f"time_entries has no id {entry_id}")
+    require_record_access(user=user, record=entry)
     return entry

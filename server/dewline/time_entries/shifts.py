@@ -20,6 +20,7 @@ from dewline.time_entries.rules import (
     validate_shift_times,
 )
 from dewline.users.models import User
+from dewline.users.service import lock_user
 
 # Built once, because every phone runs it each morning.
 OTHER_ENTRY = aliased(TimeEntry)
@@ -40,15 +41,8 @@ class AlreadyClockedInError(ConflictError):
     code = "already_clocked_in"
 
 
-async def lock_user(session: AsyncSession, *, course_id: UUID, user_id: UUID) -> User:
-    """Serialize the writes to one user's entries, since overlap flags depend on all of them."""
-    return await get_course_record(
-        session, User, course_id=course_id, record_id=user_id, for_update=True
-    )
-
-
 async def lock_time_entry(session: AsyncSession, *, user: User, entry_id: UUID) -> TimeEntry:
-    """Lock the entry's user, then return the entry as it is under that lock."""
+    """Return the entry under its user's lock, since overlap flags depend on all their entries."""
     entry = await get_time_entry(session, user=user, entry_id=entry_id)
     await lock_user(session, course_id=user.course_id, user_id=entry.user_id)
     return await get_course_record(

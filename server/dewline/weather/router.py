@@ -1,11 +1,14 @@
-from datetime import date, timedelta
+from datetime import timedelta
 from typing import Annotated
 
 from fastapi import Query
 
 from dewline.auth.dependencies import CurrentUser
 from dewline.auth.routing import create_router
-from dewline.clock import InvalidDateRangeError, get_current_date, validate_date_range
+from dewline.clock import (
+    get_current_date,
+    validate_range_length,
+)
 from dewline.database import DatabaseSession
 from dewline.pagination import Page
 from dewline.settings import AppSettings
@@ -17,12 +20,6 @@ MAX_DAILY_RANGE_DAYS = 366
 MAX_HOURLY_RANGE_DAYS = 16
 
 router = create_router("weather")
-
-
-def validate_range_length(from_date: date, to_date: date, max_day_count: int) -> None:
-    validate_date_range(from_date, to_date)
-    if (to_date - from_date).days >= max_day_count:
-        raise InvalidDateRangeError(f"{from_date} to {to_date} exceeds {max_day_count} days")
 
 
 @router.get("/weather")

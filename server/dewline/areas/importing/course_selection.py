@@ -8,8 +8,8 @@ from shapely import MultiPoint, STRtree
 from shapely.geometry.base import BaseGeometry
 
 from dewline.areas.importing.features import ParsedArea
-from dewline.areas.importing.shapes import project_to_meters
 from dewline.areas.models import AreaKind
+from dewline.projection import project_to_meters
 
 # Practice grounds often lie just outside the mapped boundary.
 MAX_DISTANCE_FROM_COURSE_M = 500

@@ -8,8 +8,8 @@ from shapely.ops import substring
 
 from dewline.areas.importing.features import HoleLine, ParsedArea
 from dewline.areas.importing.name_parsing import parse_name
-from dewline.areas.importing.shapes import project_to_meters
 from dewline.areas.models import AreaKind
+from dewline.projection import project_to_meters
 
 
 @dataclass(frozen=True)

@@ -1,8 +1,6 @@
-"""Builds valid outlines from a file's rings, and projects them for distance comparisons."""
+"""Builds valid outlines from a file's rings."""
 
-from collections.abc import Sequence
 from hashlib import sha256
-from math import cos, radians
 
 import shapely
 from shapely import MultiPolygon, Polygon
@@ -17,7 +15,6 @@ from dewline.courses.outlines import (
     calculate_size_m2,
 )
 
-METERS_PER_DEGREE = 111_200
 COORDINATE_DECIMALS = 7  # about 1 cm
 # Phones cache and draw every outline, so survey-grade detail is reduced to about 10 cm.
 MAX_UNSIMPLIFIED_POSITION_COUNT = 500
@@ -84,9 +81,3 @@ def build_outline(feature: SourceFeature) -> tuple[BaseGeometry, float]:
 def calculate_fingerprint(outline: BaseGeometry) -> str:
     """Return a hash that ignores the winding and first position of outline's rings."""
     return sha256(outline.normalize().wkb).hexdigest()
-
-
-def project_to_meters(shapes: Sequence[BaseGeometry], latitude: float) -> list[BaseGeometry]:
-    """Return shapes in an equirectangular projection that is true to scale at latitude."""
-    scale = (METERS_PER_DEGREE * cos(radians(latitude)), METERS_PER_DEGREE)
-    return list(shapely.transform(shapes, lambda coordinates: coordinates * scale))

@@ -2,7 +2,7 @@ from collections.abc import AsyncIterator
 
 from sqlalchemy import select
 
-from dewline.plans.warnings import MINUTES_PER_HOUR
+from dewline.clock import MINUTES_PER_HOUR
 from dewline.reports.definition import (
     CsvColumns,
     ReportContext,
