@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dewline.audit.corrections import authorize_change
 from dewline.audit.service import add_audit_entry
 from dewline.clock import get_current_time
 from dewline.errors import ForbiddenError
@@ -83,6 +84,7 @@ async def delete_time_entry(
 ) -> None:
     entry = await shifts.lock_time_entry(session, user=manager, entry_id=entry_id)
     before = TimeEntryRead.model_validate(entry)
+    authorize_change(user=manager, record=entry, reason=reason)
     add_audit_entry(session, user=manager, record=entry, before=before, after=None, reason=reason)
     await session.delete(entry)
     await shifts.update_overlap_flags(session, user_id=before.user_id, clock_in=before.clock_in)

@@ -93,6 +93,12 @@ def test_deletion_is_audited(database, manager, crew):
     assert (audit_entry.before, audit_entry.after, audit_entry.reason) == (entry, None, "Duplicate")
 
 
+def test_deletion_of_another_users_entry_needs_a_reason(manager, crew):
+    response = manager.delete(f"/time-entries/{create_shift(crew)['id']}")
+
+    assert response.json()["code"] == "reason_required"
+
+
 def test_reason_may_have_2000_characters(database, manager, crew):
     entry = create_shift(crew)
 
