@@ -141,6 +141,9 @@ OPERATIONS = {
     "GET /media/{key}": Operation("crew", "$media_id"),
     "GET /plans": Operation("crew", query={"date": PLAN_DATE}),
     "POST /plans": Operation("manager", body={"date": PLAN_DATE}),
+    "PATCH /plans": Operation(
+        "manager", body={"updatesByPlanId": {"$plan_id": {"notice": "Frost"}}}
+    ),
     "PATCH /plans/{id}": Operation(
         "manager", "$plan_id", {"upsertTasks": [TASK | {"issueId": "$issue_id"}]}
     ),

@@ -19,10 +19,11 @@ class PlanPublishedPayload(ApiModel):
 
 
 class PlanChangedPayload(ApiModel):
-    """task_count is the number of tasks that the recipient has after the change."""
+    """date is the first of day_count changed days, on which the recipient now has task_count."""
 
     kind: Literal["planChanged"] = "planChanged"
     date: date
+    day_count: int = 1
     task_count: int
 
 

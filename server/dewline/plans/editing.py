@@ -1,5 +1,6 @@
-"""Applies a manager's edit to a day plan."""
+"""Applies a manager's edits to day plans."""
 
+from collections.abc import Mapping
 from uuid import UUID
 
 from sqlalchemy import select
@@ -10,11 +11,9 @@ from dewline.clock import get_current_time
 from dewline.errors import InvalidInputError
 from dewline.issues.linked_tasks import link_task_if_convertible, unlink_tasks
 from dewline.machines.models import Machine
-from dewline.notifications.payloads import PlanChangedPayload
-from dewline.notifications.service import notify
 from dewline.plans.models import Plan, PlanScope, PlanStatus, Task
+from dewline.plans.revisions import ChangedDay, create_revision, notify_changed_days
 from dewline.plans.schemas import MAX_TASKS_PER_DAY, PlanUpdate, TaskUpsert
-from dewline.plans.service import require_assignees
 from dewline.scoping import get_course_record, get_course_records
 from dewline.users.models import User
 
@@ -63,17 +62,6 @@ def update_task(task: Task, upsert: TaskUpsert) -> set[UUID | None]:
     return {previous_assignee_id, task.assignee_id}
 
 
-def create_revision(
-    session: AsyncSession, *, plan: Plan, tasks: list[Task], affected_ids: set[UUID | None]
-) -> None:
-    require_assignees(tasks)
-    plan.revision += 1
-    for user_id in filter(None, affected_ids):
-        task_count = sum(task.assignee_id == user_id for task in tasks)
-        payload = PlanChangedPayload(date=plan.date, task_count=task_count)
-        notify(session, course_id=plan.course_id, user_ids=[user_id], payload=payload)
-
-
 async def remove_tasks(session: AsyncSession, *, tasks: list[Task]) -> None:
     for task in tasks:
         task.removed_at = get_current_time()
@@ -95,18 +83,14 @@ def validate_task_ids(changes: PlanUpdate) -> None:
         raise InvalidInputError("an id occurs twice in upsertTasks and removeTaskIds")
 
 
-async def update_plan(
-    session: AsyncSession, *, manager: User, plan_id: UUID, changes: PlanUpdate
-) -> Plan:
-    """Apply changes. On a published plan, they make one revision and notify whom they affect."""
-    course_id = manager.course_id
-    plan = await get_course_record(
-        session, Plan, course_id=course_id, record_id=plan_id, for_update=True
-    )
+async def apply_plan_update(
+    session: AsyncSession, *, manager: User, plan: Plan, changes: PlanUpdate
+) -> list[ChangedDay]:
+    """Apply changes. On a published plan, make one revision and return whose day it changes."""
     if plan.scope != PlanScope.DAY:
-        raise InvalidInputError(f"plan {plan_id} has scope {plan.scope}; edit its day plans")
+        raise InvalidInputError(f"plan {plan.id} has scope {plan.scope}; edit its day plans")
     validate_task_ids(changes)
-    await validate_references(session, course_id=course_id, upserts=changes.upsert_tasks)
+    await validate_references(session, course_id=plan.course_id, upserts=changes.upsert_tasks)
 
     stored_tasks = await session.scalars(select(Task).where(Task.plan_id == plan.id))
     tasks_by_id = {task.id: task for task in stored_tasks}
@@ -133,6 +117,25 @@ async def update_plan(
     if changes.notice is not None and changes.notice != previous_notice:
         plan.notice = changes.notice
         affected_ids |= {task.assignee_id for task in tasks}
-    if plan.status == PlanStatus.PUBLISHED and (affected_ids or plan.notice != previous_notice):
-        create_revision(session, plan=plan, tasks=tasks, affected_ids=affected_ids)
-    return plan
+    is_changed = affected_ids or plan.notice != previous_notice
+    if plan.status == PlanStatus.DRAFT or not is_changed:
+        return []
+    return create_revision(plan, tasks=tasks, affected_ids=affected_ids)
+
+
+async def update_plans(
+    session: AsyncSession, *, manager: User, changes_by_plan_id: Mapping[UUID, PlanUpdate]
+) -> list[Plan]:
+    """Apply each plan's changes, with one notification per affected user for all of them."""
+    plans = []
+    changed_days = []
+    for plan_id, changes in changes_by_plan_id.items():
+        plan = await get_course_record(
+            session, Plan, course_id=manager.course_id, record_id=plan_id, for_update=True
+        )
+        plans.append(plan)
+        changed_days += await apply_plan_update(
+            session, manager=manager, plan=plan, changes=changes
+        )
+    notify_changed_days(session, course_id=manager.course_id, changed_days=changed_days)
+    return plans

@@ -10,7 +10,7 @@ from dewline.clock import get_current_date
 from dewline.errors import NotFoundError
 from dewline.issues.linked_tasks import require_convertible
 from dewline.issues.queries import get_issue, lock_issue
-from dewline.plans.editing import update_plan
+from dewline.plans.editing import update_plans
 from dewline.plans.models import Plan, PlanScope, PlanStatus, Task, TaskStatus
 from dewline.plans.schemas import PlanUpdate, TaskUpsert
 from dewline.plans.service import create_plan
@@ -63,7 +63,7 @@ async def convert_issue(
     }
     upsert = TaskUpsert.model_validate(defaults | body.model_dump(exclude_unset=True))
     changes = PlanUpdate(upsert_tasks=[upsert])
-    await update_plan(session, manager=manager, plan_id=plan_id, changes=changes)
+    await update_plans(session, manager=manager, changes_by_plan_id={plan_id: changes})
 
 
 async def read_issue_task(session: AsyncSession, *, task_id: UUID) -> IssueTaskRead:

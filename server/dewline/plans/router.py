@@ -13,6 +13,7 @@ from dewline.plans.schemas import (
     PlanQuery,
     PlanRead,
     PlanUpdate,
+    PlanUpdateBatch,
     TaskRead,
     TaskStatusUpdate,
 )
@@ -37,11 +38,19 @@ async def create_plan(
     return await queries.read_plan(session, user=manager, plan=plan)
 
 
+@router.patch("/plans", status_code=204)
+async def update_plans(
+    session: DatabaseSession, manager: CurrentManager, body: PlanUpdateBatch
+) -> None:
+    """Update several day plans or none, with one notification per affected user."""
+    await editing.update_plans(session, manager=manager, changes_by_plan_id=body.updates_by_plan_id)
+
+
 @router.patch("/plans/{id}")
 async def update_plan(
     session: DatabaseSession, manager: CurrentManager, id: UUID, body: PlanUpdate
 ) -> PlanRead:
-    plan = await editing.update_plan(session, manager=manager, plan_id=id, changes=body)
+    [plan] = await editing.update_plans(session, manager=manager, changes_by_plan_id={id: body})
     return await queries.read_plan(session, user=manager, plan=plan)
 
 

@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from pydantic import Field, model_validator
 
-from dewline.clock import MINUTES_PER_DAY, get_current_time
+from dewline.clock import DAYS_PER_WEEK, MINUTES_PER_DAY, get_current_time
 from dewline.plans.models import CleanupPass, PlanScope, PlanStatus, TaskStatus
 from dewline.schemas import (
     OMITTED,
@@ -62,6 +62,10 @@ class PlanUpdate(ApiModel):
     upsert_tasks: list[TaskUpsert] = Field([], max_length=MAX_TASKS_PER_DAY)
     remove_task_ids: list[UUID] = Field([], max_length=MAX_TASKS_PER_DAY)
     notice: LongText | None = None
+
+
+class PlanUpdateBatch(ApiModel):
+    updates_by_plan_id: dict[UUID, PlanUpdate] = Field(max_length=DAYS_PER_WEEK)
 
 
 class TaskStatusUpdate(ApiModel):

@@ -5,9 +5,9 @@ from asyncio import to_thread
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dewline.accounts.editing import lock_course
 from dewline.accounts.invitations import Invitation, invite_user
 from dewline.accounts.validation import find_taken_emails
+from dewline.courses.service import lock_course
 from dewline.machines.models import Machine
 from dewline.machines.service import build_machine
 from dewline.products.models import Product

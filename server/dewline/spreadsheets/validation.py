@@ -64,7 +64,7 @@ def parse_row(table: Table, row: Row, columns: Sequence[Column], locale: FileLoc
         value, code = quote_cell(extra_cells[0]), CellErrorCode.EXTRA_CELL
         table.errors.append(CellError(row_number=row.number, value=value, code=code))
         return {}
-    values = {}
+    values: FieldValues = {}
     for column in columns:
         cell = table.get_cell(row, column.field)
         if is_null(cell):
