@@ -126,6 +126,7 @@ def generate_context(random: Random, *, crew_count: int, history_days: int) -> D
     ids = [*areas_by_id, *(machine.id for machine in machines)]
     return DraftContext(
         current_date=FIRST_DATE,
+        timezone="America/New_York",
         language=Language.ENGLISH,
         units=UnitSystem.METRIC,
         days=[generate_day(random, day, crew, ids) for day in WEEK_DATES],

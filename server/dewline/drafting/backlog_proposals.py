@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from dataclasses import replace
 from datetime import date, timedelta
 
+from dewline.clock import get_local_date
 from dewline.drafting.context import DraftContext
 from dewline.drafting.jobs import Priority, Proposal, build_job, build_template_job, learn_job
 from dewline.drafting.wording import format_day_count, format_text, format_weekday
@@ -54,7 +55,8 @@ def propose_issue_repairs(context: DraftContext, day: date) -> Iterator[Proposal
             notes=issue.description,
             issue_id=issue.id,
         )
-        elapsed = format_day_count(context, max(1, (day - issue.created_at.date()).days))
+        report_date = get_local_date(issue.created_at, context.timezone)
+        elapsed = format_day_count(context, max(1, (day - report_date).days))
         yield Proposal(
             job, format_text(context, "issueReported", name=issue.reporter_name, elapsed=elapsed)
         )

@@ -72,6 +72,7 @@ class DraftContext:
     """People, machines, areas and templates are the active ones."""
 
     current_date: date
+    timezone: str
     language: Language
     units: UnitSystem
     days: Sequence[DraftDay]

@@ -172,6 +172,7 @@ async def load_context(
     )
     return DraftContext(
         current_date=min(current_date, dates[0]),
+        timezone=course.timezone,
         language=manager.language,
         units=course.units,
         days=await load_days(session, course=course, dates=dates, users=users, machines=machines),

@@ -101,6 +101,15 @@ def test_suggests_each_open_issue_once():
     assert [item.issue_id for item in suggestions] == [issues[0].id, issues[1].id]
 
 
+def test_issue_age_counts_from_the_local_date_of_its_report():
+    issue = build_issue()
+    issue.created_at = datetime.fromisoformat("2027-06-12T01:00Z")  # 11 June in New York
+
+    [suggestion] = list_suggestions(build_context(unplanned_issues=[issue]))
+
+    assert suggestion.reason == "Reported by Tom Olsen; open for 3 days"
+
+
 def test_proposes_a_service_that_is_due():
     machine = build_machine("greensMower", service_due=True, hour_meter=412, last_service_meter=200)
 

@@ -52,6 +52,7 @@ def build_context(*task_types, tasks=(), weather=None, machines=(), days=None, *
     empty_weather = dict.fromkeys(WeatherDayRead.model_fields)
     context = DraftContext(
         current_date=MONDAY,
+        timezone="America/New_York",
         language="en",
         units="metric",
         days=days or [build_day()],
