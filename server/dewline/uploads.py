@@ -1,6 +1,7 @@
 """The size limit, text decoding and ZIP handling that file imports share."""
 
 from io import BytesIO
+from math import inf
 from zipfile import BadZipFile, ZipFile
 
 from charset_normalizer import from_bytes
@@ -10,7 +11,7 @@ from dewline.errors import ApiError, InvalidInputError
 
 MAX_IMPORT_BYTES = 20 * 1024 * 1024
 ZIP_SIGNATURE = b"PK\x03\x04"
-# charset-normalizer misreads short Windows-1252 files when it may choose any encoding.
+# In order of precedence. charset-normalizer's own ranking misreads short and mixed-script files.
 TEXT_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 
 
@@ -37,10 +38,10 @@ async def read_import_file(upload: UploadFile) -> bytes:
 
 
 def decode_text(data: bytes) -> str:
-    match = from_bytes(data, cp_isolation=TEXT_ENCODINGS).best()
-    if match is None:
+    matches = from_bytes(data, cp_isolation=TEXT_ENCODINGS, threshold=inf)
+    if not matches:
         raise UnsupportedFileTypeError(f"file is not text in any of {TEXT_ENCODINGS}")
-    return str(match)
+    return str(min(matches, key=lambda match: TEXT_ENCODINGS.index(match.encoding)))
 
 
 def is_zip_archive(data: bytes) -> bool:

@@ -1,4 +1,5 @@
 import json
+from unicodedata import normalize
 
 import pytest
 
@@ -29,6 +30,7 @@ READABLE_FILES = {
     "GeoJSON with a byte-order mark": GEOJSON.encode("utf-8-sig"),
     "GeoJSON in UTF-16": GEOJSON.encode("utf-16"),
     "GeoJSON in Windows-1252": GEOJSON.encode("cp1252"),
+    "GeoJSON with decomposed accents": normalize("NFD", GEOJSON),
     "single feature": json.dumps(build_green(name=NAME)),
     "KML": KML,
     "KML after a blank line": "\r\n" + KML,
@@ -91,3 +93,11 @@ def test_nul_character_in_a_name_becomes_a_space(admin):
 
 def test_long_name_is_truncated(admin):
     assert list_names(import_features(admin, build_green(name="x" * 500))) == ["x" * 100]
+
+
+def test_utf_8_with_mixed_scripts_is_not_read_as_windows_1252(admin):
+    names = ["故畴寒禾故畴寒禾故畴", NAME]
+
+    result = import_features(admin, build_green(name=names[0]), build_green(100, name=names[1]))
+
+    assert list_names(result) == names

@@ -1,5 +1,6 @@
 """What the readers produce, and what the later stages of an import pass along."""
 
+import unicodedata
 from collections import Counter
 from dataclasses import dataclass, field
 
@@ -60,7 +61,8 @@ class HoleLine:
 
 
 def normalize_text(text: str) -> str:
-    return " ".join(text.replace("\x00", " ").split())[:MAX_TEXT_LENGTH]
+    composed_text = unicodedata.normalize("NFC", text)
+    return " ".join(composed_text.replace("\x00", " ").split())[:MAX_TEXT_LENGTH]
 
 
 def validate_feature_count(feature_count: int) -> None:
