@@ -11,7 +11,7 @@ const UNREAD_COUNT = 2;
 function buildNotifications() {
   const date = new Date().toISOString().slice(0, 10);
   const payloads = [
-    { kind: 'planChanged', date, taskCount: 4 },
+    { kind: 'planChanged', date, dayCount: 1, taskCount: 4 },
     {
       kind: 'areaRestricted',
       areaNames: ['Fairway 7', 'Fairway 8', 'Fairway 9'],

@@ -45,6 +45,7 @@ export function findEditorRoute(
     case 'POST /products':
     case 'PATCH /products/{id}':
       return { name: 'ProductForm', params: { productId: recordId } };
+    case 'PATCH /plans':
     case 'PATCH /plans/{id}':
     case 'POST /plans/{id}/publish': {
       const params = findPlanKey(courseId, recordId, today);

@@ -21,6 +21,17 @@ export function buildPlanUpdate(plan: PlanRead, update: PlanUpdate, summary: str
   return { route: 'PATCH /plans/{id}', recordId: plan.id, includedIds, body: update, summary };
 }
 
+export function buildPlanUpdateBatch(
+  firstPlanId: string,
+  updatesByPlanId: Record<string, PlanUpdate>,
+  summary: string,
+): Write {
+  const taskIds = Object.values(updatesByPlanId).flatMap(listUpdatedTaskIds);
+  const includedIds = [...Object.keys(updatesByPlanId), ...taskIds];
+  const body = { updatesByPlanId };
+  return { route: 'PATCH /plans', recordId: firstPlanId, includedIds, body, summary };
+}
+
 export function buildPlanPublication({ id, days }: PlanRead, summary: string): Write {
   const includedIds = days.map((day) => day.id);
   return { route: 'POST /plans/{id}/publish', recordId: id, includedIds, summary };

@@ -1,4 +1,4 @@
-import { buildPlanUpdate } from '../services/plans';
+import { buildPlanUpdate, buildPlanUpdateBatch } from '../services/plans';
 import type { PlanRead, PlanUpdate } from '../types/api';
 import { countChanges, mergePlanUpdates } from '../utils/plans/stagedUpdates';
 import type { WriteQueue } from './writeQueue';
@@ -19,14 +19,26 @@ export async function savePlanUpdate(
   summary: string,
 ): Promise<void> {
   const rejectedWrite = findRejectedPlanWrite(queue.getWrites(), plan.id);
+  // The editor shows the result of all these updates, and the server must validate only that.
+  const blockedWrites = queue
+    .getWrites()
+    .filter((write) => isUnsent(write) && !write.rejection && write.recordId === plan.id)
+    .filter((write) => write.route === 'PATCH /plans/{id}');
+  const corrections = [...blockedWrites.map(({ body }) => body), update];
+
   if (rejectedWrite?.route === 'PATCH /plans/{id}') {
-    // The editor shows the result of all these updates, and the server must validate only that.
-    const blockedWrites = queue
-      .getWrites()
-      .filter((write) => isUnsent(write) && !write.rejection && write.recordId === plan.id)
-      .filter((write) => write.route === 'PATCH /plans/{id}');
-    const updates = [rejectedWrite.body, ...blockedWrites.map(({ body }) => body), update];
-    const replacement = buildPlanUpdate(plan, updates.reduce(mergePlanUpdates), summary);
+    const correctedUpdate = corrections.reduce(mergePlanUpdates, rejectedWrite.body);
+    const replacement = buildPlanUpdate(plan, correctedUpdate, summary);
+    return queue.replaceRejectedWrite(rejectedWrite.id, replacement, blockedWrites);
+  }
+  if (rejectedWrite?.route === 'PATCH /plans') {
+    const updates = { ...rejectedWrite.body.updatesByPlanId };
+    updates[plan.id] = corrections.reduce(mergePlanUpdates, updates[plan.id] ?? {});
+    const replacement = buildPlanUpdateBatch(
+      rejectedWrite.recordId,
+      updates,
+      rejectedWrite.summary,
+    );
     return queue.replaceRejectedWrite(rejectedWrite.id, replacement, blockedWrites);
   }
 

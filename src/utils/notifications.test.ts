@@ -27,7 +27,7 @@ test('gives the day count of a published week', () => {
 });
 
 test('says when a change removed the last task', () => {
-  const { body } = describePayload({ kind: 'planChanged', date: TODAY, taskCount: 0 });
+  const { body } = describePayload({ kind: 'planChanged', date: TODAY, dayCount: 1, taskCount: 0 });
 
   expect(body).toBe('Tue 15 Jun · You have no tasks now');
 });

@@ -34,6 +34,17 @@ function formatAreaNames(areaNames: string[]): string {
   return remainingCount > 0 ? i18n.t('notifications.moreAreas', { areas, remainingCount }) : areas;
 }
 
+function describePlanDays(
+  { dayCount, taskCount }: { dayCount: number; taskCount: number },
+  date: string,
+): string {
+  const { t } = i18n;
+  return joinDetails(
+    dayCount > 1 ? t('notifications.dayRange', { dayCount, date }) : date,
+    taskCount > 0 ? t('notifications.taskCount', { count: taskCount }) : t('notifications.noTasks'),
+  );
+}
+
 /** Dates are never relative, because the text can stay in the notification centre overnight. */
 export function describeNotification(
   payload: NotificationPayload,
@@ -42,28 +53,17 @@ export function describeNotification(
 ): NotificationDescription {
   const { t } = i18n;
   switch (payload.kind) {
-    case 'planPublished': {
-      const { dayCount, taskCount } = payload;
-      const date = formatDate(payload.date);
+    case 'planPublished':
       return {
         title: t('notifications.planPublished'),
-        body: joinDetails(
-          dayCount > 1 ? t('notifications.dayRange', { dayCount, date }) : date,
-          t('notifications.taskCount', { count: taskCount }),
-        ),
+        body: describePlanDays(payload, formatDate(payload.date)),
         icon: 'clipboard-check-outline',
         tone: 'success',
       };
-    }
     case 'planChanged':
       return {
         title: t('notifications.planChanged'),
-        body: joinDetails(
-          formatDate(payload.date),
-          payload.taskCount > 0
-            ? t('notifications.taskCount', { count: payload.taskCount })
-            : t('notifications.noTasks'),
-        ),
+        body: describePlanDays(payload, formatDate(payload.date)),
         icon: 'calendar-edit',
         tone: 'info',
       };

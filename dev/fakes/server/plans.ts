@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { PlanRead, PlanScope, TaskRead, UserRead } from '../../../src/types/api';
+import type { PlanRead, PlanScope, PlanUpdate, TaskRead, UserRead } from '../../../src/types/api';
 import {
   applyPlanUpdate,
   applyTaskStatus,
@@ -22,10 +22,10 @@ export class PlanStore {
       return buildPage(this.listVisibleDays(getUser(), startDate, query.to ?? startDate));
     },
     'POST /plans': ({ body }) => this.getOrAddDraft(body.scope ?? 'day', body.date),
-    'PATCH /plans/{id}': ({ id, body }) => {
-      const plan = getRecord(this.records, id);
-      return Object.assign(plan, applyPlanUpdate(plan, body));
+    'PATCH /plans': ({ body }) => {
+      for (const [id, update] of Object.entries(body.updatesByPlanId)) this.updatePlan(id, update);
     },
+    'PATCH /plans/{id}': ({ id, body }) => this.updatePlan(id, body),
     'POST /plans/{id}/publish': ({ id }) => {
       const plan = getRecord(this.records, id);
       plan.days.forEach((day) => Object.assign(day, PUBLISHED_FIELDS));
@@ -63,6 +63,11 @@ export class PlanStore {
 
   findPlan(scope: PlanScope, date: string): PlanRead | undefined {
     return this.records.find((plan) => plan.scope === scope && plan.date === date);
+  }
+
+  private updatePlan(id: string, update: PlanUpdate): PlanRead {
+    const plan = getRecord(this.records, id);
+    return Object.assign(plan, applyPlanUpdate(plan, update));
   }
 
   private getOrAddDraft(scope: PlanScope, date: string): PlanRead {

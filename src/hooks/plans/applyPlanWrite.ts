@@ -46,6 +46,11 @@ export function applyPlanWrite(plans: PlanRead[], write: QueuedWrite, week: Plan
   switch (write.route) {
     case 'POST /plans':
       return addMissingDays(plans, write.body, week);
+    case 'PATCH /plans':
+      return plans.map((plan) => {
+        const update = write.body.updatesByPlanId[plan.id];
+        return update ? applyPlanUpdate(plan, update) : plan;
+      });
     case 'PATCH /plans/{id}':
       return plans.map((plan) =>
         plan.id === write.recordId ? applyPlanUpdate(plan, write.body) : plan,

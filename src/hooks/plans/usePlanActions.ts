@@ -1,6 +1,10 @@
 import { useCourse } from '../../context/AccountContext';
 import { useStagedUpdates } from '../../context/StagedUpdatesContext';
-import { buildPlanCreation, buildPlanPublication } from '../../services/plans';
+import {
+  buildPlanCreation,
+  buildPlanPublication,
+  buildPlanUpdateBatch,
+} from '../../services/plans';
 import { findRejectedPlanWrite, savePlanUpdate } from '../../sync/planEdits';
 import type { PlanUpdate } from '../../types/api';
 import { buildEmptyPlan } from '../../utils/plans/planUpdates';
@@ -31,7 +35,11 @@ export function usePlanActions(): PlanActions {
   const courseId = useCourse().id;
   const queue = useWriteQueue();
   const { setStagedUpdate } = useStagedUpdates();
-  const { formatDate } = useFormat();
+  const { formatDate, formatDateRange } = useFormat();
+
+  function isRejected(planId: string): boolean {
+    return findRejectedPlanWrite(queue.getWrites(), planId) !== undefined;
+  }
 
   async function sendEdit(edit: PlanEdit): Promise<void> {
     const { plan } = edit;
@@ -48,15 +56,34 @@ export function usePlanActions(): PlanActions {
     }
   }
 
+  /** Several days are one write, so that each affected person gets one notification. */
+  async function sendRevisions(edits: PlanEdit[]): Promise<void> {
+    const [firstEdit, lastEdit] = [edits[0], edits.at(-1)];
+    if (!firstEdit || !lastEdit) return;
+    if (firstEdit === lastEdit) return sendEdit(firstEdit);
+
+    const updates = Object.fromEntries(
+      edits.map((edit) => [edit.plan.id, combineWithStaged(edit)]),
+    );
+    const summary = formatDateRange(firstEdit.plan.date, lastEdit.plan.date);
+    await queue.enqueueWrite(buildPlanUpdateBatch(firstEdit.plan.id, updates, summary));
+    for (const { plan } of edits) setStagedUpdate(plan.date, {});
+  }
+
   async function sendEdits(edits: PlanEdit[]): Promise<void> {
-    for (const edit of edits) await sendEdit(edit);
+    const revisions: PlanEdit[] = [];
+    for (const edit of edits) {
+      if (edit.plan.status === 'draft' || isRejected(edit.plan.id)) await sendEdit(edit);
+      else revisions.push(edit);
+    }
+    await sendRevisions(revisions);
   }
 
   async function publishPlans({ scope, startDate, plans }: PlanRange): Promise<void> {
-    for (const plan of plans) {
-      const isRejected = findRejectedPlanWrite(queue.getWrites(), plan.id) !== undefined;
-      if (isRejected || getPlanState(plan) === 'changed') await sendEdit({ plan, update: {} });
-    }
+    const changedPlans = plans.filter(
+      (plan) => isRejected(plan.id) || getPlanState(plan) === 'changed',
+    );
+    await sendEdits(changedPlans.map((plan) => ({ plan, update: {} })));
     if (!plans.some((plan) => getPlanState(plan) === 'draft')) return;
 
     const rangePlan = { ...buildEmptyPlan(courseId, scope, startDate), days: plans };

@@ -7,6 +7,7 @@ import {
   chooseMenuAction,
   listPlanUpdates,
   openPlanEditor,
+  shortenTask,
 } from '../../../dev/testing/planEditor';
 import { server, setOnline } from '../../../dev/testing/renderApp';
 
@@ -14,6 +15,13 @@ async function startAbsence() {
   await openPlanEditor();
   await chooseMenuAction('Mark absent');
   await chooseOption('Person', server.accounts.crew.name);
+}
+
+async function startTwoDayAbsence() {
+  addPublishedTask();
+  addPublishedTask({ date: TOMORROW });
+  await startAbsence();
+  await pickDateOrTime('Last day', TOMORROW);
 }
 
 async function openStoredAbsence() {
@@ -52,6 +60,30 @@ test('reassigns the unfinished tasks in one update', async () => {
         { id: 'raking', assigneeId: 'tom' },
       ],
     },
+  ]);
+});
+
+test('reassigns several days in one request, which notifies each person once', async () => {
+  await startTwoDayAbsence();
+
+  await pressButton('Save and notify crew');
+
+  expect(server.listRequests('PATCH /plans')).toHaveLength(1);
+  expect(server.plans.listTasks()).toMatchObject([{ assigneeId: 'tom' }, { assigneeId: 'tom' }]);
+});
+
+test('resends every day of a rejected reassignment with the correction of one', async () => {
+  server.failures['PATCH /plans'] = { status: 422, code: 'task_unassigned' };
+  await startTwoDayAbsence();
+  await pressButton('Save and notify crew');
+  delete server.failures['PATCH /plans'];
+
+  await shortenTask(/Mow greens/);
+  await pressButton(/^Publish/);
+
+  expect(server.plans.listTasks()).toMatchObject([
+    { assigneeId: 'tom', durationMin: 135 },
+    { assigneeId: 'tom', durationMin: 150 },
   ]);
 });
 

@@ -17,7 +17,7 @@ const CREATED_AT = '2027-06-13T20:00:00.000Z';
 function addNotification() {
   server.notifications.addNotification(server.accounts.crew, {
     createdAt: CREATED_AT,
-    payload: { kind: 'planChanged', date: TOMORROW, taskCount: 1 },
+    payload: { kind: 'planChanged', date: TOMORROW, dayCount: 1, taskCount: 1 },
   });
 }
 
