@@ -45,7 +45,7 @@ def run_dev_server(
         drop_database(settings.database_url)
     create_database(settings.database_url)
     migrate_database(settings.database_url)
-    asyncio.run(seed_demo_course(settings, course_file=course_file))
+    asyncio.run(seed_demo_course(settings, course_file=course_file, is_snapshot=e2e))
 
     fakes = FakeAdapters()
     app = create_dev_app(settings, fakes)

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from datetime import datetime, time, timedelta
 from random import Random
 
+import time_machine
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,6 +16,7 @@ from dev.demo.spray_programme import (
     UNCERTIFIED_TANK,
     DemoTank,
 )
+from dev.demo.timeline import find_last_working_date
 from dewline.application_records import snapshots
 from dewline.application_records.corrections import amend_record
 from dewline.application_records.models import (
@@ -36,6 +38,7 @@ from dewline.users.models import Role, User
 MORNING_START = time(5, 40)
 EVENING_START = time(17, 30)
 LOGGING_DELAY = timedelta(minutes=10)
+AMENDMENT_DELAY = timedelta(hours=28)
 TANK_SIZE_L = 750
 WIND_DIRECTIONS = [WindDirection.S, WindDirection.SW, WindDirection.W, WindDirection.NW]
 PAST_TANKS = [*PROGRAMME, UNCERTIFIED_TANK]
@@ -114,6 +117,14 @@ def get_start_time(course: Course, *, days_ago: int, local_time: time = MORNING_
     return combine_local_time(local_date, local_time, course.timezone)
 
 
+def get_working_start_time(operator: User, *, days_ago: int) -> datetime:
+    timezone = operator.course.timezone
+    latest_date = get_current_date(timezone) - timedelta(days=days_ago)
+    return combine_local_time(
+        find_last_working_date(operator, latest_date), MORNING_START, timezone
+    )
+
+
 def get_restricting_start_time(course: Course) -> datetime:
     """Return this morning if its application would have been logged by now, else last evening."""
     start_at = get_start_time(course, days_ago=0)
@@ -132,7 +143,11 @@ async def seed_application_records(session: AsyncSession, *, course: Course) -> 
         [original],
         build_records(RESTRICTING_TANK, get_restricting_start_time(course), references),
         *(
-            build_records(tank, get_start_time(course, days_ago=days_ago), references)
+            build_records(
+                tank,
+                get_working_start_time(references.users[tank.operator_name], days_ago=days_ago),
+                references,
+            )
             for tank in PAST_TANKS
             for days_ago in tank.days_ago
         ),
@@ -142,9 +157,10 @@ async def seed_application_records(session: AsyncSession, *, course: Course) -> 
     session.add_all(record for records in tanks for record in records)
     await session.flush()
 
-    await amend_record(
-        session,
-        user=references.users[DEV_ACCOUNTS[Role.MANAGER].name],
-        record_id=original.id,
-        body=AmendmentCreate(rate=10, reason="The mixing sheet shows 10 L/ha, not 12."),
-    )
+    with time_machine.travel(original.created_at + AMENDMENT_DELAY):
+        await amend_record(
+            session,
+            user=references.users[DEV_ACCOUNTS[Role.MANAGER].name],
+            record_id=original.id,
+            body=AmendmentCreate(rate=10, reason="The mixing sheet shows 10 L/ha, not 12."),
+        )

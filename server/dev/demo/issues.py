@@ -12,8 +12,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.accounts import DEV_ACCOUNTS
 from dev.demo import issue_photos
 from dev.demo.areas import load_demo_areas
+from dev.demo.timeline import subtract_working_time
 from dewline.areas.models import Area
-from dewline.clock import get_current_date, get_current_time
+from dewline.clock import get_current_date
 from dewline.courses.models import Course
 from dewline.issues.linked_tasks import link_task
 from dewline.issues.models import Issue, IssueCategory, IssuePriority, IssueStatus
@@ -36,7 +37,7 @@ class DemoIssue:
     category: IssueCategory
     area_name: str
     reporter_name: str
-    age: timedelta
+    age: timedelta  # in the reporter's working time
     photo_subjects: list[issue_photos.DrawSubject]
     priority: IssuePriority = IssuePriority.MEDIUM
     status: IssueStatus = IssueStatus.OPEN
@@ -60,7 +61,7 @@ DEMO_ISSUES = [
         IssueCategory.OTHER,
         area_name="Bunker 3A",
         reporter_name="Luis Peña",
-        age=timedelta(hours=23),
+        age=timedelta(hours=7, minutes=5),
         photo_subjects=[issue_photos.draw_washout],
         task_type="Repair bunker",
     ),
@@ -69,7 +70,7 @@ DEMO_ISSUES = [
         IssueCategory.HAZARD,
         area_name="Tee 14",
         reporter_name="Callum Reid",
-        age=timedelta(hours=25),
+        age=timedelta(hours=8, minutes=50),
         photo_subjects=[issue_photos.draw_fallen_limb],
         priority=IssuePriority.HIGH,
         status=IssueStatus.IN_PROGRESS,
@@ -80,7 +81,7 @@ DEMO_ISSUES = [
         IssueCategory.TURF_DAMAGE,
         area_name="Green 11",
         reporter_name="Priya Nair",
-        age=timedelta(days=2),
+        age=timedelta(hours=15, minutes=25),
         photo_subjects=[issue_photos.draw_spots],
     ),
     DemoIssue(
@@ -88,7 +89,7 @@ DEMO_ISSUES = [
         IssueCategory.EQUIPMENT,
         area_name="Tee 1",
         reporter_name="Tom Olsen",
-        age=timedelta(days=4),
+        age=timedelta(hours=29, minutes=40),
         photo_subjects=[issue_photos.draw_oil_leak],
         priority=IssuePriority.HIGH,
         status=IssueStatus.RESOLVED,
@@ -100,7 +101,7 @@ DEMO_ISSUES = [
         IssueCategory.TURF_DAMAGE,
         area_name="Fairway 16",
         reporter_name="Hannah Brooks",
-        age=timedelta(days=9),
+        age=timedelta(hours=53, minutes=15),
         photo_subjects=[issue_photos.draw_ruts],
         priority=IssuePriority.LOW,
         status=IssueStatus.RESOLVED,
@@ -136,7 +137,7 @@ def build_issue(demo_issue: DemoIssue, *, reporter: User, area: Area) -> Issue:
         category=demo_issue.category,
         priority=demo_issue.priority,
         description=demo_issue.description,
-        created_at=get_current_time() - demo_issue.age,
+        created_at=subtract_working_time(reporter, demo_issue.age),
     )
 
 
@@ -151,8 +152,8 @@ async def create_task(session: AsyncSession, *, issue: Issue, task_type: str, cr
         area_id=issue.area_id,
         type=task_type,
         assignee_id=crew.id,
-        start=time(13),
-        duration_min=30,
+        start=time(13, 15),
+        duration_min=15,
         notes=issue.description,
     )
     session.add(task)

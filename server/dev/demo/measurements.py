@@ -1,30 +1,30 @@
 """Morning measurements on a few greens, drifting in and out of their target bands."""
 
 from collections.abc import Iterator
-from datetime import time, timedelta
+from datetime import datetime, time, timedelta
 from math import sin, tau
 from random import Random
 from typing import NamedTuple
-from uuid import UUID
 
-from sqlalchemy import insert
+from sqlalchemy import func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.accounts import DEV_ACCOUNTS
+from dev.demo.timeline import list_working_users
 from dewline.areas.models import Area, AreaKind
 from dewline.areas.service import list_areas
 from dewline.clock import combine_local_time, get_current_date, get_current_time
 from dewline.courses.models import Course
 from dewline.measurements.models import Measurement, MeasurementTarget, MeasurementType
-from dewline.users.models import Role
+from dewline.users.models import Role, User
 from dewline.users.service import list_users
 
 HISTORY_DAYS = 90
 DRIFT_PERIOD_DAYS = 37
-START_TIME = time(6, 20)
+START_TIME = time(6, 50)
 TIME_PER_GREEN = timedelta(minutes=10)
 SAMPLED_GREEN_STEP = 6
-USER_NAMES = {DEV_ACCOUNTS[Role.CREW].name, DEV_ACCOUNTS[Role.MANAGER].name, "Tom Olsen"}
+USER_NAMES = {DEV_ACCOUNTS[Role.MANAGER].name, "Priya Nair"}
 
 
 class Series(NamedTuple):
@@ -46,20 +46,26 @@ SERIES = [
 
 
 def generate_measurements(
-    series: Series, *, course: Course, greens: list[Area], user_ids: list[UUID]
+    series: Series, *, course: Course, greens: list[Area], users: list[User], after: datetime
 ) -> Iterator[dict[str, object]]:
     random = Random(series.type)
     now, today = get_current_time(), get_current_date(course.timezone)
     midpoint = (series.target_minimum + series.target_maximum) / 2
     half_width = series.target_maximum - midpoint
-    for days_ago in range(0, HISTORY_DAYS, series.interval_days):
-        start = combine_local_time(today - timedelta(days_ago), START_TIME, course.timezone)
-        user_id = random.choice(user_ids)
-        drift = -0.9 * sin(tau * days_ago / DRIFT_PERIOD_DAYS)
+    for days_ago in range(
+        today.toordinal() % series.interval_days, HISTORY_DAYS, series.interval_days
+    ):
+        local_date = today - timedelta(days_ago)
+        start = combine_local_time(local_date, START_TIME, course.timezone)
+        working_users = list_working_users(users, local_date)
+        if not working_users:
+            continue
+        user_id = random.choice(working_users).id
+        drift = 0.9 * sin(tau * local_date.toordinal() / DRIFT_PERIOD_DAYS)
         for index, green in enumerate(greens):
             value = midpoint + half_width * (drift + random.uniform(-0.45, 0.45))
             taken_at = start + index * TIME_PER_GREEN
-            if taken_at <= now:
+            if after < taken_at <= now:
                 yield {
                     "course_id": course.id,
                     "area_id": green.id,
@@ -71,14 +77,27 @@ def generate_measurements(
 
 
 async def seed_measurements(session: AsyncSession, *, course: Course) -> None:
+    """Add the measurements since the latest stored one."""
     areas = await list_areas(session, course_id=course.id)
     all_greens = [area for area in areas if area.kind == AreaKind.GREEN and not area.member_ids]
     greens = all_greens[::SAMPLED_GREEN_STEP]
     users = await list_users(session, course_id=course.id)
-    user_ids = [user.id for user in users if user.name in USER_NAMES]
+    users = [user for user in users if user.name in USER_NAMES]
+    last_taken_at = await session.scalar(
+        select(func.max(Measurement.taken_at)).where(Measurement.course_id == course.id)
+    )
+    after = last_taken_at or get_current_time() - timedelta(HISTORY_DAYS)
     rows: list[dict[str, object]] = []
     for series in SERIES:
-        rows += generate_measurements(series, course=course, greens=greens, user_ids=user_ids)
+        rows += generate_measurements(
+            series, course=course, greens=greens, users=users, after=after
+        )
+    if rows:
+        await session.execute(insert(Measurement), rows)
+
+
+def seed_measurement_targets(session: AsyncSession, *, course: Course) -> None:
+    for series in SERIES:
         session.add(
             MeasurementTarget(
                 course_id=course.id,
@@ -87,5 +106,3 @@ async def seed_measurements(session: AsyncSession, *, course: Course) -> None:
                 maximum=series.target_maximum,
             )
         )
-    if rows:
-        await session.execute(insert(Measurement), rows)

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date, time, timedelta
 from uuid import UUID, uuid5
 
-from sqlalchemy import or_, select
+from sqlalchemy import exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,9 +17,12 @@ from dev.demo.task_progress import (
     simulate_current_task,
     simulate_finished_task,
 )
+from dev.demo.timeline import get_progress_time, list_working_users
+from dev.demo.users import is_test_login
 from dewline.absences.models import Absence
 from dewline.clock import combine_local_time, get_current_date
 from dewline.courses.models import Course
+from dewline.issues.models import Issue
 from dewline.machines.models import Machine
 from dewline.plans.models import CleanupPass, Plan, PlanScope, PlanStatus, Task, TaskStatus
 from dewline.plans.plan_ids import derive_plan_id
@@ -46,6 +49,7 @@ BLOCKED_REASONS: dict[tuple[int, str, str | None], str] = {
 class SeedContext:
     course: Course
     today: date
+    is_snapshot: bool
     areas: DemoAreas
     users: Sequence[User]
     absences: Sequence[Absence]
@@ -53,29 +57,25 @@ class SeedContext:
 
 
 def find_assignee(context: SeedContext, names: tuple[str, ...], plan_date: date) -> User | None:
-    absent_ids = {
-        absence.user_id
-        for absence in context.absences
-        if absence.start_date <= plan_date <= absence.end_date
-    }
-    working_users_by_name = {
-        user.name: user
-        for user in context.users
-        if user.active and plan_date.isoweekday() in user.working_days and user.id not in absent_ids
-    }
+    working_users = list_working_users(context.users, plan_date, context.absences)
+    working_users_by_name = {user.name: user for user in working_users}
     return next(filter(None, map(working_users_by_name.get, names)), None)
 
 
-def simulate_progress(context: SeedContext, job: RoutineJob, plan_date: date) -> TaskProgress:
-    day_offset = (plan_date - context.today).days
-    planned_start = combine_local_time(plan_date, job.start, context.course.timezone)
-    if reason := BLOCKED_REASONS.get((day_offset, job.type, job.area_name)):
-        return TaskProgress(TaskStatus.BLOCKED, blocked_reason=reason)
-    if day_offset < 0:
+def simulate_progress(
+    context: SeedContext, job: RoutineJob | Task, plan_date: date, assignee: User
+) -> TaskProgress:
+    timezone = context.course.timezone
+    planned_start = combine_local_time(plan_date, job.start, timezone)
+    if plan_date < context.today:
         return simulate_finished_task(planned_start, job.duration_min)
-    if day_offset == 0:
-        return simulate_current_task(planned_start, job.duration_min, context.course.timezone)
-    return NOT_STARTED
+    # Whoever signs in with a test login does that user's tasks.
+    if plan_date > context.today or (is_test_login(assignee) and not context.is_snapshot):
+        return NOT_STARTED
+    progress_time = get_progress_time(timezone, is_snapshot=context.is_snapshot)
+    return simulate_current_task(
+        planned_start, job.duration_min, progress_time=progress_time, timezone=timezone
+    )
 
 
 def build_task_row(
@@ -85,6 +85,10 @@ def build_task_row(
     cut_height_mm = CUT_HEIGHTS_MM.get(job.type)
     _, week, weekday = plan_date.isocalendar()
     cut_index = week * len(job.weekdays) + job.weekdays.index(weekday)
+    progress = simulate_progress(context, job, plan_date, assignee)
+    reason = BLOCKED_REASONS.get(((plan_date - context.today).days, job.type, job.area_name))
+    if reason and progress.started_at:
+        progress = TaskProgress(TaskStatus.BLOCKED, blocked_reason=reason)
     return {
         "id": uuid5(plan_id, f"{assignee.id}:{job.start}"),
         "course_id": context.course.id,
@@ -99,7 +103,7 @@ def build_task_row(
         "cut_height_mm": cut_height_mm,
         "cut_direction": cut_height_mm and CUT_DIRECTIONS[cut_index % len(CUT_DIRECTIONS)],
         "cleanup_pass": cut_height_mm and CLEANUP_PASSES[cut_index % len(CLEANUP_PASSES)],
-        **vars(simulate_progress(context, job, plan_date)),
+        **vars(progress),
     }
 
 
@@ -156,13 +160,16 @@ async def seed_absence(session: AsyncSession, *, course: Course, today: date) ->
     )
 
 
-async def load_context(session: AsyncSession, *, course: Course, today: date) -> SeedContext:
+async def load_context(
+    session: AsyncSession, *, course: Course, today: date, is_snapshot: bool
+) -> SeedContext:
     users = await session.scalars(select(User).where(User.course_id == course.id))
     absences = await session.scalars(select(Absence).where(Absence.course_id == course.id))
     machines = await session.scalars(select(Machine).where(Machine.course_id == course.id))
     return SeedContext(
         course=course,
         today=today,
+        is_snapshot=is_snapshot,
         areas=await load_demo_areas(session, course=course),
         users=users.all(),
         absences=absences.all(),
@@ -170,14 +177,35 @@ async def load_context(session: AsyncSession, *, course: Course, today: date) ->
     )
 
 
-async def seed_plans(session: AsyncSession, *, course: Course) -> None:
+async def advance_unfinished_tasks(session: AsyncSession, context: SeedContext) -> None:
+    rows = await session.execute(
+        select(Task, Plan.date, User)
+        .join(Plan, Plan.id == Task.plan_id)
+        .join(User, User.id == Task.assignee_id)
+        .where(
+            Plan.course_id == context.course.id,
+            Plan.status == PlanStatus.PUBLISHED,
+            Task.status.in_([TaskStatus.TODO, TaskStatus.IN_PROGRESS]),
+            Task.removed_at.is_(None),
+            ~exists().where(Issue.task_id == Task.id),
+        )
+    )
+    for task, plan_date, assignee in rows:
+        progress = simulate_progress(context, task, plan_date, assignee)
+        if progress.started_at:
+            task.status = progress.status
+            task.started_at, task.finished_at = progress.started_at, progress.finished_at
+
+
+async def seed_plans(session: AsyncSession, *, course: Course, is_snapshot: bool) -> None:
     """Add the days that are missing. A draft of an earlier run is completed and published."""
     today = get_current_date(course.timezone)
     if not await list_templates(session, course_id=course.id):
         await create_starter_templates(session, course_id=course.id)
         await seed_absence(session, course=course, today=today)
     dates = await list_missing_dates(session, course=course, today=today)
-    context = await load_context(session, course=course, today=today)
+    context = await load_context(session, course=course, today=today, is_snapshot=is_snapshot)
+    await advance_unfinished_tasks(session, context)
     task_rows = [row for plan_date in dates for row in build_task_rows(context, plan_date)]
     if not task_rows:
         return

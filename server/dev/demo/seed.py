@@ -25,8 +25,14 @@ from dewline.settings import Settings
 from dewline.users.models import Role, User
 
 
+async def seed_daily_work(session: AsyncSession, *, course: Course, is_snapshot: bool) -> None:
+    await seed_plans(session, course=course, is_snapshot=is_snapshot)
+    await seed_time_entries(session, course=course, is_snapshot=is_snapshot)
+    await seed_measurements(session, course=course)
+
+
 async def create_demo_course(
-    session: AsyncSession, *, media_directory: Path, course_file: Path | None
+    session: AsyncSession, *, media_directory: Path, course_file: Path | None, is_snapshot: bool
 ) -> Course:
     course = Course(
         name="Heron Creek Golf Club",
@@ -43,25 +49,32 @@ async def create_demo_course(
     await seed_products(session, course=course)
     await seed_branding(session, course=course, media_directory=media_directory)
     await seed_weather(session, course=course)
-    await seed_plans(session, course=course)
-    await seed_time_entries(session, course=course)
+    await seed_daily_work(session, course=course, is_snapshot=is_snapshot)
     await seed_machine_logs(session, course=course)
     await seed_application_records(session, course=course)
-    await seed_measurements(session, course=course)
+    seed_measurement_targets(session, course=course)
     await seed_issues(session, course=course, media_directory=media_directory)
     await seed_notifications(session, course=course)
     return course
 
 
-async def seed_demo_course(settings: Settings, *, course_file: Path | None) -> None:
-    """Create the demo course, or add the plans that it lacks up to the current date."""
+async def seed_demo_course(
+    settings: Settings, *, course_file: Path | None, is_snapshot: bool = True
+) -> None:
+    """Create the demo course, or add the work since its last run.
+
+    The crew's progress follows the course's clock. A snapshot has the same progress at any hour.
+    """
     engine = create_database_engine(settings.database_url)
     async with create_session_factory(engine).begin() as session:
         admin_email = DEV_ACCOUNTS[Role.ADMIN].email
         if admin := await session.scalar(select(User).where(User.email == admin_email)):
-            await seed_plans(session, course=admin.course)
+            await seed_daily_work(session, course=admin.course, is_snapshot=is_snapshot)
         else:
             await create_demo_course(
-                session, media_directory=settings.media_directory, course_file=course_file
+                session,
+                media_directory=settings.media_directory,
+                course_file=course_file,
+                is_snapshot=is_snapshot,
             )
     await engine.dispose()

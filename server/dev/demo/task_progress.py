@@ -1,14 +1,11 @@
 """Gives the demo's tasks their status, and the times at which they started and finished."""
 
 from dataclasses import dataclass
-from datetime import datetime, time, timedelta
+from datetime import datetime, timedelta
 from random import Random
 
-from dewline.clock import combine_local_time, get_current_date, get_current_time, get_day_start
+from dewline.clock import get_current_date, get_current_time, get_day_start
 from dewline.plans.models import TaskStatus
-
-# Today's plan shows the progress of this time of day, at whatever hour it is seeded.
-PROGRESS_TIME = time(6, 42)
 
 
 @dataclass(frozen=True)
@@ -30,12 +27,12 @@ def simulate_finished_task(planned_start: datetime, duration_min: int) -> TaskPr
 
 
 def simulate_current_task(
-    planned_start: datetime, duration_min: int, timezone: str
+    planned_start: datetime, duration_min: int, *, progress_time: datetime, timezone: str
 ) -> TaskProgress:
-    """Return the progress at PROGRESS_TIME, with no timestamp in the future or before today."""
+    """Return the progress at progress_time, with no timestamp in the future or before today."""
     now, today = get_current_time(), get_current_date(timezone)
     day_start = get_day_start(today, timezone)
-    elapsed = combine_local_time(today, PROGRESS_TIME, timezone) - planned_start
+    elapsed = progress_time - planned_start
     duration = timedelta(minutes=duration_min)
     if elapsed <= timedelta(0):
         return NOT_STARTED

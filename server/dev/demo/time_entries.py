@@ -3,12 +3,16 @@
 from datetime import date, datetime, timedelta
 from random import Random
 from typing import Any
+from uuid import UUID, uuid5
 
 from shapely.geometry import shape
-from sqlalchemy import insert
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.accounts import DEV_ACCOUNTS
+from dev.demo.timeline import get_progress_time, list_working_users
+from dev.demo.users import is_test_login
+from dewline.absences.models import Absence
 from dewline.clock import combine_local_time, get_current_date, get_current_time, get_day_start
 from dewline.courses.models import Course
 from dewline.courses.service import load_boundary
@@ -26,16 +30,25 @@ OFF_SITE_OFFSET_M = 350
 # One past entry in this many had no position and has been reviewed.
 REVIEWED_ENTRY_INTERVAL = 70
 
+# Indices from the end of the past entries.
+NO_LOCATION_INDEX = -4
+# A day has at most 15 entries, so this one precedes the dates that a later run closes.
+NO_CLOCK_OUT_INDEX = -16
+
 Row = dict[str, Any]
 
 
-def build_shift_row(random: Random, *, user: User, work_date: date) -> Row:
+def derive_shift_id(user_id: UUID, work_date: date) -> UUID:
+    return uuid5(user_id, work_date.isoformat())
+
+
+def build_shift_row(*, user: User, work_date: date) -> Row:
+    random = Random(f"{user.name} {work_date}")
     timezone = user.course.timezone
     shift_start = combine_local_time(work_date, user.shift_start, timezone)
     shift_end = combine_local_time(work_date, user.shift_end, timezone)
-    if work_date.isoweekday() >= 6:
-        shift_end -= timedelta(hours=3)
     return {
+        "id": derive_shift_id(user.id, work_date),
         "course_id": user.course_id,
         "user_id": user.id,
         "work_date": work_date,
@@ -73,44 +86,76 @@ def clear_position(row: Row) -> None:
 
 
 def reopen_shift(random: Random, row: Row, *, day_start: datetime) -> None:
-    """Leave the shift in progress. Before its usual start, it began a short time ago."""
-    recent_time = get_current_time() - timedelta(minutes=random.randint(20, 45))
-    row.update(clock_in=max(day_start, min(row["clock_in"], recent_time)), clock_out=None)
+    """Leave the shift in progress. In a snapshot before its start, it began a short time ago."""
+    now = get_current_time()
+    if row["clock_in"] > now:
+        row["clock_in"] = max(day_start, now - timedelta(minutes=random.randint(20, 45)))
+    row["clock_out"] = None
 
 
-async def seed_time_entries(session: AsyncSession, *, course: Course) -> None:
-    random = Random(0)
-    current_date = get_current_date(course.timezone)
-    users = [
-        user for user in await list_users(session, course_id=course.id) if user.role != Role.ADMIN
-    ]
-    past_dates = [current_date - timedelta(days=age) for age in range(HISTORY_DAY_COUNT, 0, -1)]
-    past_rows = [
-        build_shift_row(random, user=user, work_date=work_date)
-        for work_date in past_dates
-        for user in users
-        if work_date.isoweekday() in user.working_days
-    ]
-    # The test logins start clocked out, so that their first tap is a clock-in.
-    login_emails = {account.email for account in DEV_ACCOUNTS.values()}
-    current_rows = [
-        build_shift_row(random, user=user, work_date=current_date)
-        for user in users
-        if user.active
-        and user.email not in login_emails
-        and current_date.isoweekday() in user.working_days
-    ]
-    for row in current_rows:
-        reopen_shift(random, row, day_start=get_day_start(current_date, course.timezone))
-
-    if boundary := await load_boundary(session, course=course):
-        set_on_site_positions(random, past_rows + current_rows, boundary)
-        set_off_site_position(current_rows[0], boundary)
-    for row in past_rows[::REVIEWED_ENTRY_INTERVAL]:
+def add_review_flags(rows: list[Row], *, current_date: date, boundary: JsonObject | None) -> None:
+    past_rows = [row for row in rows if row["work_date"] < current_date]
+    for row in past_rows[:NO_CLOCK_OUT_INDEX:REVIEWED_ENTRY_INTERVAL]:
         clear_position(row)
         row["reviewed_flags"] = row["stored_flags"]
-    clear_position(past_rows[-4])
-    past_rows[-1]["clock_out"] = None
+    past_rows[NO_CLOCK_OUT_INDEX]["clock_out"] = None
+    clear_position(past_rows[NO_LOCATION_INDEX])
+    if boundary:
+        set_off_site_position(rows[-1], boundary)
 
-    statement = insert(TimeEntry).execution_options(render_nulls=True)
-    await session.execute(statement, past_rows + current_rows)
+
+async def list_shift_rows(session: AsyncSession, *, course: Course, first_date: date) -> list[Row]:
+    """The test logins have no shift on the current date, so that their first tap is a clock-in."""
+    current_date = get_current_date(course.timezone)
+    users = await list_users(session, course_id=course.id)
+    absences = (await session.scalars(select(Absence).filter_by(course_id=course.id))).all()
+    day_count = (current_date - first_date).days + 1
+    return [
+        build_shift_row(user=user, work_date=work_date)
+        for work_date in (first_date + timedelta(days=offset) for offset in range(day_count))
+        for user in list_working_users(users, work_date, absences)
+        if user.role != Role.ADMIN and not (is_test_login(user) and work_date == current_date)
+    ]
+
+
+async def seed_time_entries(session: AsyncSession, *, course: Course, is_snapshot: bool) -> None:
+    """Add the shifts since the last seeded date, and close those that have ended since."""
+    random = Random(0)
+    current_date = get_current_date(course.timezone)
+    progress_time = get_progress_time(course.timezone, is_snapshot=is_snapshot)
+    statement = select(TimeEntry.id, TimeEntry.user_id, TimeEntry.work_date)
+    seeded_dates, skipped_ids = set(), set()
+    for entry in await session.execute(statement.filter_by(course_id=course.id)):
+        shift_id = derive_shift_id(entry.user_id, entry.work_date)
+        if entry.id == shift_id:
+            seeded_dates.add(entry.work_date)
+        else:
+            # The user has an entry from the app on that date.
+            skipped_ids.add(shift_id)
+
+    first_date = max(seeded_dates, default=current_date - timedelta(days=HISTORY_DAY_COUNT))
+    rows = [
+        row
+        for row in await list_shift_rows(session, course=course, first_date=first_date)
+        if row["clock_in"] <= progress_time and row["id"] not in skipped_ids
+    ]
+    if not rows:
+        return
+    for row in rows:
+        if row["clock_out"] > progress_time:
+            reopen_shift(random, row, day_start=get_day_start(current_date, course.timezone))
+    boundary = await load_boundary(session, course=course)
+    if boundary:
+        set_on_site_positions(random, rows, boundary)
+    if not seeded_dates:
+        add_review_flags(rows, current_date=current_date, boundary=boundary)
+
+    upsert = insert(TimeEntry).execution_options(render_nulls=True)
+    await session.execute(
+        upsert.on_conflict_do_update(
+            index_elements=[TimeEntry.id],
+            set_={"clock_out": upsert.excluded.clock_out},
+            where=TimeEntry.clock_out.is_(None) & TimeEntry.corrected_at.is_(None),
+        ),
+        rows,
+    )

@@ -37,6 +37,10 @@ CERTIFICATES_BY_NAME = {
 }
 
 
+def is_test_login(user: User) -> bool:
+    return any(account.email == user.email for account in DEV_ACCOUNTS.values())
+
+
 async def seed_users(session: AsyncSession, *, course: Course) -> None:
     # The test logins work every day, so that their Today is never empty.
     users = [

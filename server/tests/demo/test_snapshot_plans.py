@@ -25,7 +25,7 @@ def run_seed(client, session_factory, factory, course):
 
     def run_seed(current_date):
         with time_machine.travel(f"{current_date}T15:00:00Z"):
-            client.portal.call(run_in_transaction, seed_plans)
+            client.portal.call(run_in_transaction, partial(seed_plans, is_snapshot=True))
 
     client.portal.call(run_in_transaction, partial(seed_areas, course_file=None))
     return run_seed
