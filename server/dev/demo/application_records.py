@@ -164,3 +164,4 @@ async def seed_application_records(session: AsyncSession, *, course: Course) -> 
             record_id=original.id,
             body=AmendmentCreate(rate=10, reason="The mixing sheet shows 10 L/ha, not 12."),
         )
+        await session.flush()

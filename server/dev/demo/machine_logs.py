@@ -9,12 +9,13 @@ from sqlalchemy import insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.machines import SERVICE_INTERVAL_HOURS
+from dev.demo.timeline import list_working_users
 from dewline.clock import MINUTES_PER_HOUR, combine_local_time, get_current_date, get_day_start
 from dewline.courses.models import Course
 from dewline.machine_logs.models import MachineLog
 from dewline.machines.models import Machine, MachineCategory, MachineService
 from dewline.plans.models import Plan, Task, TaskStatus
-from dewline.users.models import Role
+from dewline.users.models import Role, User
 from dewline.users.service import list_users
 
 HISTORY_DAYS = 90
@@ -44,7 +45,7 @@ def generate_logs(
     machine: Machine,
     *,
     course: Course,
-    crew_ids: Sequence[UUID],
+    crew: Sequence[User],
     tasks: dict[tuple[UUID | None, date], Task],
 ) -> Iterator[dict[str, object]]:
     """Yield rows backwards from yesterday, each ending at the reading where the next one starts."""
@@ -55,12 +56,13 @@ def generate_logs(
     for days_ago in range(random.randint(1, interval_days), HISTORY_DAYS + 1, interval_days):
         log_date = today - timedelta(days=days_ago)
         task = tasks.get((machine.id, log_date))
+        user = random.choice(list_working_users(crew, log_date))
         hours = round(typical_hours * random.uniform(0.8, 1.2), 1)
         meter_start = round(meter_end - hours, 1)
         yield {
             "course_id": course.id,
             "machine_id": machine.id,
-            "user_id": task.assignee_id if task else random.choice(crew_ids),
+            "user_id": task.assignee_id if task else user.id,
             "task_id": task.id if task else None,
             "date": log_date,
             "minutes": round(hours * MINUTES_PER_HOUR),
@@ -94,7 +96,7 @@ def build_services(machine: Machine, *, today: date, user_id: UUID) -> list[Mach
 async def seed_machine_logs(session: AsyncSession, *, course: Course) -> None:
     today = get_current_date(course.timezone)
     users = await list_users(session, course_id=course.id)
-    crew_ids = [user.id for user in users if user.role == Role.CREW]
+    crew = [user for user in users if user.role == Role.CREW]
     manager_id = next(user.id for user in users if user.role == Role.MANAGER)
     done_tasks = await session.execute(
         select(Task, Plan.date)
@@ -106,7 +108,7 @@ async def seed_machine_logs(session: AsyncSession, *, course: Course) -> None:
     rows: list[dict[str, object]] = []
     select_machines = select(Machine).where(Machine.course_id == course.id).order_by(Machine.name)
     for machine in await session.scalars(select_machines):
-        rows += generate_logs(machine, course=course, crew_ids=crew_ids, tasks=tasks)
+        rows += generate_logs(machine, course=course, crew=crew, tasks=tasks)
         services = build_services(machine, today=today, user_id=manager_id)
         session.add_all(services)
         machine.last_service_meter = services[0].hour_meter

@@ -12,7 +12,7 @@ from dev.demo.branding import seed_branding
 from dev.demo.issues import seed_issues
 from dev.demo.machine_logs import seed_machine_logs
 from dev.demo.machines import seed_machines
-from dev.demo.measurements import seed_measurements
+from dev.demo.measurements import seed_measurement_targets, seed_measurements
 from dev.demo.notifications import seed_notifications
 from dev.demo.plans import seed_plans
 from dev.demo.products import seed_products

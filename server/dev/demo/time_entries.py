@@ -30,11 +30,6 @@ OFF_SITE_OFFSET_M = 350
 # One past entry in this many had no position and has been reviewed.
 REVIEWED_ENTRY_INTERVAL = 70
 
-# Indices from the end of the past entries.
-NO_LOCATION_INDEX = -4
-# A day has at most 15 entries, so this one precedes the dates that a later run closes.
-NO_CLOCK_OUT_INDEX = -16
-
 Row = dict[str, Any]
 
 
@@ -95,11 +90,13 @@ def reopen_shift(random: Random, row: Row, *, day_start: datetime) -> None:
 
 def add_review_flags(rows: list[Row], *, current_date: date, boundary: JsonObject | None) -> None:
     past_rows = [row for row in rows if row["work_date"] < current_date]
-    for row in past_rows[:NO_CLOCK_OUT_INDEX:REVIEWED_ENTRY_INTERVAL]:
+    # A later run can close yesterday's shifts, so the forgotten clock-out is older.
+    older_rows = [row for row in rows if row["work_date"] < current_date - timedelta(days=1)]
+    for row in older_rows[:-1:REVIEWED_ENTRY_INTERVAL]:
         clear_position(row)
         row["reviewed_flags"] = row["stored_flags"]
-    past_rows[NO_CLOCK_OUT_INDEX]["clock_out"] = None
-    clear_position(past_rows[NO_LOCATION_INDEX])
+    older_rows[-1]["clock_out"] = None
+    clear_position(past_rows[-4])
     if boundary:
         set_off_site_position(rows[-1], boundary)
 
