@@ -1,13 +1,7 @@
-from sqlalchemy import select
-
-from dewline.audit.models import AuditEntry
 from tests.support.application_records import backdate_application_record
 from tests.support.areas import create_area
+from tests.support.audit import get_audit_entry
 from tests.support.products import create_product
-
-
-def get_audit_entry(database, record):
-    return database.scalars(select(AuditEntry).where(AuditEntry.record_id == record["id"])).one()
 
 
 def test_changed_rate_recalculates_the_total(operator, record_url):

@@ -10,6 +10,7 @@ from tests.support.application_records import (
     create_application_record,
 )
 from tests.support.areas import create_area, create_area_group
+from tests.support.notifications import list_payloads
 from tests.support.products import create_product
 
 
@@ -19,10 +20,6 @@ def list_restricted_ids(user):
         for restriction in user.list_items("/restrictions")
         for area_id in restriction["restrictedAreaIds"]
     ]
-
-
-def list_payloads(user):
-    return [notification["payload"] for notification in user.list_items("/notifications")]
 
 
 @pytest.fixture

@@ -97,8 +97,13 @@ def test_tank_mix_has_the_amended_rate(operator, locked_record):
     assert [product["rate"] for product in tank["products"]] == [3]
 
 
-def test_crew_cannot_read_the_tank_mix_of_another_user(crew, operator, tank_mix):
+def test_crew_cannot_list_the_tank_mix_of_another_user(crew, operator, tank_mix):
     save_tank_mix(operator, tank_mix)
 
     assert crew.list_items("/tank-mixes") == []
+
+
+def test_crew_cannot_read_the_tank_mix_of_another_user(crew, operator, tank_mix):
+    save_tank_mix(operator, tank_mix)
+
     assert crew.get(f"/tank-mixes/{tank_mix['id']}").status_code == 404

@@ -1,6 +1,7 @@
 from datetime import time, timedelta
 
 import pytest
+import time_machine
 
 from dev.weather_scenarios import DayConditions
 from dewline.clock import combine_local_time, get_current_date
@@ -10,6 +11,12 @@ from tests.support.products import create_product
 from tests.support.weather import store_weather
 
 DAY_AT_22_C = DayConditions(t_min=22, t_max=22)
+
+
+@pytest.fixture(autouse=True)
+def clock():
+    with time_machine.travel("2026-06-15T16:00:00Z"):
+        yield
 
 
 @pytest.fixture

@@ -1,12 +1,10 @@
-import json
-
 import pytest
 
-from dev.databases import SERVER_DIRECTORY
 from tests.support.areas import build_position, build_square, create_area
 from tests.support.issues import create_issue, patch_issue
+from tests.support.rule_cases import load_rule_cases
 
-RULE = json.loads((SERVER_DIRECTORY.parent / "dev/rule-cases/nearest-area.json").read_text())
+RULE = load_rule_cases("nearest-area")
 
 
 @pytest.mark.parametrize("case", RULE["cases"], ids=lambda case: case["name"])

@@ -6,10 +6,7 @@ from tests.support.areas import create_area
 from tests.support.issues import create_issue, patch_issue, post_issue
 from tests.support.machines import create_machine
 from tests.support.media import upload_image
-
-
-def list_payloads(user):
-    return [notification["payload"] for notification in user.list_items("/notifications")]
+from tests.support.notifications import list_payloads
 
 
 def test_issue_starts_as_open(crew):

@@ -2,10 +2,9 @@ from uuid import uuid4
 
 import pytest
 import time_machine
-from sqlalchemy import select
 
-from dewline.audit.models import AuditEntry
 from tests.support.areas import create_area, create_area_group
+from tests.support.audit import get_audit_entry
 from tests.support.machine_logs import create_machine_log, post_machine_log
 from tests.support.machines import create_machine
 
@@ -18,10 +17,6 @@ def log(crew, machine):
 @pytest.fixture
 def log_url(log):
     return f"/machine-logs/{log['id']}"
-
-
-def get_audit_entry(database, log):
-    return database.scalars(select(AuditEntry).filter_by(record_id=log["id"])).one()
 
 
 def list_log_ids(user, **params):

@@ -60,7 +60,10 @@ def list_edge_values(schema, valid_value=None):
         values += [[value, *other_items] for value in list_edge_values(item_schema, first_item)]
         values.append([first_item] * 2)
     fields = valid_value if isinstance(valid_value, dict) else {}
-    for name, field_schema in schema.get("properties", {}).items():
+    field_schemas = schema.get("properties") or dict.fromkeys(
+        fields, schema.get("additionalProperties")
+    )
+    for name, field_schema in field_schemas.items():
         values += [
             fields | {name: item} for item in list_edge_values(field_schema, fields.get(name))
         ]
@@ -73,6 +76,12 @@ def build_strategy(schema):
     if "enum" in schema:
         return st.sampled_from(schema["enum"])
     match get_kind(schema):
+        case "object" if "properties" not in schema:
+            return st.dictionaries(
+                build_strategy(schema["propertyNames"]),
+                build_strategy(schema["additionalProperties"]),
+                max_size=4,
+            )
         case "object":
             fields = [
                 st.tuples(st.just(name), build_strategy(field_schema))

@@ -1,8 +1,7 @@
 import pytest
 import time_machine
-from sqlalchemy import select
 
-from dewline.audit.models import AuditEntry
+from tests.support.audit import get_audit_entry
 from tests.support.time_entries import (
     NO_POSITION,
     build_timestamp,
@@ -29,10 +28,6 @@ def post_review(manager, entry, **body):
 
 def list_review_ids(manager):
     return [entry["id"] for entry in manager.list_items("/time-entries", needsReview=True)]
-
-
-def get_audit_entry(database, entry):
-    return database.scalars(select(AuditEntry).where(AuditEntry.record_id == entry["id"])).one()
 
 
 def test_correction_is_audited_with_its_reason(database, manager, crew):

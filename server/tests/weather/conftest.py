@@ -16,7 +16,7 @@ def clock():
 
 
 @pytest.fixture(autouse=True)
-def _clear_locations(database):
+def cleared_locations(database):
     """Keeps the courses of earlier tests out of the refresh job."""
     database.execute(update(Course).values(lat=None, lon=None).where(Course.lat.is_not(None)))
     database.commit()

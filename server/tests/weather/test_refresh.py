@@ -15,7 +15,7 @@ from tests.support.weather import LAT, LON, set_location
 
 
 @pytest.fixture(autouse=True)
-def _disable_request_interval(monkeypatch):
+def zero_request_interval(monkeypatch):
     monkeypatch.setattr(OpenMeteoProvider, "get_request_interval", lambda *_: timedelta())
 
 
