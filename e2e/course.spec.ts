@@ -36,7 +36,7 @@ async function importCourseFromChecklist(page: Page) {
   await getButton(page, 'Import a course file').click();
   await chooseCourseFile(page, buildGeoJsonFile(buildCourseFeatures()));
   await getButton(page, 'Import 6 areas').click();
-  await getText(page, '2 of 6 done').waitFor();
+  await getText(page, '2 of 7 done').waitFor();
 }
 
 /** The person also works at weekends, so that the test passes on every day of the week. */

@@ -12,6 +12,7 @@ interface SettingsSection {
 export const SETTINGS_SECTIONS: Record<SetupStepName, SettingsSection> = {
   location: { routeName: 'CourseForm', icon: 'golf', tone: 'success' },
   areas: { routeName: 'Areas', icon: 'vector-polygon', tone: 'success' },
+  details: { routeName: 'CourseForm', icon: 'grass', tone: 'success' },
   people: { routeName: 'People', icon: 'account-hard-hat', tone: 'info' },
   machines: { routeName: 'Machines', icon: 'tractor-variant', tone: 'warning' },
   products: { routeName: 'Products', icon: 'flask-outline', tone: 'suggestion' },

@@ -8,8 +8,11 @@ import { useMachines } from '../machines/useMachines';
 import { useProducts } from '../products/useProducts';
 import { useUsers } from '../users/useUsers';
 
+/** The details step shares the tile of the location step. */
+export type SettingsTileName = Exclude<SetupStepName, 'details'>;
+
 /** Returns one line about each section of the settings, such as "16 active · 2 invited". */
-export function useSettingsSummaries(): Record<SetupStepName, string> {
+export function useSettingsSummaries(): Record<SettingsTileName, string> {
   const { t } = useTranslation();
   const areas = useAreas().data.filter((area) => matchesAreaFilter(area, 'all'));
   const users = useUsers().data.filter(({ active }) => active);

@@ -35,9 +35,19 @@ test('counts invited people apart from active ones', async () => {
 test('opens the first set-up step that is not done', async () => {
   await openSettings();
 
-  await pressButton(/Set-up: 2 of 6 done/);
+  await pressButton(/Set-up: 3 of 7 done/);
 
   expect(screen.getByText('No areas yet')).toBeVisible();
+});
+
+test('leads to the units and the grass type once the course has areas', async () => {
+  server.areas.addArea();
+  server.course.record.address = '';
+  await openSettings();
+
+  await pressButton(/Next: set the address, units and grass/);
+
+  expect(screen.getByRole('radio', { name: 'Warm season' })).toBeVisible();
 });
 
 test.each(['manager', 'crew'])('has no route for the role %s', async (role) => {
@@ -52,7 +62,7 @@ describe('the set-up checklist on the Dashboard', () => {
 
     await renderApp({ role: 'admin' });
 
-    expect(await screen.findByText('3 of 6 done')).toBeVisible();
+    expect(await screen.findByText('4 of 7 done')).toBeVisible();
   });
 
   test('is hidden from a manager', async () => {

@@ -9,13 +9,15 @@ import { SETTINGS_SECTIONS } from '../../components/course/settingsSections';
 import { SetupProgressPanel } from '../../components/course/SetupProgressPanel';
 import { GradientScreen } from '../../components/layout/GradientScreen';
 import { useCourse } from '../../context/AccountContext';
-import { useSettingsSummaries } from '../../hooks/course/useSettingsSummaries';
+import {
+  useSettingsSummaries,
+  type SettingsTileName,
+} from '../../hooks/course/useSettingsSummaries';
 import { useSetupProgress } from '../../hooks/course/useSetupProgress';
 import type { StackScreenProps } from '../../navigation/routes';
 import { radii, spacing } from '../../theme/metrics';
-import type { SetupStepName } from '../../utils/course/setupSteps';
 
-const TILE_ORDER: SetupStepName[] = [
+const TILE_ORDER: SettingsTileName[] = [
   'people',
   'areas',
   'machines',

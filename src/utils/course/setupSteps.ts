@@ -1,7 +1,8 @@
 import { lightTheme } from '../../theme/colors';
 import type { CourseRead } from '../../types/api';
 
-export type SetupStepName = 'location' | 'areas' | 'people' | 'machines' | 'products' | 'branding';
+export type SetupStepName =
+  'location' | 'areas' | 'details' | 'people' | 'machines' | 'products' | 'branding';
 
 export interface SetupStep {
   name: SetupStepName;
@@ -21,6 +22,8 @@ export function listSetupSteps(course: CourseRead, records: SetupRecords): Setup
   return [
     { name: 'location', isDone: course.boundary !== null },
     { name: 'areas', isDone: countActive(records.areas) > 0 },
+    // The units and the grass type have defaults, so only the address shows that the form was saved.
+    { name: 'details', isDone: course.address !== '' },
     // The first user is the administrator.
     { name: 'people', isDone: countActive(records.users) > 1 },
     { name: 'machines', isDone: countActive(records.machines) > 0 },
