@@ -1,10 +1,7 @@
 import { useFormikContext } from 'formik';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWorkloadLabel } from '../../hooks/plans/useWorkloadLabel';
-import type { UserRead } from '../../types/api';
-import { listWorkloads } from '../../utils/plans/workload';
+import { useUserWorkloadLabel } from '../../hooks/plans/useWorkloadLabel';
 import { applyAssignees } from '../../utils/tasks/taskDefaults';
 import {
   findSelectedTemplate,
@@ -19,16 +16,10 @@ import { MultiUserField } from '../users/UserField';
 export function TaskCrewSection({ context }: { context: TaskFormContext }) {
   const { t } = useTranslation();
   const { values, setValues } = useFormikContext<TaskFormValues>();
-  const getWorkloadLabel = useWorkloadLabel();
   const { plan, data } = context;
-  const workloads = useMemo(() => listWorkloads(plan, data), [plan, data]);
+  const describeUser = useUserWorkloadLabel(plan, data);
   const template = findSelectedTemplate(values, context);
   const crewSize = template?.crewSize ?? 1;
-
-  function describeUser({ id }: UserRead): string | undefined {
-    const workload = workloads.find(({ user }) => user.id === id);
-    return workload && getWorkloadLabel(workload);
-  }
 
   function getMachineLabel(index: number): string {
     const name = data.users.find(({ id }) => id === values.assigneeIds[index])?.name;

@@ -1,6 +1,9 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Workload } from '../../utils/plans/workload';
+import type { UserRead } from '../../types/api';
+import type { DayTasks, PlanningData } from '../../utils/plans/daySchedule';
+import { listWorkloads, type Workload } from '../../utils/plans/workload';
 import { useFormat } from '../common/useFormat';
 
 /** The returned function gives "7 h 30 min of 8 h", or the reason why the user is not at work. */
@@ -13,5 +16,18 @@ export function useWorkloadLabel(): (workload: Workload) => string {
     return plannedMinutes === 0
       ? t('plans.freeShift', { shift })
       : t('plans.workload', { planned: formatDuration(plannedMinutes), shift });
+  };
+}
+
+/** The returned function gives a user's workload label on one day. */
+export function useUserWorkloadLabel(
+  { date, tasks }: DayTasks,
+  data: PlanningData,
+): (user: UserRead) => string | undefined {
+  const getWorkloadLabel = useWorkloadLabel();
+  const workloads = useMemo(() => listWorkloads({ date, tasks }, data), [date, tasks, data]);
+  return ({ id }) => {
+    const workload = workloads.find(({ user }) => user.id === id);
+    return workload && getWorkloadLabel(workload);
   };
 }

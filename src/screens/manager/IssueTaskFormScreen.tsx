@@ -20,7 +20,10 @@ import { useForm } from '../../hooks/forms/useForm';
 import { useIssueActions } from '../../hooks/issues/useIssueActions';
 import { useIssue } from '../../hooks/issues/useIssues';
 import { useDayPlan } from '../../hooks/plans/useDayPlan';
+import { usePlanningData } from '../../hooks/plans/usePlanningData';
+import { useUserWorkloadLabel } from '../../hooks/plans/useWorkloadLabel';
 import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
+import { NO_ITEMS } from '../../hooks/sync/useSyncedQuery';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { IssueRead } from '../../types/api';
 import { combineLocalTime } from '../../utils/dates';
@@ -49,7 +52,12 @@ function IssueTaskForm({ issue }: { issue: IssueRead }) {
   const [initialValues] = useState(() => buildIssueTaskValues(issue, timezone, rejectedTask));
   // The schema depends on the chosen day's plan, so that date is needed before the form exists.
   const [planDate, setPlanDate] = useState(initialValues.date);
-  const isPlanPublished = useDayPlan(planDate).data?.status === 'published';
+  const plan = useDayPlan(planDate).data;
+  const isPlanPublished = plan?.status === 'published';
+  const describeUser = useUserWorkloadLabel(
+    { date: planDate, tasks: plan?.tasks ?? NO_ITEMS },
+    usePlanningData().data,
+  );
 
   const form = useForm({
     initialValues,
@@ -79,6 +87,7 @@ function IssueTaskForm({ issue }: { issue: IssueRead }) {
           placeholder={isPlanPublished ? undefined : t('issues.detail.unassigned')}
           hint={t(isPlanPublished ? 'issues.task.publishedHint' : 'issues.task.draftHint')}
           isOptional={!isPlanPublished}
+          describeUser={describeUser}
         />
         <FieldRow minFieldWidth={140}>
           <DateField name="date" label={t('issues.task.date')} />

@@ -165,6 +165,16 @@ describe('conversion to a task', () => {
     expect(screen.getByText('This day is published, so choose who does it.')).toBeVisible();
   });
 
+  test('marks an absent person in the assignee picker', async () => {
+    server.absences.addAbsence({ userId: server.accounts.crew.id });
+    await openIssue('manager');
+    await pressButton('Convert to task');
+
+    await pressButton(/^Assigned to/);
+
+    expect(screen.getByRole('radio', { name: 'Maria Garcia' })).toHaveTextContent(/Absent/);
+  });
+
   test('rejects a past day', async () => {
     await openIssue('manager');
     await pressButton('Convert to task');
