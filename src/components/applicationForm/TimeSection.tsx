@@ -1,4 +1,5 @@
 import { useFormikContext } from 'formik';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -27,14 +28,19 @@ export function TimeSection({ context }: { context: ApplicationContext }) {
   const { t } = useTranslation();
   const { formatShortDateTime, formatTime } = useFormat();
   const nowMs = useNow();
-  const { values, errors, setFieldValue } = useFormikContext<ApplicationValues>();
+  const { values, errors, dirty, setFieldValue } = useFormikContext<ApplicationValues>();
   const { timezone, record } = context;
   const { endAt } = readTimeRange(values, timezone);
   const reEntryHours = readReEntryHours(values, context);
-  const isEndStale =
-    !record &&
-    values.date === getLocalDate(nowMs, timezone) &&
-    countMinutesBetween(endAt, nowMs) >= STALE_END_MINUTES;
+  const currentTime = getLocalTime(nowMs, timezone);
+  const isToday = values.date === getLocalDate(nowMs, timezone);
+  const isEndStale = !record && isToday && countMinutesBetween(endAt, nowMs) >= STALE_END_MINUTES;
+
+  // An untouched form is left alone, or closing it would ask to discard a change.
+  const shouldUpdateEnd = values.isEndAutomatic && dirty && isToday && values.endTime < currentTime;
+  useEffect(() => {
+    if (shouldUpdateEnd) void setFieldValue('endTime', currentTime);
+  }, [shouldUpdateEnd, currentTime, setFieldValue]);
 
   return (
     <FormSection title={t('applications.form.timeTitle')}>
@@ -45,12 +51,13 @@ export function TimeSection({ context }: { context: ApplicationContext }) {
           name="endTime"
           label={t('applications.fields.end')}
           hint={endsOnNextDay(values) ? t('applications.form.endsNextDay') : undefined}
+          onChange={() => void setFieldValue('isEndAutomatic', false)}
         />
       </FieldRow>
       {isEndStale && (
         <TextLink
           label={t('applications.form.endNow', { time: formatTime(nowMs) })}
-          onPress={() => void setFieldValue('endTime', getLocalTime(nowMs, timezone))}
+          onPress={() => void setFieldValue('endTime', currentTime)}
           style={styles.link}
         />
       )}

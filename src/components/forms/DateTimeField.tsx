@@ -55,7 +55,7 @@ export function DateField(props: LocalFieldProps) {
 }
 
 /** Holds a local time or null. */
-export function TimeField(props: FieldProps) {
+export function TimeField(props: LocalFieldProps) {
   return <LocalValueField {...props} mode="time" />;
 }
 

@@ -242,3 +242,22 @@ test('explains a task that was removed', async () => {
 
   expect(await screen.findByText('This task is no longer on your list.')).toBeVisible();
 });
+
+describe('Edit in the plan', () => {
+  test('leaves a manager in the Plan Editor with the change ready to publish', async () => {
+    await openTask({ status: 'blocked', blockedReason: 'Flat tyre' }, 'manager');
+
+    await pressButton('Edit in the plan');
+    await fillField('Notes', 'Take the spare mower');
+    await pressButton(/^Save/);
+
+    expect(await screen.findByRole('button', { name: /^Publish/ })).toBeEnabled();
+  });
+
+  test('is hidden from crew', async () => {
+    await openTask();
+    await screen.findByRole('button', { name: 'Start' });
+
+    expect(screen.queryByRole('button', { name: 'Edit in the plan' })).toBeNull();
+  });
+});

@@ -6,6 +6,7 @@ import { Button } from '../../components/common/Button';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { GradientScreen } from '../../components/layout/GradientScreen';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { MissingApplicationBanner } from '../../components/taskDetail/MissingApplicationBanner';
 import { ClockBanners } from '../../components/today/ClockBanners';
 import { ClockPanel } from '../../components/today/ClockPanel';
 import { DayNotice } from '../../components/today/DayNotice';
@@ -29,6 +30,7 @@ export function TodayScreen() {
   const greeting = useGreeting();
   const today = useToday();
   const day = useOwnDay(today);
+  const finishedTasks = day.tasks.filter(({ status }) => status === 'done');
   const upcomingPlans = useSevenDayPlans(addLocalDays(today, 1)).data;
   const refetch = useRefetchActiveQueries();
   return (
@@ -45,6 +47,9 @@ export function TodayScreen() {
       query={{ ...day, refetch }}
     >
       <RestrictionBanner />
+      {finishedTasks.map((task) => (
+        <MissingApplicationBanner key={task.id} task={task} date={today} />
+      ))}
       <ClockBanners />
       <DayNotice notice={day.notice} />
       <QuickActions />

@@ -47,6 +47,8 @@ export interface ApplicationValues {
   date: string;
   startTime: string;
   endTime: string;
+  /** True for a running task, until the user sets endTime. endTime then follows the clock. */
+  isEndAutomatic?: boolean;
   wind: string;
   windDir: WindDirection | null;
   temperature: string;

@@ -6,6 +6,7 @@ import type {
   SiteType,
   TankMixCreate,
   TankProduct,
+  TaskRead,
 } from '../../types/api';
 import { sumSizesM2 } from '../areas/areas';
 import { getLocalDate, getLocalTime, MS_PER_HOUR, type Instant } from '../dates';
@@ -38,9 +39,20 @@ export interface TaskDefaults {
   areaId?: string;
   machineId?: string;
   startedAt?: string | null;
+  finishedAt?: string | null;
 }
 
-type TimeValues = Pick<ApplicationValues, 'date' | 'startTime' | 'endTime'>;
+export function buildTaskDefaults(task: TaskRead): TaskDefaults {
+  return {
+    taskId: task.id,
+    areaId: task.areaId ?? undefined,
+    machineId: task.machineId ?? undefined,
+    startedAt: task.startedAt,
+    finishedAt: task.finishedAt,
+  };
+}
+
+type TimeValues = Pick<ApplicationValues, 'date' | 'startTime' | 'endTime' | 'isEndAutomatic'>;
 
 type EquipmentValues = Pick<
   ApplicationValues,
@@ -73,16 +85,20 @@ function buildTimeValues(start: Instant, end: Instant, timezone: string): TimeVa
   };
 }
 
-/** The work ends now. It began when its task was started, or else durationMs ago. */
+/** The work ends with its task, or else now. It began with its task, or else durationMs earlier. */
 function buildRecentTimeValues(
-  task: TaskDefaults,
+  { startedAt, finishedAt }: TaskDefaults,
   durationMs: number,
   timezone: string,
 ): TimeValues {
-  const nowMs = Date.now();
-  const taskDurationMs = task.startedAt ? nowMs - Date.parse(task.startedAt) : Infinity;
-  const startMs = nowMs - (taskDurationMs < MAX_TASK_DURATION_MS ? taskDurationMs : durationMs);
-  return buildTimeValues(startMs, nowMs, timezone);
+  const endMs = finishedAt ? Date.parse(finishedAt) : Date.now();
+  const taskDurationMs = startedAt ? endMs - Date.parse(startedAt) : Infinity;
+  const hasTaskStart = taskDurationMs < MAX_TASK_DURATION_MS;
+  const startMs = endMs - (hasTaskStart ? taskDurationMs : durationMs);
+  return {
+    ...buildTimeValues(startMs, endMs, timezone),
+    isEndAutomatic: hasTaskStart && !finishedAt,
+  };
 }
 
 function buildEquipmentValues(

@@ -17,7 +17,7 @@ import {
   getMinuteOfDay,
   MINUTES_PER_DAY,
 } from '../dates';
-import { findTaskTemplate } from '../tasks/tasks';
+import { findTaskTemplate, isSprayingTask } from '../tasks/tasks';
 import { getShiftMinutes } from '../users/users';
 import type { LocalWeatherHour } from '../weather/weatherHours';
 import { isUserAbsent } from './absences';
@@ -114,7 +114,7 @@ export function buildScheduledTask(task: TaskRead, data: PlanningData): Schedule
     assigneeId: task.assigneeId,
     machineId: task.machineId,
     areaId: task.areaId,
-    isSpraying: template ? template.requiresCertificate : machine?.category === 'sprayer',
+    isSpraying: isSprayingTask(template, machine),
     maxWindKph: template?.maxWindKph ?? null,
     isDone: task.status === 'done',
   };

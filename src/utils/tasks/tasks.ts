@@ -2,7 +2,7 @@ import type { IconName } from '../../components/common/Icon';
 import { i18n } from '../../i18n';
 import { en } from '../../i18n/en';
 import type { Tone } from '../../theme/colors';
-import type { TaskIcon, TaskRead, TaskTemplateRead } from '../../types/api';
+import type { MachineRead, TaskIcon, TaskRead, TaskTemplateRead } from '../../types/api';
 import { sortByName } from '../search';
 
 /** The opposite end of a line of cut is this many hours further round the clock face. */
@@ -70,4 +70,11 @@ export function getTaskAppearance(type: string, templates: TaskTemplateRead[]): 
 /** Returns "2 to 8 o’clock" for 2. */
 export function formatCutDirection(direction: number): string {
   return i18n.t('mowing.clockHours', { from: direction, to: direction + CUT_DIRECTION_COUNT });
+}
+
+export function isSprayingTask(
+  template: TaskTemplateRead | undefined,
+  machine: MachineRead | undefined,
+): boolean {
+  return template ? template.requiresCertificate : machine?.category === 'sprayer';
 }
