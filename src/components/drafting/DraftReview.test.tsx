@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { TODAY, TOMORROW } from '../../../dev/testing/clock';
+import { TODAY, TOMORROW, YESTERDAY } from '../../../dev/testing/clock';
 import { fillField, pressButton, pressControl } from '../../../dev/testing/interactions';
-import { listPlanUpdates, openPlanEditor } from '../../../dev/testing/planEditor';
+import {
+  addDraftTask,
+  addPublishedTask,
+  listPlanUpdates,
+  openPlanEditor,
+} from '../../../dev/testing/planEditor';
 import { adapters, server, setOnline } from '../../../dev/testing/renderApp';
 
 function addSuggestion(fields) {
@@ -53,6 +58,31 @@ test("accepts all of a week's suggestions into their own days", async () => {
   await pressButton('Accept all');
 
   expect([TODAY, TOMORROW].map((date) => server.plans.listTasks(date).length)).toEqual([1, 1]);
+});
+
+test('does not duplicate a job that was copied into the plan after drafting', async () => {
+  addPublishedTask({ date: YESTERDAY, type: 'Mow tees' });
+  addSuggestion({ type: 'Mow tees' });
+  addSuggestion({ type: 'Mow rough', start: '09:00' });
+  await requestDraft();
+  await pressButton('Copy a day');
+  await pressButton('Copy 1 task');
+
+  await pressButton('Accept all');
+
+  expect(server.plans.listTasks(TODAY)).toMatchObject([
+    { type: 'Mow tees' },
+    { type: 'Mow rough' },
+  ]);
+});
+
+test('keeps a suggestion that the server made beside a planned task of the same job', async () => {
+  addDraftTask({ type: 'Service machine' });
+  addSuggestion({ type: 'Service machine' });
+
+  await requestDraft();
+
+  expect(screen.getByText('Suggested · 1 of 1')).toBeVisible();
 });
 
 describe('editing a suggestion', () => {

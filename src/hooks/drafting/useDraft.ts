@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../context/SessionContext';
 import { useToast } from '../../context/ToastContext';
 import { fetchDraft, fetchDraftCapabilities } from '../../services/drafts';
-import type { PlanCreate, SuggestionRead, UnscheduledRead } from '../../types/api';
+import type { PlanCreate, PlanRead, SuggestionRead, UnscheduledRead } from '../../types/api';
 import { buildSuggestedTask } from '../../utils/plans/planUpdates';
 import type { PlanRange } from '../../utils/plans/stagedUpdates';
+import { isSameJob } from '../../utils/tasks/tasks';
 import { useErrorToast } from '../common/useErrorToast';
 import { useTaskAddition } from '../plans/useTaskAddition';
 
@@ -19,13 +20,23 @@ export interface Draft {
   /** Those of the latest request for the days on screen. */
   instructions: string;
   hasIgnoredInstructions: boolean;
-  /** Those not yet accepted or discarded. */
+  /** Those not yet accepted, discarded or planned by hand. */
   suggestions: SuggestionRead[];
   suggestionCount: number;
   unscheduled: UnscheduledRead[];
   requestDraft: (instructions: string) => void;
   acceptSuggestions: (suggestions: SuggestionRead[]) => void;
   discardSuggestions: (suggestions: SuggestionRead[]) => void;
+}
+
+/** A task outside knownTaskIds was staged or added after the request, so the server did not see it. */
+function isDuplicate(
+  suggestion: SuggestionRead,
+  plans: PlanRead[],
+  knownTaskIds: Set<string>,
+): boolean {
+  const tasks = plans.find(({ date }) => date === suggestion.date)?.tasks ?? [];
+  return tasks.some((task) => !knownTaskIds.has(task.id) && isSameJob(task, suggestion));
 }
 
 export function useDraft({ scope, startDate, plans }: PlanRange): Draft {
@@ -42,6 +53,7 @@ export function useDraft({ scope, startDate, plans }: PlanRange): Draft {
   const request = useMutation({
     mutationFn: ({ instructions, ...plan }: PlanCreate & { instructions: string }) =>
       fetchDraft(api, plan, instructions),
+    onMutate: () => ({ savedTasks: plans.flatMap((plan) => plan.savedPlan?.tasks ?? []) }),
     onError: showError,
     onSuccess({ items }) {
       setReviewedIds(new Set());
@@ -55,7 +67,12 @@ export function useDraft({ scope, startDate, plans }: PlanRange): Draft {
   const isOnScreen = (item: { date: string }): boolean =>
     plans.some(({ date }) => date === item.date);
   const items = request.data?.items.filter(isOnScreen) ?? [];
-  const suggestions = items.filter(({ id }) => !reviewedIds.has(id));
+  const knownTaskIds = new Set(
+    [...items, ...(request.context?.savedTasks ?? [])].map(({ id }) => id),
+  );
+  const suggestions = items.filter(
+    (item) => !reviewedIds.has(item.id) && !isDuplicate(item, plans, knownTaskIds),
+  );
 
   function markReviewed(reviewed: SuggestionRead[]): void {
     setReviewedIds(new Set([...reviewedIds, ...reviewed.map(({ id }) => id)]));
