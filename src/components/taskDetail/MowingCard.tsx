@@ -4,6 +4,7 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { spacing } from '../../theme/metrics';
 import type { TaskRead } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
+import { CUT_HEIGHT_FRACTION_DIGITS } from '../../utils/tasks/mowing';
 import { formatCutDirection } from '../../utils/tasks/tasks';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -20,7 +21,8 @@ export function MowingCard({
 }) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormat();
-  const heightText = cutHeightMm === null ? null : formatQuantity('height', cutHeightMm);
+  const heightText =
+    cutHeightMm === null ? null : formatQuantity('height', cutHeightMm, CUT_HEIGHT_FRACTION_DIGITS);
   const details = joinDetails(
     heightText,
     cleanupPass && t(`mowing.cleanupSummaries.${cleanupPass}`),

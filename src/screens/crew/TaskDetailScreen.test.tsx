@@ -190,6 +190,12 @@ test('shows the mowing instructions', async () => {
   expect(screen.getByText('3.2 mm · clean-up clockwise')).toBeVisible();
 });
 
+test('shows the height of cut as the manager typed it', async () => {
+  await openTask({ cutHeightMm: 3.25 });
+
+  expect(screen.getByText('3.25 mm')).toBeVisible();
+});
+
 test('shows the size of a group of areas', async () => {
   const group = server.areas.addGroup([server.areas.addArea(), server.areas.addArea()]);
 

@@ -8,7 +8,7 @@ import { isSameJob } from './tasks';
 
 const MAX_CUT_HEIGHT_MM = 200;
 /** Heights in inches are set to the thousandth. */
-const CUT_HEIGHT_FRACTION_DIGITS = 3;
+export const CUT_HEIGHT_FRACTION_DIGITS = 3;
 /** Straight up the hole, the two diagonals and straight across, by lower clock-face hour. */
 const DIRECTION_CYCLE = [2, 3, 4, 6] as const;
 const FIRST_CUT = { cutDirection: 6, cleanupPass: 'clockwise' } as const;
