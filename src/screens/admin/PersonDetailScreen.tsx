@@ -10,7 +10,7 @@ import { CertificateCard } from '../../components/users/CertificateCard';
 import { OneTimeTokenCard } from '../../components/users/OneTimeTokenCard';
 import { UserSummaryCard } from '../../components/users/UserSummaryCard';
 import { WorkingWeekCard } from '../../components/users/WorkingWeekCard';
-import { useCurrentUser } from '../../context/AccountContext';
+import { useCurrentUser, useIsAdmin } from '../../context/AccountContext';
 import { useUnsentWrite } from '../../hooks/sync/useQueuedWrites';
 import { useUsers } from '../../hooks/users/useUsers';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -19,12 +19,12 @@ export function PersonDetailScreen({ navigation, route }: StackScreenProps<'Pers
   const { userId } = route.params;
   const { t } = useTranslation();
   const currentUser = useCurrentUser();
+  const isAdmin = useIsAdmin();
   const query = useUsers();
   const unsentWrite = useUnsentWrite(userId);
   const user = query.data.find(({ id }) => id === userId);
   if (!user) return <MissingRecordScreen title={t('people.person')} query={query} />;
 
-  const isAdmin = currentUser.role === 'admin';
   // An unsent write may create the user, or change the address that the mail would go to.
   const canIssueToken = isAdmin && user.active && userId !== currentUser.id && !unsentWrite;
   return (
@@ -52,7 +52,12 @@ export function PersonDetailScreen({ navigation, route }: StackScreenProps<'Pers
       <WorkingWeekCard user={user} />
       <SectionHeader title={t('people.certificate.title')} />
       <CertificateCard user={user} />
-      {canIssueToken && !user.invitationPending && <OneTimeTokenCard user={user} />}
+      {canIssueToken && !user.invitationPending && (
+        <>
+          <SectionHeader title={t('auth.password')} />
+          <OneTimeTokenCard user={user} />
+        </>
+      )}
     </ScrollScreen>
   );
 }
