@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { RestrictionBanner } from '../../components/applications/RestrictionBanner';
-import { Button } from '../../components/common/Button';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { GradientScreen } from '../../components/layout/GradientScreen';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
@@ -10,6 +8,7 @@ import { MissingApplicationBanner } from '../../components/taskDetail/MissingApp
 import { ClockBanners } from '../../components/today/ClockBanners';
 import { ClockPanel } from '../../components/today/ClockPanel';
 import { DayNotice } from '../../components/today/DayNotice';
+import { MeasurementButton } from '../../components/today/MeasurementButton';
 import { QuickActions } from '../../components/today/QuickActions';
 import { TaskList } from '../../components/today/TaskList';
 import { UpcomingDays } from '../../components/today/UpcomingDays';
@@ -25,7 +24,6 @@ import { addLocalDays } from '../../utils/dates';
 /** The crew's first tab, and a manager's MyDay. */
 export function TodayScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatDate } = useFormat();
   const greeting = useGreeting();
   const today = useToday();
@@ -57,12 +55,7 @@ export function TodayScreen() {
         <TaskList day={day} />
       </QueryBoundary>
       <UpcomingDays plans={upcomingPlans} />
-      <Button
-        label={t('today.measureTurf')}
-        icon="ruler"
-        variant="outline"
-        onPress={() => navigation.navigate('MeasurementForm')}
-      />
+      <MeasurementButton />
     </GradientScreen>
   );
 }

@@ -206,7 +206,7 @@ test('loads on Retry after a failure', async () => {
 test.each([
   [/My day/, 'MyDay'],
   ['Report issue', 'IssueForm'],
-  [/^Measure/, 'MeasurementForm'],
+  ['Record a measurement', 'MeasurementForm'],
   ['Log machine', 'MachineLogForm'],
   ['Log spray', 'ApplicationForm'],
 ])('%s opens %s even when the Dashboard cannot load', async (label, expectedRoute) => {

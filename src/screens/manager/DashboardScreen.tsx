@@ -12,6 +12,7 @@ import { RiskBanners } from '../../components/dashboard/RiskBanners';
 import { TurfFigureCards } from '../../components/dashboard/TurfFigureCards';
 import { GradientScreen } from '../../components/layout/GradientScreen';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { MeasurementButton } from '../../components/today/MeasurementButton';
 import { QuickActions } from '../../components/today/QuickActions';
 import { StaleWeatherBanner } from '../../components/weather/StaleWeatherBanner';
 import { useFormat } from '../../hooks/common/useFormat';
@@ -58,6 +59,7 @@ export function DashboardScreen() {
       <SectionHeader title={t('dashboard.quickActions')} />
       <MyDayRow />
       <QuickActions />
+      <MeasurementButton />
     </GradientScreen>
   );
 }
