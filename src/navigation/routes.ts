@@ -7,12 +7,12 @@ import type { AccountsRoutes } from './groups/accounts';
 import type { CourseRoutes } from './groups/course';
 import type { EquipmentRoutes } from './groups/equipment';
 import type { IssuesRoutes } from './groups/issues';
-import type { MorningRoutes } from './groups/morning';
 import type { PlanningRoutes } from './groups/planning';
 import type { RecordsRoutes } from './groups/records';
 import type { ReportsRoutes } from './groups/reports';
 import type { SpraysRoutes } from './groups/sprays';
 import type { WeatherRoutes } from './groups/weather';
+import type { WorkdayRoutes } from './groups/workday';
 
 export type TabRoutes = {
   Today: undefined;
@@ -28,7 +28,7 @@ export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> } & AccountsR
   CourseRoutes &
   EquipmentRoutes &
   IssuesRoutes &
-  MorningRoutes &
+  WorkdayRoutes &
   PlanningRoutes &
   RecordsRoutes &
   ReportsRoutes &

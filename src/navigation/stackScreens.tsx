@@ -2,12 +2,12 @@ import { accountsScreens } from './groups/accounts';
 import { courseScreens } from './groups/course';
 import { equipmentScreens } from './groups/equipment';
 import { issuesScreens } from './groups/issues';
-import { morningScreens } from './groups/morning';
 import { planningScreens } from './groups/planning';
 import { recordsScreens } from './groups/records';
 import { reportsScreens } from './groups/reports';
 import { spraysScreens } from './groups/sprays';
 import { weatherScreens } from './groups/weather';
+import { workdayScreens } from './groups/workday';
 
 export const sharedScreens = (
   <>
@@ -15,7 +15,7 @@ export const sharedScreens = (
     {courseScreens.shared}
     {equipmentScreens.shared}
     {issuesScreens.shared}
-    {morningScreens.shared}
+    {workdayScreens.shared}
     {planningScreens.shared}
     {recordsScreens.shared}
     {reportsScreens.shared}
@@ -30,7 +30,7 @@ export const managerScreens = (
     {courseScreens.manager}
     {equipmentScreens.manager}
     {issuesScreens.manager}
-    {morningScreens.manager}
+    {workdayScreens.manager}
     {planningScreens.manager}
     {recordsScreens.manager}
     {reportsScreens.manager}
@@ -45,7 +45,7 @@ export const adminScreens = (
     {courseScreens.admin}
     {equipmentScreens.admin}
     {issuesScreens.admin}
-    {morningScreens.admin}
+    {workdayScreens.admin}
     {planningScreens.admin}
     {recordsScreens.admin}
     {reportsScreens.admin}

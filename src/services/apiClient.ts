@@ -51,7 +51,7 @@ function readError(route: ApiRoute, response: AxiosResponse): Error {
   if (isErrorResponse(body)) return new ApiError(response.status, body);
 
   const message = `${route} returned status ${response.status} without an API error body`;
-  // A proxy refuses an oversized body before the API sees it, and would refuse every retry.
+  // A proxy rejects an oversized body before the API sees it, and would reject every retry.
   return response.status === 413
     ? new ApiError(413, { code: 'content_too_large', message, fieldErrors: {} })
     : new NetworkError(message);

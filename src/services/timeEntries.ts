@@ -4,7 +4,7 @@ import type { TimeEntryCreate, TimeEntryRead, TimeEntryUpdate } from '../types/a
 import type { QueryParams, ResponseBody } from '../types/apiRoutes';
 import type { ApiClient } from './apiClient';
 
-/** A clock-in must not overtake the previous shift's clock-out, or the server would refuse it. */
+/** A clock-in must not overtake the previous shift's clock-out, or the server would reject it. */
 const CLOCK_ORDER_KEY = 'clock';
 
 export type TimeEntryFilters = Omit<NonNullable<QueryParams<'GET /time-entries'>>, 'cursor'>;

@@ -28,7 +28,7 @@ export type Write = WriteRequest & {
   summary: string;
 };
 
-export interface Rejection {
+interface Rejection {
   code: string;
   fieldErrors: Record<string, string>;
 }

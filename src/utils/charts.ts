@@ -3,7 +3,7 @@ const STEP_MULTIPLIERS = [1, 2, 5, 10, 20];
 /** Removes the floating-point error of multiplying a fractional step. */
 const TICK_PRECISION = 12;
 
-export interface ChartScale {
+interface ChartScale {
   minimum: number;
   maximum: number;
   /** Ascending, from minimum to maximum. */

@@ -14,7 +14,7 @@ const MAX_AREA_NAME_COUNT = 2;
 
 export type NotificationPayload = NotificationRead['payload'];
 
-export interface NotificationDescription {
+interface NotificationDescription {
   title: string;
   body: string;
   icon: IconName;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../context/ToastContext';
 import { useAbsenceActions } from '../../hooks/absences/useAbsenceActions';
 import { useErrorToast } from '../../hooks/common/useErrorToast';
+import { useInitialValue } from '../../hooks/common/useInitialValue';
 import { useToday } from '../../hooks/common/useNow';
 import { useForm } from '../../hooks/forms/useForm';
 import { useEditablePlans } from '../../hooks/plans/useEditablePlans';
@@ -49,6 +50,7 @@ export function AbsenceForm({ absence, date, data }: AbsenceFormProps) {
   const showError = useErrorToast();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
+  const originalAbsence = useInitialValue(absence);
   const form = useForm<AbsenceFormValues>({
     initialValues: {
       userId: null,
@@ -67,7 +69,7 @@ export function AbsenceForm({ absence, date, data }: AbsenceFormProps) {
   const planStates = reassignments.map(({ plan }) => getPlanState(plan));
 
   async function saveAbsence({ userId, startDate, endDate }: AbsenceFormValues): Promise<void> {
-    if (absence) await updateAbsence(absence, { startDate, endDate });
+    if (originalAbsence) await updateAbsence(originalAbsence, { startDate, endDate });
     else if (userId) await createAbsence({ id: randomUUID(), userId, startDate, endDate });
     await revisePlans(reassignments.map(buildReassignmentEdit), t('absences.saved'));
   }

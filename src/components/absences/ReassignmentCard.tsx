@@ -38,7 +38,7 @@ function ReassignmentRow({ task, reassignment, data }: ReassignmentCardProps & {
   const warnings = task.assigneeId ? warningsByTaskId.get(task.id) : undefined;
   const { areaName, assigneeName } = getTaskNames(task, data);
   const title = getTaskTypeLabel(task.type);
-  const nobodyLabel = t(`absences.nobody.${plan.status}`);
+  const unassignedLabel = t(`absences.nobody.${plan.status}`);
   const time = formatLocalTime(task.start);
 
   const userOptions = listWorkloads(plan, data)
@@ -62,7 +62,7 @@ function ReassignmentRow({ task, reassignment, data }: ReassignmentCardProps & {
       </Row>
       <SelectButton
         label={title}
-        valueText={assigneeName ?? nobodyLabel}
+        valueText={assigneeName ?? unassignedLabel}
         onPress={() => setIsPickerOpen(true)}
       />
       {warnings && (
@@ -74,7 +74,7 @@ function ReassignmentRow({ task, reassignment, data }: ReassignmentCardProps & {
         isOpen={isPickerOpen}
         title={title}
         options={[
-          { value: null, label: nobodyLabel, icon: 'account-off-outline', tone: 'neutral' },
+          { value: null, label: unassignedLabel, icon: 'account-off-outline', tone: 'neutral' },
           ...userOptions,
         ]}
         value={task.assigneeId}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../context/ToastContext';
 import { useErrorToast } from '../../hooks/common/useErrorToast';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useInitialValue } from '../../hooks/common/useInitialValue';
 import { useForm } from '../../hooks/forms/useForm';
 import { useEarlierPlans } from '../../hooks/plans/useEarlierPlans';
 import { usePlanActions } from '../../hooks/plans/usePlanActions';
@@ -60,7 +61,7 @@ export function TaskForm({
   const { editPlans } = usePlanActions();
   const showToast = useToast();
   const showError = useErrorToast();
-  const [task] = useState(initialTask);
+  const task = useInitialValue(initialTask);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const context = { plan, task, data, format, earlierDays: useEarlierPlans(plan.date) };
   const isPublished = plan.status === 'published';

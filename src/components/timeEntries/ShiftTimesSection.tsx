@@ -9,7 +9,7 @@ import { countMinutesBetween } from '../../utils/dates';
 import {
   canStayOpen,
   endsOnNextDay,
-  readShiftTimes,
+  parseShiftTimes,
   type TimeEntryFormValues,
 } from '../../utils/timeEntries/timeEntryForm';
 import { Banner } from '../common/Banner';
@@ -50,7 +50,7 @@ function ShiftTotal({ entry }: { entry: TimeEntryRead | undefined }) {
   const { timezone } = useCourse();
   const { formatDuration } = useFormat();
   const { values } = useFormikContext<TimeEntryFormValues>();
-  const { clockIn, clockOut } = readShiftTimes(values, timezone, entry);
+  const { clockIn, clockOut } = parseShiftTimes(values, timezone, entry);
   if (!clockIn || !clockOut) return null;
 
   const minutes = Math.max(countMinutesBetween(clockIn, clockOut), 0);

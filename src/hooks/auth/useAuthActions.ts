@@ -24,7 +24,7 @@ export function useAuthActions(): AuthActions {
         oneTimeToken: normalizeToken(oneTimeToken),
         password,
       });
-      // The token is used up, so a failure from here on must not prompt a retry with it.
+      // oneTimeToken is consumed, so a failure from here on must not prompt a retry with it.
       return startSession(login).then(
         () => ({ isSignedIn: true }),
         () => ({ isSignedIn: false }),

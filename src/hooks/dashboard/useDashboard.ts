@@ -10,7 +10,7 @@ const REFETCH_INTERVAL_MS = 30_000;
 /** The server fetches the first forecast seconds after the course gets its location. */
 const FIRST_FORECAST_INTERVAL_MS = 5000;
 
-/** Polls while its screen is in front, because a clock-in or a finished task sends no push. */
+/** Polls while its screen is focused, because a clock-in or a finished task sends no push. */
 export function useDashboard(): SyncedQuery<DashboardRead | null> {
   const api = useApi();
   const isFocused = useIsFocused();

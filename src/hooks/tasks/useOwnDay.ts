@@ -31,7 +31,7 @@ export function useOwnDay(date: string): OwnDay {
   const { data: plan, ...query } = useDayPlan(date);
   const isPublished = plan?.status === 'published';
 
-  // A cache from an earlier day cannot tell that there is still no plan.
+  // A response cached on an earlier date may predate the plan's publication.
   const isOutdated =
     query.status === 'ready' && !isPublished && getLocalDate(query.updatedAtMs, timezone) < today;
   const { refetch } = query;

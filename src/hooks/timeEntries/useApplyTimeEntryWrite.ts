@@ -53,7 +53,7 @@ function buildUnsyncedShift(
   };
 }
 
-/** A manager who enters times vouches for them, but may not know of an overlapping entry. */
+/** A correction marks every flag as reviewed except overlap, which depends on another entry. */
 function listFlagsReviewedByCorrection(entry: TimeEntryRead): TimeEntryFlag[] {
   return [...entry.reviewedFlags, ...entry.flags.filter((flag) => flag !== 'overlap'), 'autoOpen'];
 }

@@ -10,7 +10,7 @@ import {
 import { saveRecordEdit } from '../../sync/recordEdits';
 import type { TimeEntryRead } from '../../types/api';
 import { pickChangedFields } from '../../utils/records';
-import { readShiftTimes, type TimeEntryFormValues } from '../../utils/timeEntries/timeEntryForm';
+import { parseShiftTimes, type TimeEntryFormValues } from '../../utils/timeEntries/timeEntryForm';
 import { useWriteQueue } from '../sync/useQueuedWrites';
 import { useUsers } from '../users/useUsers';
 import { useShiftSummary } from './useShiftSummary';
@@ -32,14 +32,14 @@ export function useTimeEntryActions(): TimeEntryActions {
     buildSummary(entry.userName, entry.clockIn);
   return {
     addShift(values) {
-      const times = readShiftTimes(values, timezone);
+      const times = parseShiftTimes(values, timezone);
       const fields = { ...times, userId: values.userId, reason: values.reason.trim() };
       const userName = users.find(({ id }) => id === values.userId)?.name ?? '';
       const summary = times.clockIn ? buildSummary(userName, times.clockIn) : userName;
       return queue.enqueueWrite(buildTimeEntryCreation(randomUUID(), fields, summary));
     },
     correctEntry(entry, values) {
-      const changedTimes = pickChangedFields(entry, readShiftTimes(values, timezone, entry));
+      const changedTimes = pickChangedFields(entry, parseShiftTimes(values, timezone, entry));
       const changes = { ...changedTimes, reason: values.reason.trim() };
       return saveRecordEdit(queue, buildTimeEntryUpdate(entry.id, changes, summarizeEntry(entry)));
     },

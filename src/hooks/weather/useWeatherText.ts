@@ -8,7 +8,7 @@ import { useFormat } from '../common/useFormat';
 /** Less rain than this rounds to zero in inches. */
 const MIN_RAIN_MM = 0.15;
 
-/** A function returns null when it has nothing to say, which joinDetails leaves out. */
+/** Null stands for a missing or negligible value, and joinDetails omits it. */
 interface WeatherText {
   /** For a chart, whose values are already in unit and whose ticks can be fractions. */
   formatChartValue: (displayValue: number, unit: DisplayUnit) => string;

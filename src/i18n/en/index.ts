@@ -4,17 +4,17 @@ import course from './course.json';
 import drafting from './drafting.json';
 import equipment from './equipment.json';
 import issues from './issues.json';
-import morning from './morning.json';
 import planning from './planning.json';
 import records from './records.json';
 import reports from './reports.json';
 import sprays from './sprays.json';
 import weather from './weather.json';
+import workday from './workday.json';
 
 export const en = {
   ...common,
   ...accounts,
-  ...morning,
+  ...workday,
   ...course,
   ...equipment,
   ...weather,
@@ -27,7 +27,7 @@ export const en = {
   errors: {
     ...common.errors,
     ...accounts.errors,
-    ...morning.errors,
+    ...workday.errors,
     ...course.errors,
     ...equipment.errors,
     ...weather.errors,

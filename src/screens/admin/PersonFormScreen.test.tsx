@@ -88,7 +88,7 @@ describe('inviting', () => {
     expect(screen.getByText('That email already has an account.')).toBeVisible();
   });
 
-  test('refuses a shift that ends before it starts', async () => {
+  test('rejects a shift that ends before it starts', async () => {
     await pickDateOrTime('Ends', '05:00');
 
     await pressButton('Send invitation');

@@ -18,6 +18,7 @@ import {
 } from '../../components/users/UserFormFields';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
+import { useInitialValue } from '../../hooks/common/useInitialValue';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useForm } from '../../hooks/forms/useForm';
 import { useUserActions, type OneTimeToken } from '../../hooks/users/useUserActions';
@@ -41,8 +42,7 @@ function PersonForm({ user, onSaved }: PersonFormProps) {
   const { inviteUser, updateUser } = useUserActions();
   // One id per form, so that a retry after a lost response invites nobody twice.
   const [newUserId] = useState(randomUUID);
-  // Changes are relative to the form's opening, so saving reverts nothing that was refetched since.
-  const [originalUser] = useState(user);
+  const originalUser = useInitialValue(user);
   const [invitation, setInvitation] = useState<OneTimeToken | null>(null);
   const form = useForm({
     initialValues: buildUserValues(

@@ -36,7 +36,7 @@ test('reports a wrong password', async () => {
   expect(screen.getByText('That email and password don’t match.')).toBeVisible();
 });
 
-test('refuses a deactivated account', async () => {
+test('rejects a deactivated account', async () => {
   server.accounts.crew.active = false;
   await renderApp();
 

@@ -3,6 +3,7 @@ import { notificationAsync } from 'expo-haptics';
 
 import { NOW, TODAY, TOMORROW } from '../../../dev/testing/clock';
 import { fillField, pressButton } from '../../../dev/testing/interactions';
+import { addPublishedTask } from '../../../dev/testing/planEditor';
 import {
   advanceTime,
   openScreen,
@@ -18,12 +19,8 @@ const STARTED_AT = '2027-06-15T10:14:48.000Z';
 const STARTED_FIELDS = { status: 'inProgress', startedAt: STARTED_AT };
 const FINISHED_FIELDS = { status: 'done', startedAt: STARTED_AT, finishedAt: NOW };
 
-function addOwnTask(fields = {}) {
-  return server.plans.addTask({ assigneeId: server.accounts.crew.id, ...fields });
-}
-
 async function openTask(fields = {}, role = 'crew') {
-  const task = addOwnTask(fields);
+  const task = addPublishedTask(fields);
   await renderApp({ role });
   await openScreen('TaskDetail', { taskId: task.id, date: fields.date ?? TODAY });
   return task;
@@ -175,7 +172,7 @@ test('keeps a task that was finished offline as pending after a restart', async 
 });
 
 test('leads from a finished task to the next one', async () => {
-  addOwnTask({ type: 'Rake bunkers', start: '09:00' });
+  addPublishedTask({ type: 'Rake bunkers', start: '09:00' });
   await openTask(FINISHED_FIELDS);
 
   await pressButton('Next task');

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { NOW, TOMORROW } from '../../../dev/testing/clock';
 import { pressButton } from '../../../dev/testing/interactions';
+import { addPublishedTask } from '../../../dev/testing/planEditor';
 import {
   advanceTime,
   openScreen,
@@ -14,10 +15,6 @@ import { navigationRef } from '../../navigation/navigationRef';
 
 const NO_PLAN_TEXT = 'No plan published for today yet.';
 const YESTERDAY_AFTERNOON = new Date('2027-06-14T19:00:00Z');
-
-function addOwnTask(fields = {}) {
-  return server.plans.addTask({ assigneeId: server.accounts.crew.id, ...fields });
-}
 
 async function launchOfflineAfterYesterdaysUse() {
   jest.setSystemTime(YESTERDAY_AFTERNOON);
@@ -55,8 +52,8 @@ test('says that the published plan has no task for the user', async () => {
 });
 
 test('sorts tasks by start time', async () => {
-  addOwnTask({ type: 'Mow rough', start: '10:00' });
-  addOwnTask({ type: 'Mow tees', start: '05:30' });
+  addPublishedTask({ type: 'Mow rough', start: '10:00' });
+  addPublishedTask({ type: 'Mow tees', start: '05:30' });
 
   await renderApp({ role: 'crew' });
 
@@ -65,7 +62,7 @@ test('sorts tasks by start time', async () => {
 });
 
 test("shows a task's type, area, machine and notes", async () => {
-  addOwnTask({
+  addPublishedTask({
     areaId: server.areas.addArea().id,
     machineId: server.machines.addMachine().id,
     notes: 'Skip 4.',
@@ -87,8 +84,8 @@ test("shows the day's notice", async () => {
 });
 
 test('counts the finished tasks', async () => {
-  addOwnTask({ status: 'done' });
-  addOwnTask();
+  addPublishedTask({ status: 'done' });
+  addPublishedTask();
 
   await renderApp({ role: 'crew' });
 
@@ -101,7 +98,7 @@ test.each([
 ])('shows the plan for 12 March on 12 March in %s', async (timezone, time) => {
   server.course.record.timezone = timezone;
   jest.setSystemTime(new Date(time));
-  addOwnTask({ date: '2027-03-12' });
+  addPublishedTask({ date: '2027-03-12' });
 
   await renderApp({ role: 'crew' });
 
@@ -111,7 +108,7 @@ test.each([
 test("moves to the next day at the course's midnight", async () => {
   jest.setSystemTime(new Date('2027-06-16T03:59:50Z'));
   await renderApp({ role: 'crew' });
-  addOwnTask({ date: TOMORROW });
+  addPublishedTask({ date: TOMORROW });
 
   await advanceTime(30_000);
 
@@ -132,7 +129,7 @@ test.each([
 });
 
 test('opens an upcoming published day', async () => {
-  addOwnTask({ date: TOMORROW, notes: 'Double cut.' });
+  addPublishedTask({ date: TOMORROW, notes: 'Double cut.' });
   await renderApp({ role: 'crew' });
 
   await pressButton(/Tomorrow/);
@@ -141,7 +138,7 @@ test('opens an upcoming published day', async () => {
 });
 
 test('loads the tasks on Retry after a server error', async () => {
-  addOwnTask();
+  addPublishedTask();
   server.failures['GET /plans'] = { status: 500, code: 'internal_error' };
   await renderApp({ role: 'crew' });
   await screen.findByText('Couldn’t load this');
@@ -153,7 +150,7 @@ test('loads the tasks on Retry after a server error', async () => {
 });
 
 test('shows cached tasks without waiting for a response', async () => {
-  addOwnTask();
+  addPublishedTask();
   await renderApp({ role: 'crew' });
   await screen.findByText('Mow greens');
   Object.keys(server.handlers).forEach((route) => (server.failures[route] = 'pending'));
@@ -165,7 +162,7 @@ test('shows cached tasks without waiting for a response', async () => {
 
 describe('launched offline', () => {
   test("shows today's tasks as they were cached yesterday", async () => {
-    addOwnTask();
+    addPublishedTask();
 
     await launchOfflineAfterYesterdaysUse();
 
@@ -174,7 +171,7 @@ describe('launched offline', () => {
 
   test("has cached the first day of the course's week the day before", async () => {
     server.course.record.firstDayOfWeek = 2;
-    addOwnTask();
+    addPublishedTask();
 
     await launchOfflineAfterYesterdaysUse();
 
@@ -200,7 +197,7 @@ describe('launched offline', () => {
 
 describe("a manager's own day", () => {
   test("leaves out other people's tasks", async () => {
-    addOwnTask();
+    addPublishedTask();
     server.plans.addTask({ assigneeId: server.accounts.manager.id });
     await renderApp({ role: 'manager' });
 

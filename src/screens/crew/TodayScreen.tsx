@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { RestrictionBanner } from '../../components/applications/RestrictionBanner';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { GradientScreen } from '../../components/layout/GradientScreen';
@@ -23,7 +21,6 @@ import { addLocalDays } from '../../utils/dates';
 
 /** The crew's first tab, and a manager's MyDay. */
 export function TodayScreen() {
-  const { t } = useTranslation();
   const { formatDate } = useFormat();
   const greeting = useGreeting();
   const today = useToday();

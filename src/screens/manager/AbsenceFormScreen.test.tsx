@@ -115,7 +115,7 @@ test('moves the last day along with a later first day', async () => {
   expect(screen.getByRole('button', { name: 'Last day: Wed 16 Jun' })).toBeVisible();
 });
 
-test('refuses a last day before the first', async () => {
+test('rejects a last day before the first', async () => {
   await startAbsence();
 
   await pickDateOrTime('Last day', YESTERDAY);

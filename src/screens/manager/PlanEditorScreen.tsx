@@ -38,8 +38,8 @@ import { joinDetails } from '../../utils/lists';
 import type { PlanRange } from '../../utils/plans/stagedUpdates';
 import type { Workload } from '../../utils/plans/workload';
 
-/** How often today's task statuses are refreshed while the editor is in front. */
-const LIVE_STATUS_INTERVAL_MS = 15_000;
+/** How often today's task statuses are refreshed while the editor is focused. */
+const STATUS_POLL_INTERVAL_MS = 15_000;
 
 export function PlanEditorScreen({ navigation, route }: BottomTabScreenProps<TabRoutes, 'Plan'>) {
   const { t } = useTranslation();
@@ -50,8 +50,10 @@ export function PlanEditorScreen({ navigation, route }: BottomTabScreenProps<Tab
   const listRef = useRef<FlashListRef<Workload>>(null);
   const [openSheet, setOpenSheet] = useState<PlanSheetName | null>(null);
 
-  const isLive = useIsFocused() && date === today;
-  const plan = useEditablePlan(date, { refetchInterval: isLive && LIVE_STATUS_INTERVAL_MS }).data;
+  const isPolling = useIsFocused() && date === today;
+  const plan = useEditablePlan(date, {
+    refetchInterval: isPolling && STATUS_POLL_INTERVAL_MS,
+  }).data;
   const week = useEditablePlans(weekStart);
   const dataQuery = usePlanningData();
   const { data } = dataQuery;

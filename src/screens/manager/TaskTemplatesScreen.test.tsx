@@ -25,7 +25,7 @@ test('creates a template', async () => {
   });
 });
 
-test('refuses the name of another template', async () => {
+test('rejects the name of another template', async () => {
   await openTemplates();
 
   await pressButton('New template');

@@ -100,7 +100,7 @@ test.each([
   ['Clock-in', '07:00', 'This time hasn’t come yet.'],
   ['Clock-out', '13:30', 'This time hasn’t come yet.'],
   ['Clock-out', '05:28', 'Choose a time after the clock-in.'],
-])("refuses a %s of %s for this morning's shift", async (label, time, expectedError) => {
+])("rejects a %s of %s for this morning's shift", async (label, time, expectedError) => {
   await openCorrection({ clockIn: '2027-06-15T09:28:00Z' });
 
   await pickDateOrTime(label, time);

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/common/Chip';
@@ -11,6 +10,7 @@ import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen
 import { ShiftTimesSection } from '../../components/timeEntries/ShiftTimesSection';
 import { useCourse } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
+import { useInitialValue } from '../../hooks/common/useInitialValue';
 import { useToday } from '../../hooks/common/useNow';
 import { useForm } from '../../hooks/forms/useForm';
 import { useRejectedWriteReason } from '../../hooks/sync/useRejectedWrite';
@@ -38,8 +38,7 @@ function TimeEntryForm({
   const today = useToday();
   const showToast = useToast();
   const { addShift, correctEntry } = useTimeEntryActions();
-  // Changes are relative to the entry as it was opened, so a later refetch does not become one.
-  const [originalEntry] = useState(entry);
+  const originalEntry = useInitialValue(entry);
   const reason = useRejectedWriteReason(entry?.id);
   const form = useForm<TimeEntryFormValues>({
     initialValues: originalEntry

@@ -6,7 +6,7 @@ import { Row } from '../../components/common/Row';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { DaySummaryCard } from '../../components/weather/DaySummaryCard';
+import { DayWeatherCard } from '../../components/weather/DayWeatherCard';
 import { HourlyChartCard } from '../../components/weather/HourlyChartCard';
 import { HourRow } from '../../components/weather/HourRow';
 import { StaleWeatherBanner } from '../../components/weather/StaleWeatherBanner';
@@ -70,7 +70,7 @@ export function HourlyForecastScreen({ navigation, route }: StackScreenProps<'Ho
       ) : (
         <>
           <StaleWeatherBanner weather={weather.data} />
-          {day && <DaySummaryCard day={day} />}
+          {day && <DayWeatherCard day={day} />}
           <HourlyChartCard hours={hours} />
           <SectionHeader
             title={t('weather.hourly.list')}

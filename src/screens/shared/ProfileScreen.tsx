@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoteBox } from '../../components/common/NoteBox';
@@ -11,6 +10,7 @@ import { WorkingWeekCard } from '../../components/users/WorkingWeekCard';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useToast } from '../../context/ToastContext';
 import { useAccountActions } from '../../hooks/account/useAccountActions';
+import { useInitialValue } from '../../hooks/common/useInitialValue';
 import { useForm } from '../../hooks/forms/useForm';
 import { pickChangedFields } from '../../utils/records';
 import { buildProfileValues, parseProfileValues, profileSchema } from '../../utils/users/userForm';
@@ -20,15 +20,12 @@ export function ProfileScreen() {
   const showToast = useToast();
   const user = useCurrentUser();
   const { updateProfile } = useAccountActions();
-  // Changes are relative to the form's opening, so saving reverts nothing that was refetched since.
-  const [initialValues] = useState(() => buildProfileValues(user));
+  const originalUser = useInitialValue(user);
   const form = useForm({
-    initialValues,
+    initialValues: buildProfileValues(originalUser),
     schema: profileSchema,
     async onSubmit(values) {
-      await updateProfile(
-        pickChangedFields(parseProfileValues(initialValues), parseProfileValues(values)),
-      );
+      await updateProfile(pickChangedFields(originalUser, parseProfileValues(values)));
       showToast({ message: t('common.saved') });
     },
   });

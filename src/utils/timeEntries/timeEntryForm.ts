@@ -35,7 +35,7 @@ export function endsOnNextDay({ startTime, endTime }: TimeEntryFormValues): bool
 }
 
 /** Returns the timestamps entered so far. One that equals entry's keeps its recorded seconds. */
-export function readShiftTimes(
+export function parseShiftTimes(
   values: TimeEntryFormValues,
   timezone: string,
   entry?: TimeEntryRead,
@@ -66,14 +66,14 @@ export function canStayOpen(
   timezone: string,
   entry?: TimeEntryRead,
 ): boolean {
-  const { clockIn } = readShiftTimes(values, timezone, entry);
+  const { clockIn } = parseShiftTimes(values, timezone, entry);
   if (!clockIn) return false;
   return isClockedIn({ clockIn, clockOut: entry?.clockOut ?? null }, timezone, Date.now());
 }
 
 export function buildTimeEntrySchema(timezone: string, entry?: TimeEntryRead): Lazy<unknown> {
   return lazy((values: TimeEntryFormValues) => {
-    const { clockIn, clockOut } = readShiftTimes(values, timezone, entry);
+    const { clockIn, clockOut } = parseShiftTimes(values, timezone, entry);
     const isEndMissing = !clockOut && !canStayOpen(values, timezone, entry);
     const futureMessage = i18n.t('timeEntries.form.future');
     return object({

@@ -7,7 +7,7 @@ import { TimeEntryFormScreen } from '../../screens/manager/TimeEntryFormScreen';
 import { TimeEntryDetailScreen } from '../../screens/shared/TimeEntryDetailScreen';
 import { Stack, type ScreenGroups } from '../stack';
 
-export type MorningRoutes = {
+export type WorkdayRoutes = {
   MyDay: undefined;
   DayTasks: { date: string };
   TaskDetail: { taskId: string; date: string };
@@ -18,7 +18,7 @@ export type MorningRoutes = {
   CrewOnSite: undefined;
 };
 
-export const morningScreens: ScreenGroups = {
+export const workdayScreens: ScreenGroups = {
   shared: (
     <>
       <Stack.Screen name="DayTasks" component={DayTasksScreen} />

@@ -10,7 +10,7 @@ import { Card } from '../common/Card';
 import { FlexColumn, Row } from '../common/Row';
 import { WeatherIcon } from './WeatherIcon';
 
-export function DaySummaryCard({ day }: { day: WeatherDayRead }) {
+export function DayWeatherCard({ day }: { day: WeatherDayRead }) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormat();
   const { formatPercent, formatRain, formatTemperature } = useWeatherText();
