@@ -54,7 +54,7 @@ test('lists skipped features under their reason', async () => {
     skippedCount: 3,
   });
 
-  expect(screen.getByText('Not a playing area').parent).toHaveTextContent(/Cartpath\s\(3\)/);
+  expect(screen.getByText(/Cartpath\s\(3\)/).parent).toHaveTextContent(/^Not a playing area/);
 });
 
 test('imports the course that was chosen among several', async () => {

@@ -186,7 +186,11 @@ describe('pin', () => {
 
     await fireEvent(screen.getByLabelText('Map for placing the pin'), 'touchStart');
 
-    expect(screen.container.queryAll(({ props }) => props.scrollEnabled === false)).toHaveLength(1);
+    expect(
+      screen.container.queryAll(
+        ({ type, props }) => type === 'RCTScrollView' && props.scrollEnabled === false,
+      ),
+    ).toHaveLength(1);
   });
 });
 
