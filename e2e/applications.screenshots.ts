@@ -14,7 +14,7 @@ test('application form', async ({ page }) => {
   await getText(page, 'Repeat a recent mix').waitFor();
   await captureScreen(page, 'application-form-new');
 
-  await getButton(page, 'See all').click();
+  await getButton(page, 'Show all').click();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /\+.*\+/ })
@@ -73,7 +73,7 @@ test('unsent and rejected tank mix', async ({ page, context }) => {
   await getField(page, RATE_LABEL).fill('8');
   await context.setOffline(true);
   await getButton(page, 'Save record').click();
-  await getText(page, /^The crew has not been warned yet/).waitFor();
+  await getText(page, /^The crew hasn’t been warned yet/).waitFor();
   await captureScreen(page, 'restriction-unsent');
 
   await callApi(admin, `PATCH /products/${products[0].id}`, { maxRatePerHa: 6 });

@@ -112,7 +112,7 @@ test('record details', async ({ page }) => {
   ).items;
   await openApp(page, manager);
   await openScreen(page, 'MeasurementDetail', { measurementId: measurement.id });
-  await getText(page, 'Other readings here').waitFor();
+  await getText(page, 'Other measurements here').waitFor();
   await captureScreen(page, 'measurement-detail');
   await getButton(page, 'Change target').click();
   await captureScreen(page, 'measurement-target-form');
@@ -127,8 +127,8 @@ test('measurement form and round', async ({ page }) => {
   await openApp(page, await getDemoAccount('crew'));
   await openScreen(page, 'MeasurementForm');
   await chooseOption(page, 'Area', 'Green 7');
-  await getField(page, 'Reading, feet').fill('10');
-  await getField(page, 'Reading, inches').fill('4');
+  await getField(page, 'Value, feet').fill('10');
+  await getField(page, 'Value, inches').fill('4');
   await captureScreen(page, 'measurement-form');
   await openScreen(page, 'MeasurementBatch');
   await getButton(page, 'Start').click();

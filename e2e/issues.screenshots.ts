@@ -97,7 +97,7 @@ test('issue report without permissions', async ({ page, context }) => {
   await page.addInitScript(() => localStorage.setItem('camera-permission', 'denied'));
   await openDemoMap(page);
   await getButton(page, 'Report issue').click();
-  await getText(page, 'Location access is off').waitFor();
+  await getText(page, 'Location is off for Dewline').waitFor();
   await getButton(page, 'Send report').click();
   await captureScreen(page, 'issue-report-denied', { height: 1100 });
 });

@@ -66,7 +66,7 @@ test('draft instructions and work that does not fit', async ({ page }) => {
   await getButton(page, 'Suggest tasks').click();
   await getText(page, 'Change your instructions').waitFor();
   await captureScreen(page, 'plan-draft-instructions-ignored');
-  await getText(page, '3 jobs don’t fit').click();
+  await getText(page, '3 tasks don’t fit').click();
   await captureScreen(page, 'plan-unscheduled');
 });
 
@@ -116,7 +116,7 @@ test('warnings, long names and sync states', async ({ page, context }) => {
     },
   ]);
   await openPlanEditor(page, manager, plan.date);
-  await getText(page, 'Needs a person').waitFor();
+  await getText(page, 'Unassigned').waitFor();
   await captureScreen(page, 'plan-day-warnings', { height: 1250 });
   await context.setOffline(true);
   await getText(page, 'Rake bunkers').click();
@@ -168,6 +168,6 @@ test('templates and absences', async ({ page }) => {
 test('no absences', async ({ page }) => {
   await openApp(page, (await createCourse()).manager);
   await openScreen(page, 'Absences');
-  await getText(page, 'Nobody is away').waitFor();
+  await getText(page, 'Nobody is absent').waitFor();
   await captureScreen(page, 'absences-empty');
 });

@@ -34,7 +34,7 @@ const CLOCK_OUT = pickValue('Clock-out', '15:00', { clockOut: '2027-06-14T19:00:
 const DESCRIPTION = typeValue('Description', 'Corrected', { description: 'Corrected' });
 const NOTE = typeValue('Note', 'Corrected', { note: 'Corrected' });
 const RATE = typeValue(RATE_LABEL, '6', { rate: 6 });
-const READING = typeValue('Reading', '25', { value: 25 });
+const MEASUREMENT_VALUE = typeValue('Value', '25', { value: 25 });
 
 // prettier-ignore
 const CASES = [
@@ -64,8 +64,8 @@ const CASES = [
   ['POST /tank-mixes', NEW_ID, { areaIds: [AREA_ID], products: [TANK_PRODUCT], startAt: '2027-06-15T09:00:00.000Z', endAt: NOW, areaTreatedM2: 500, waterL: 20, windKph: 8, windDir: 'SW', tempC: 16 }, { ...RATE, changes: { products: [{ ...TANK_PRODUCT, rate: 6 }] } }],
   ['PATCH /application-records/{id}', STORED_ID, { windKph: 12, reason: REASON }, RATE],
   ['POST /application-records/{id}/amendments', STORED_ID, { windKph: 12, reason: REASON, voided: true }, RATE],
-  ['POST /measurements', NEW_ID, MEASUREMENT, READING],
-  ['PATCH /measurements/{id}', STORED_ID, { takenAt: SHIFT.clockIn, reason: REASON }, READING],
+  ['POST /measurements', NEW_ID, MEASUREMENT, MEASUREMENT_VALUE],
+  ['PATCH /measurements/{id}', STORED_ID, { takenAt: SHIFT.clockIn, reason: REASON }, MEASUREMENT_VALUE],
   ['PUT /measurement-targets/{type}', 'moisturePercent', { minimum: 15, maximum: 20 }, typeValue('Highest', '25', { maximum: 25 })],
 ];
 

@@ -17,7 +17,7 @@ CATEGORIES = Choices(
         MachineCategory.ROLLER: ("Roller", "Rodillo", "Greens roller", "Rulo"),
         MachineCategory.BUNKER_RAKE: ("Bunker rake", "Rastrillo de búnkeres"),
         MachineCategory.SPRAYER: ("Sprayer", "Pulverizador"),
-        MachineCategory.SPREADER: ("Spreader", "Esparcidora", "Topdresser", "Abonadora"),
+        MachineCategory.SPREADER: ("Spreader", "Abonadora", "Topdresser", "Esparcidora"),
         MachineCategory.AERATOR: ("Aerator", "Aireadora"),
         MachineCategory.BLOWER: ("Blower", "Sopladora"),
         MachineCategory.UTILITY_VEHICLE: ("Utility vehicle", "Vehículo de trabajo", "Cart"),

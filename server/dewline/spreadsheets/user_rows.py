@@ -53,6 +53,7 @@ USER_COLUMNS = (
         "sprayCertNo",
         (
             "Certificate number",
+            "Número de carné",
             "Número de certificado",
             "Spray certificate number",
             "Spray certificate",
@@ -63,7 +64,13 @@ USER_COLUMNS = (
     ),
     DateColumn(
         "sprayCertExpiry",
-        ("Certificate expiry", "Caducidad del certificado", "Spray certificate expiry", "Expiry"),
+        (
+            "Certificate expiry",
+            "Caducidad del carné",
+            "Caducidad del certificado",
+            "Spray certificate expiry",
+            "Expiry",
+        ),
         ("2030-05-31", "2030-05-31"),
     ),
     TextColumn(

@@ -39,7 +39,7 @@ def build_issue():
 def test_a_disease_alert_calls_for_scouting():
     context = build_context("Scout for disease", weather={0: DOLLAR_SPOT_ALERT})
 
-    assert list_proposals(context) == [("Scout for disease", "Dollar spot risk is 34 %")]
+    assert list_proposals(context) == [("Scout for disease", "Dollar spot risk is 34%")]
 
 
 def test_a_disease_alert_calls_for_a_spray_slot_on_unprotected_greens():
@@ -50,7 +50,7 @@ def test_a_disease_alert_calls_for_a_spray_slot_on_unprotected_greens():
     )
 
     assert list_proposals(context) == [
-        ("Spray greens", "Dollar spot risk is 34 %; last fungicide 20 days before")
+        ("Spray greens", "Dollar spot risk is 34%; last fungicide 20 days before")
     ]
 
 

@@ -43,7 +43,7 @@ test('accepts a suggestion chosen from the full list', async () => {
   addSuggestion({ type: 'Mow rough' });
   await requestDraft();
 
-  await pressButton('See all 2');
+  await pressButton('Show all 2');
   await pressControl('radio', '6:00 Mow rough');
   await pressButton('Accept');
 
@@ -128,7 +128,7 @@ test('lists work that does not fit with its cause', async () => {
   });
   await requestDraft();
 
-  await pressButton(/1 job doesn’t fit/);
+  await pressButton(/1 task doesn’t fit/);
 
   expect(screen.getByText('No machine free')).toBeOnTheScreen();
 });

@@ -34,7 +34,7 @@ test.each([
         value: 25,
       }),
     remoteChanges: { takenAt: '2027-06-01T10:00:00Z' },
-    fieldLabel: 'Reading',
+    fieldLabel: 'Value',
     expectedChanges: { value: 20 },
   },
   {

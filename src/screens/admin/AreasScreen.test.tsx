@@ -56,7 +56,7 @@ test('lists the members of a group', async () => {
 test('lists a deactivated area under Inactive', async () => {
   await deactivateArea(/Tee 7/);
 
-  await pressControl('tab', 'Inactive');
+  await pressControl('tab', 'Deactivated');
 
   expect(listAreaNames()).toEqual(['Tee 7']);
 });

@@ -42,7 +42,7 @@ test('a US maximum rate reads back as typed', async () => {
 test('a dry product takes a rate by mass', async () => {
   await fillNewProduct({ maxRate: '25' });
 
-  await pressControl('radio', 'Dry');
+  await pressControl('radio', 'Solid');
   await chooseOption('Rate unit', 'g/m²');
   await pressButton('Save product');
 

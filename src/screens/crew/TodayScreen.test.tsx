@@ -119,7 +119,7 @@ test.each([
   ['Report issue', 'IssueForm'],
   ['Log machine', 'MachineLogForm'],
   ['Log spray', 'ApplicationForm'],
-  ['Record a measurement', 'MeasurementForm'],
+  ['Log measurement', 'MeasurementForm'],
 ])('%s opens %s', async (label, expectedName) => {
   await renderApp({ role: 'crew' });
 

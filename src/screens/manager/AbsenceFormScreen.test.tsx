@@ -140,6 +140,6 @@ test('deletes an absence', async () => {
   await pressButton('Delete absence');
   await pressButton('Delete');
 
-  expect(await screen.findByText('Nobody is away')).toBeVisible();
+  expect(await screen.findByText('Nobody is absent')).toBeVisible();
   expect(server.absences.records).toEqual([]);
 });

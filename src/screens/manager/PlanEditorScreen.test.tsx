@@ -221,6 +221,6 @@ describe('week view', () => {
 
     await pressButton('Publish week');
 
-    expect(screen.getByText('Needs a person')).toBeVisible();
+    expect(screen.getByText('Unassigned')).toBeVisible();
   });
 });

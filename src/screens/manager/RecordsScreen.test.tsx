@@ -201,10 +201,10 @@ test('shows clipping volume in mL/m²', async () => {
 });
 
 test.each([
-  ['hours', 'Add a shift', 'TimeEntryForm'],
+  ['hours', 'Add shift', 'TimeEntryForm'],
   ['machines', 'Log use', 'MachineLogForm'],
-  ['sprays', 'Log a spray', 'ApplicationForm'],
-  ['turf', 'Add readings', 'MeasurementBatch'],
+  ['sprays', 'Log application', 'ApplicationForm'],
+  ['turf', 'Log measurements', 'MeasurementBatch'],
 ])('on the %s tab, "%s" opens %s', async (tab, label, routeName) => {
   await openRecords(tab);
 

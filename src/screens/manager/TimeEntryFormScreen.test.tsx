@@ -97,8 +97,8 @@ test('requires a clock-out for a past shift', async () => {
 });
 
 test.each([
-  ['Clock-in', '07:00', 'This time hasn’t come yet.'],
-  ['Clock-out', '13:30', 'This time hasn’t come yet.'],
+  ['Clock-in', '07:00', 'That time is in the future.'],
+  ['Clock-out', '13:30', 'That time is in the future.'],
   ['Clock-out', '05:28', 'Choose a time after the clock-in.'],
 ])("rejects a %s of %s for this morning's shift", async (label, time, expectedError) => {
   await openCorrection({ clockIn: '2027-06-15T09:28:00Z' });

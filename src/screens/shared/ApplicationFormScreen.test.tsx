@@ -191,19 +191,19 @@ describe('saving', () => {
     await pressButton('Save record');
 
     expect(await screen.findByText('Keep off All greens until 10:42')).toBeVisible();
-    expect(screen.getByText(/^The crew has not been warned yet/)).toBeVisible();
+    expect(screen.getByText(/^The crew hasn’t been warned yet/)).toBeVisible();
   });
 
   test('removes the unwarned-crew notice once the record has synced', async () => {
     await course.startApplication('8');
     await setOnline(false);
     await pressButton('Save record');
-    await screen.findByText(/^The crew has not been warned yet/);
+    await screen.findByText(/^The crew hasn’t been warned yet/);
 
     await setOnline(true);
     await advanceTime(1000);
 
-    expect(screen.queryByText(/^The crew has not been warned yet/)).toBeNull();
+    expect(screen.queryByText(/^The crew hasn’t been warned yet/)).toBeNull();
   });
 });
 

@@ -25,9 +25,9 @@ test('a correction sends the changed value and its reason', async () => {
   await openCrewMeasurement('manager');
 
   await pressButton('Correct');
-  await fillField('Reading', '20,5');
+  await fillField('Value', '20,5');
   await fillField('Reason for the correction', 'Probe misread');
-  await pressButton('Save reading');
+  await pressButton('Save measurement');
 
   expect(server.listRequests('PATCH /measurements/{id}')[0].body).toEqual({
     value: 20.5,

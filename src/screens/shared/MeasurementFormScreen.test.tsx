@@ -19,9 +19,9 @@ async function openForm(typeLabel: string) {
 test('saves a green speed typed in feet and inches', async () => {
   await openForm('Green speed');
 
-  await fillField('Reading, feet', '10');
-  await fillField('Reading, inches', '3');
-  await pressButton('Save reading');
+  await fillField('Value, feet', '10');
+  await fillField('Value, inches', '3');
+  await pressButton('Save measurement');
 
   expect(server.measurements.records).toMatchObject([{ type: 'greenSpeedFt', value: 10.25 }]);
 });
@@ -30,8 +30,8 @@ test('stores a soil temperature typed in °F as °C', async () => {
   server.course.record.units = 'us';
   await openForm('Soil temperature');
 
-  await fillField('Reading', '50');
-  await pressButton('Save reading');
+  await fillField('Value', '50');
+  await pressButton('Save measurement');
 
   expect(server.measurements.records).toMatchObject([{ type: 'soilTemperatureC', value: 10 }]);
 });
@@ -39,8 +39,8 @@ test('stores a soil temperature typed in °F as °C', async () => {
 test('rejects an implausible value', async () => {
   await openForm('Moisture');
 
-  await fillField('Reading', '215');
-  await pressButton('Save reading');
+  await fillField('Value', '215');
+  await pressButton('Save measurement');
 
   expect(screen.getByText('Enter 100 % or less.')).toBeVisible();
 });
@@ -48,7 +48,7 @@ test('rejects an implausible value', async () => {
 test('requires a value', async () => {
   await openForm('Moisture');
 
-  await pressButton('Save reading');
+  await pressButton('Save measurement');
 
   expect(screen.getByText('This is required.')).toBeVisible();
 });
@@ -63,7 +63,7 @@ test('compares the typed value with the target', async () => {
   server.measurements.addTarget({ type: 'moisturePercent', minimum: 16, maximum: 22 });
   await openForm('Moisture');
 
-  await fillField('Reading', '14,5');
+  await fillField('Value', '14,5');
 
   expect(screen.getByText('Below target')).toBeVisible();
 });
