@@ -62,7 +62,7 @@ test('repeats a three-product mix on all greens in three taps from Today', async
   await openApp(page, crew);
   const getTapCount = await startTapCounter(page);
 
-  await getButton(page, 'Log spray').tap();
+  await getButton(page, 'Log application').tap();
   await getButton(page, /Greens fungicide \+ Greens regulator \+ Wetting agent/).tap();
   await getButton(page, 'Save record').tap();
 

@@ -16,7 +16,7 @@ test('machines', async ({ page }) => {
   await getButton(page, /Service due/)
     .first()
     .click();
-  await getText(page, /^At [\d,.]+ h$/)
+  await getText(page, /^At [\d,.]+\sh$/)
     .first()
     .waitFor();
   await captureScreen(page, 'machine-detail', { height: 1100 });

@@ -80,7 +80,7 @@ test('delay, absence and notice', async ({ page }) => {
   await page.getByRole('checkbox').first().waitFor();
   await captureScreen(page, 'plan-carry-over');
   await getButton(page, 'Close').click();
-  await getText(page, 'Add a notice for the crew').click();
+  await getButton(page, 'Add a notice for the crew').click();
   await captureScreen(page, 'plan-notice');
   await openScreen(page, 'AbsenceForm', { date: getPlanDate(1) });
   await chooseOption(page, 'Person', (await getDemoAccount('crew')).user.name);

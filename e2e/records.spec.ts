@@ -17,7 +17,7 @@ for (const [role, tabName] of [
     await openApp(page, course[role]);
     await openTab(page, tabName);
 
-    await expect(getText(page, /6 h 15 min$/).first()).toBeVisible();
+    await expect(getText(page, /6\sh 15\smin$/).first()).toBeVisible();
   });
 }
 

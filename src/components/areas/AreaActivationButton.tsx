@@ -35,7 +35,7 @@ export function AreaActivationButton({ area }: { area: AreaRead }) {
     <>
       <Button
         label={t(area.active ? 'areas.deactivate' : 'areas.reactivate')}
-        variant="outline"
+        variant={area.active ? 'danger' : 'outline'}
         flex={1}
         onPress={area.active ? () => setIsConfirming(true) : reactivateArea}
       />

@@ -3,6 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { resolveColor, type ColorName } from '../../theme/colors';
 import { typography, type TextVariant } from '../../theme/typography';
+import { insertNoBreakSpaces } from '../../utils/lineBreaks';
 
 export const MAX_FONT_SCALE = 2;
 
@@ -17,6 +18,7 @@ export function AppText({
   color,
   isCentered,
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const theme = useTheme();
@@ -32,7 +34,9 @@ export function AppText({
         isCentered && styles.centered,
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
+    </Text>
   );
 }
 

@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 type ButtonVariant =
-  'primary' | 'outline' | 'text' | 'accent' | 'onHeader' | 'danger' | 'suggestion';
+  'primary' | 'outline' | 'text' | 'accent' | 'floating' | 'onHeader' | 'danger' | 'suggestion';
 
 interface ButtonProps {
   label: string;
@@ -26,7 +26,7 @@ interface ButtonProps {
 }
 
 function getAppearance(
-  { colors, tones }: Theme,
+  { colors, tones, shadows }: Theme,
   variant: ButtonVariant | 'disabled',
 ): [ColorName, ViewStyle] {
   switch (variant) {
@@ -41,6 +41,11 @@ function getAppearance(
       return ['primary', { minHeight: touchTargets.minimum }];
     case 'accent':
       return ['onAccent', { backgroundColor: colors.accent }];
+    case 'floating':
+      return [
+        'onAccent',
+        { ...styles.floating, backgroundColor: colors.accent, boxShadow: shadows.floating },
+      ];
     case 'onHeader':
       return ['onAccent', { backgroundColor: colors.onHeader }];
     case 'disabled':
@@ -92,5 +97,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.tight,
     borderRadius: radii.card,
   },
+  floating: { paddingHorizontal: spacing.margin, borderRadius: radii.pill },
   compact: { minHeight: touchTargets.minimum },
 });

@@ -155,7 +155,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.margin,
     paddingRight: spacing.small,
     paddingTop: spacing.card,
-    paddingBottom: spacing.tight,
+    paddingBottom: spacing.small,
   },
   content: { gap: spacing.gap, paddingHorizontal: spacing.margin, paddingVertical: spacing.tight },
   footer: { gap: spacing.small, paddingHorizontal: spacing.margin, paddingTop: spacing.card },

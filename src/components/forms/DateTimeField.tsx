@@ -67,7 +67,7 @@ export function DateTimeField({ name, ...frameProps }: FieldProps) {
   const { label } = frameProps;
   return (
     <FieldFrame {...frameProps} error={error}>
-      <FieldRow>
+      <FieldRow minFieldWidth={140}>
         <LocalPickerButton
           label={t('form.dateOf', { label })}
           mode="date"

@@ -8,6 +8,7 @@ import {
   ISSUE_STATUSES,
   type IssueFilter,
 } from '../../utils/issues/issues';
+import { joinDetails } from '../../utils/lists';
 import { Chip, ChipScroller } from '../common/Chip';
 import { PickerSheet } from '../common/PickerSheet';
 
@@ -33,13 +34,12 @@ export function IssueFilterChips({ issues, filter, onChange }: IssueFilterChipsP
         />
         {[null, ...ISSUE_STATUSES].map((status) => {
           const label = t(status ? `issues.statuses.${status}` : 'issues.allStatuses');
+          const countText = issues && String(filterIssues(issues, { status, category }).length);
           return (
             <Chip
               key={String(status)}
               role="radio"
-              label={
-                issues ? `${label} ${filterIssues(issues, { status, category }).length}` : label
-              }
+              label={joinDetails(label, countText)}
               isSelected={status === selectedStatus}
               onPress={() => onChange({ status, category })}
             />

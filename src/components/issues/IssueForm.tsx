@@ -90,7 +90,7 @@ export function IssueForm({ issue, machineId }: { issue?: IssueRead; machineId?:
   return (
     <FormScreen
       form={{ ...form, discardDraft }}
-      title={t(issue ? 'issues.form.editTitle' : 'issues.report')}
+      title={t(issue ? 'issues.form.editTitle' : 'issues.form.title')}
       subtitle={pin ? locationText : undefined}
       submitLabel={issue ? undefined : t('issues.form.send')}
       isSubmitDisabled={images.isImporting}

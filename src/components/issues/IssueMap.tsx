@@ -11,7 +11,7 @@ import { useAreas } from '../../hooks/areas/useAreas';
 import { useUserPosition } from '../../hooks/map/useUserPosition';
 import type { SyncedQuery } from '../../hooks/sync/useSyncedQuery';
 import { mapColors } from '../../theme/mapColors';
-import { radii, spacing, touchTargets } from '../../theme/metrics';
+import { spacing, touchTargets } from '../../theme/metrics';
 import type { AreaRead, IssueRead } from '../../types/api';
 import {
   buildIssueMarkers,
@@ -141,7 +141,7 @@ export function IssueMap({ issues, polygons, bounds, focusRequest }: IssueMapPro
             label={t('map.showPosition')}
             onPress={showUserPosition}
           />
-          <ReportIssueButton variant="accent" style={styles.reportButton} />
+          <ReportIssueButton variant="floating" style={styles.reportButton} />
         </Row>
         {selectedArea ? (
           <MapAreaCard area={selectedArea} onClose={() => setSelectedArea(undefined)} />
@@ -172,5 +172,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   buttons: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  reportButton: { flexShrink: 1, paddingHorizontal: spacing.margin, borderRadius: radii.pill },
+  reportButton: { flexShrink: 1 },
 });

@@ -3,11 +3,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useIsNarrowScreen } from '../../hooks/common/useIsNarrowScreen';
 import type { QueryState } from '../../hooks/sync/queryState';
-import { radii, spacing } from '../../theme/metrics';
+import { radii, spacing, touchTargets } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { CachedDataBanner } from '../common/CachedDataBanner';
 import { FlexColumn, Row } from '../common/Row';
+import { useBottomInset } from './ActionBar';
 import { BackButton } from './BackButton';
 import { BrandBackground } from './BrandBackground';
 import { LightStatusBar } from './LightStatusBar';
@@ -21,6 +23,8 @@ interface GradientScreenProps extends PropsWithChildren {
   headerAction?: ReactNode;
   /** Shown on the gradient, under the title. */
   headerContent?: ReactNode;
+  /** A Button that stays in the bottom corner while the content scrolls. */
+  floatingAction?: ReactNode;
   /** Adds pull to refresh and the offline banner. Put a QueryBoundary around what needs its data. */
   query?: QueryState;
 }
@@ -31,10 +35,13 @@ export function GradientScreen({
   overline,
   headerAction,
   headerContent,
+  floatingAction,
   query,
   children,
 }: GradientScreenProps) {
   const { headerGradient } = useTheme();
+  const titleVariant = useIsNarrowScreen() ? 'header' : 'title';
+  const bottom = useBottomInset() + spacing.gap;
   const statusBarStyle = { height: useSafeAreaInsets().top, backgroundColor: headerGradient[0] };
   return (
     <View style={styles.screen}>
@@ -54,7 +61,7 @@ export function GradientScreen({
               <AppText variant="secondary" color="onHeaderSecondary">
                 {overline}
               </AppText>
-              <AppText role="heading" variant="title" color="onHeader" numberOfLines={3}>
+              <AppText role="heading" variant={titleVariant} color="onHeader" numberOfLines={3}>
                 {title}
               </AppText>
             </FlexColumn>
@@ -65,8 +72,12 @@ export function GradientScreen({
         <ScreenContent>
           {query && <CachedDataBanner query={query} />}
           {children}
+          {floatingAction ? <View style={styles.floatingActionSpacer} /> : null}
         </ScreenContent>
       </ScrollView>
+      {floatingAction ? (
+        <View style={[styles.floatingAction, { bottom }]}>{floatingAction}</View>
+      ) : null}
     </View>
   );
 }
@@ -74,6 +85,8 @@ export function GradientScreen({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1 },
+  floatingAction: { position: 'absolute', right: spacing.card },
+  floatingActionSpacer: { height: touchTargets.minimum },
   header: {
     gap: spacing.card,
     padding: spacing.margin,

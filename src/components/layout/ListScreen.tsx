@@ -93,8 +93,10 @@ export function RowList<Item extends { id: string }>({
           <View />
         </View>
       }
+      contentContainerStyle={styles.growing}
+      ListFooterComponentStyle={styles.growing}
       ListFooterComponent={
-        <View style={[styles.inset, { paddingBottom }]}>
+        <View style={[styles.inset, styles.growing, { paddingBottom }]}>
           <QueryBoundary query={query}>{items.length === 0 && emptyState}</QueryBoundary>
           {query.isFetchingNextPage && <ActivityIndicator color={colors.primary} />}
         </View>
@@ -119,6 +121,8 @@ export function ListScreen<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   inset: { gap: spacing.gap, paddingHorizontal: spacing.margin },
+  // Lets an empty or error state centre itself in the height under the header.
+  growing: { flexGrow: 1 },
   sectionEnd: { paddingBottom: spacing.gap },
   firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useIsNarrowScreen } from '../../hooks/common/useIsNarrowScreen';
 import { spacing, touchTargets } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { FlexColumn, Row } from '../common/Row';
@@ -16,6 +17,7 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, subtitle, headerAction }: ScreenHeaderProps) {
   const { colors } = useTheme();
+  const titleVariant = useIsNarrowScreen() ? 'cardTitle' : 'header';
   const paddingTop = useSafeAreaInsets().top + spacing.gap;
   return (
     <Row
@@ -26,7 +28,7 @@ export function ScreenHeader({ title, subtitle, headerAction }: ScreenHeaderProp
     >
       <BackButton />
       <FlexColumn style={styles.titles}>
-        <AppText role="heading" variant="header" numberOfLines={2}>
+        <AppText role="heading" variant={titleVariant} numberOfLines={3}>
           {title}
         </AppText>
         {subtitle ? (

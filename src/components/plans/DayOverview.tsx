@@ -5,12 +5,12 @@ import type { DayWorkloads } from '../../hooks/plans/useDayWorkloads';
 import type { PlanningData } from '../../utils/plans/daySchedule';
 import type { EditablePlan } from '../../utils/plans/stagedUpdates';
 import { listUnassignedTasks, sumAvailableMinutes } from '../../utils/plans/workload';
-import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 import { ListRow } from '../common/ListRow';
 import { RejectionBanner } from '../common/RejectionBanner';
 import { Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
+import { SectionHeader } from '../common/SectionHeader';
 import { TextLink } from '../common/TextLink';
 import { CarryOverBanner } from './CarryOverBanner';
 import { DaySummaryCard } from './DaySummaryCard';
@@ -36,6 +36,7 @@ export function DayOverview({ plan, day, data, onOpenSheet }: DayOverviewProps) 
     navigation.navigate('TaskForm', { date: plan.date });
   }
 
+  const addAction = { label: t('plans.addTask'), onPress: addTask };
   return (
     <>
       <RejectionBanner recordId={plan.id} />
@@ -64,24 +65,22 @@ export function DayOverview({ plan, day, data, onOpenSheet }: DayOverviewProps) 
         warningCount={warningsByTaskId.size}
       />
       <CarryOverBanner plan={plan} onPress={() => onOpenSheet('carryOver')} />
-      {plan.tasks.length === 0 ? (
+      {plan.tasks.length === 0 && (
         <EmptyPlan onCopy={() => onOpenSheet('copy')} onAddTask={addTask} />
-      ) : (
+      )}
+      {plan.tasks.length > 0 && !canFilter && (
+        <SectionHeader title={t('plans.crew')} action={addAction} />
+      )}
+      {canFilter && (
         <Row isSpread isWrapping>
-          {canFilter ? (
-            <Chip
-              role="checkbox"
-              icon="filter-variant"
-              label={t('plans.flaggedFilter')}
-              isSelected={isFilterOn}
-              onPress={toggleFilter}
-            />
-          ) : (
-            <AppText role="heading" variant="cardTitle">
-              {t('plans.crew')}
-            </AppText>
-          )}
-          <TextLink label={t('plans.addTask')} onPress={addTask} />
+          <Chip
+            role="checkbox"
+            icon="filter-variant"
+            label={t('plans.flaggedFilter')}
+            isSelected={isFilterOn}
+            onPress={toggleFilter}
+          />
+          <TextLink {...addAction} />
         </Row>
       )}
     </>

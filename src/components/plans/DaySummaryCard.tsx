@@ -34,25 +34,14 @@ function TaskProgress({ tasks }: { tasks: TaskRead[] }) {
   );
 }
 
-function NoticeRow({ plan }: { plan: EditablePlan }) {
+function NoticeRow({ notice, onPress }: { notice: string; onPress: () => void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
-    <Touchable
-      accessibilityHint={t('planNotice.title')}
-      onPress={() => navigation.navigate('PlanNotice', { date: plan.date })}
-      style={styles.notice}
-    >
+    <Touchable accessibilityHint={t('planNotice.title')} onPress={onPress} style={styles.notice}>
       <Icon name="bullhorn-outline" size={20} color="primary" />
-      {plan.notice ? (
-        <AppText variant="secondary" color="text" numberOfLines={3}>
-          {plan.notice}
-        </AppText>
-      ) : (
-        <AppText variant="label" color="primary">
-          {t('planNotice.add')}
-        </AppText>
-      )}
+      <AppText variant="secondary" color="text" numberOfLines={2}>
+        {notice}
+      </AppText>
     </Touchable>
   );
 }
@@ -64,17 +53,30 @@ interface DaySummaryCardProps {
 }
 
 export function DaySummaryCard({ plan, availableMinutes, warningCount }: DaySummaryCardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatRelativeDate } = useFormat();
   const today = useToday();
   const hasStarted = plan.status === 'published' && plan.date <= today && plan.tasks.length > 0;
+  const editNotice = (): void => navigation.navigate('PlanNotice', { date: plan.date });
   return (
     <RowGroup>
       <View style={styles.summary}>
-        <Row isSpread isWrapping>
-          <AppText role="heading" variant="cardTitle">
+        <Row>
+          <AppText role="heading" variant="cardTitle" style={styles.title}>
             {formatRelativeDate(plan.date)}
           </AppText>
           <DayForecast date={plan.date} />
+          {!plan.notice && (
+            <View style={styles.noticeButton}>
+              <IconButton
+                icon="bullhorn-outline"
+                color="primary"
+                label={t('planNotice.add')}
+                onPress={editNotice}
+              />
+            </View>
+          )}
         </Row>
         <PlanBadges plan={plan} warningCount={warningCount} />
         {hasStarted ? (
@@ -87,13 +89,15 @@ export function DaySummaryCard({ plan, availableMinutes, warningCount }: DaySumm
           />
         )}
       </View>
-      <NoticeRow plan={plan} />
+      {plan.notice ? <NoticeRow notice={plan.notice} onPress={editNotice} /> : null}
     </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.small, padding: spacing.card, paddingTop: spacing.gap },
+  title: { flex: 1 },
+  noticeButton: { margin: -spacing.gap, marginLeft: -spacing.tight },
   progress: { gap: 6 },
   notice: {
     minHeight: touchTargets.minimum,

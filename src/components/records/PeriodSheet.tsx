@@ -73,7 +73,7 @@ function PeriodChoices({ value, onChange }: PeriodChoicesProps) {
         ))}
       </Row>
       <SectionHeader title={t('periods.custom')} />
-      <FieldRow>
+      <FieldRow minFieldWidth={140}>
         {renderDateField('from')}
         {renderDateField('to')}
       </FieldRow>

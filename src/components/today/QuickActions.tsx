@@ -11,22 +11,22 @@ export const QuickActions = memo(function QuickActions() {
   return (
     <Row gap={10}>
       <ActionTile
-        label={t('today.reportIssue')}
-        icon="camera-outline"
-        tone="danger"
-        onPress={() => navigation.navigate('IssueForm')}
-      />
-      <ActionTile
         label={t('today.logMachine')}
         icon="engine-outline"
         tone="info"
         onPress={() => navigation.navigate('MachineLogForm')}
       />
       <ActionTile
-        label={t('today.logSpray')}
+        label={t('today.logApplication')}
         icon="spray"
         tone="success"
         onPress={() => navigation.navigate('ApplicationForm')}
+      />
+      <ActionTile
+        label={t('today.measureTurf')}
+        icon="ruler"
+        tone="warning"
+        onPress={() => navigation.navigate('MeasurementForm')}
       />
     </Row>
   );

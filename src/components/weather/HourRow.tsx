@@ -33,7 +33,7 @@ export function HourRow({ hour }: { hour: LocalWeatherHour }) {
         <WeatherIcon sky={sky} isNight={!isDaytime(hour)} color={rain ? 'info' : 'text'} />
       </View>
       <FlexColumn style={styles.details}>
-        <Row isWrapping gap={spacing.tight}>
+        <Row isWrapping gap={spacing.tight} style={styles.heading}>
           <AppText variant="cardTitle" style={styles.temperature}>
             {formatTemperature(tempC)}
           </AppText>
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.card, paddingVertical: 10 },
   time: { minWidth: 40, alignItems: 'center' },
   wideTime: { minWidth: 60 },
+  heading: { justifyContent: 'flex-end' },
   temperature: { flexGrow: 1 },
   details: { gap: 2 },
 });

@@ -118,8 +118,8 @@ test("moves to the next day at the course's midnight", async () => {
 test.each([
   ['Report issue', 'IssueForm'],
   ['Log machine', 'MachineLogForm'],
-  ['Log spray', 'ApplicationForm'],
-  ['Log measurement', 'MeasurementForm'],
+  ['Log application', 'ApplicationForm'],
+  ['Measure turf', 'MeasurementForm'],
 ])('%s opens %s', async (label, expectedName) => {
   await renderApp({ role: 'crew' });
 

@@ -1,12 +1,12 @@
 import { RestrictionBanner } from '../../components/applications/RestrictionBanner';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
+import { ReportIssueButton } from '../../components/issues/ReportIssueButton';
 import { GradientScreen } from '../../components/layout/GradientScreen';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { MissingApplicationBanner } from '../../components/taskDetail/MissingApplicationBanner';
 import { ClockBanners } from '../../components/today/ClockBanners';
 import { ClockPanel } from '../../components/today/ClockPanel';
 import { DayNotice } from '../../components/today/DayNotice';
-import { MeasurementButton } from '../../components/today/MeasurementButton';
 import { QuickActions } from '../../components/today/QuickActions';
 import { TaskList } from '../../components/today/TaskList';
 import { UpcomingDays } from '../../components/today/UpcomingDays';
@@ -39,6 +39,7 @@ export function TodayScreen() {
           <ClockPanel />
         </>
       }
+      floatingAction={<ReportIssueButton variant="floating" />}
       query={{ ...day, refetch }}
     >
       <RestrictionBanner />
@@ -47,12 +48,11 @@ export function TodayScreen() {
       ))}
       <ClockBanners />
       <DayNotice notice={day.notice} />
-      <QuickActions />
       <QueryBoundary query={day}>
         <TaskList day={day} />
       </QueryBoundary>
+      <QuickActions />
       <UpcomingDays plans={upcomingPlans} />
-      <MeasurementButton />
     </GradientScreen>
   );
 }

@@ -208,7 +208,7 @@ test.each([
   ['Report issue', 'IssueForm'],
   ['Record a measurement', 'MeasurementForm'],
   ['Log machine', 'MachineLogForm'],
-  ['Log spray', 'ApplicationForm'],
+  ['Log application', 'ApplicationForm'],
 ])('%s opens %s even when the Dashboard cannot load', async (label, expectedRoute) => {
   server.failures['GET /dashboard'] = 'network';
   await renderApp({ role: 'manager' });

@@ -48,7 +48,7 @@ test('filters pins by status', async () => {
   addIssues();
   await openMap();
 
-  await pressControl('radio', 'Open 1');
+  await pressControl('radio', 'Open · 1');
 
   expect(listMarkerLabels()).toEqual(['Open: Leak']);
 });
@@ -152,7 +152,7 @@ test('explains that a new course has no location', async () => {
 test("opens the list with the map's filter", async () => {
   addIssues();
   await openMap();
-  await pressControl('radio', 'Resolved 1');
+  await pressControl('radio', 'Resolved · 1');
 
   await pressButton('Issue list');
 
