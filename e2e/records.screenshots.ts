@@ -3,6 +3,7 @@ import { test } from '@playwright/test';
 import { callApi, createCourse, getDemoAccount } from './support/accounts';
 import {
   getButton,
+  getField,
   getText,
   openApp,
   openScreen,
@@ -85,6 +86,45 @@ test('my logs', async ({ page, context }) => {
   await openTab(page, 'Machines');
   await captureScreen(page, 'my-logs-machines-offline');
 });
+
+test('my logs, empty', async ({ page }) => {
+  await openApp(page, (await createCourse()).crew);
+  await openTab(page, 'My logs');
+  await getText(page, 'No shifts').waitFor();
+  await captureScreen(page, 'my-logs-empty');
+});
+
+for (const [role, tabName, fileName] of [
+  ['manager', 'Records', 'records'],
+  ['crew', 'My logs', 'my-logs'],
+]) {
+  test(`${tabName} with long names, pending and then rejected`, async ({ page, context }) => {
+    const { admin, [role]: account } = await createCourse();
+    await callApi(admin, `PATCH /users/${account.user.id}`, {
+      name: 'María de los Ángeles Fernández-Villaverde',
+    });
+    const machine = await callApi(admin, 'POST /machines', {
+      name: 'Five-gang hybrid fairway mower with rear roller brushes',
+    });
+    await callApi(account, 'POST /machine-logs', { machineId: machine.id, minutes: 135 });
+    await openApp(page, account);
+    await openTab(page, tabName);
+    await openTab(page, 'Machines');
+    await getText(page, machine.name).first().waitFor();
+    await openScreen(page, 'MachineLogForm', { machineId: machine.id });
+    await getField(page, 'End reading').fill('4');
+
+    await context.setOffline(true);
+    await getButton(page, 'Save log').click();
+    await getText(page, 'pending sync').waitFor();
+    await captureScreen(page, `${fileName}-pending-sync`, FULL_HEIGHT);
+
+    await stubError(page, 'POST /machine-logs', 422, 'invalid_meter_range');
+    await context.setOffline(false);
+    await getText(page, 'You’re offline').waitFor({ state: 'hidden' });
+    await captureScreen(page, `${fileName}-rejected`, FULL_HEIGHT);
+  });
+}
 
 test('history', async ({ page }) => {
   const { manager, addShift, addMeasurement, getTimestamp, logTankMix } =

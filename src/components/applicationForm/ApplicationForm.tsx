@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewInstance, type ViewInstance } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Form } from '../../hooks/forms/useForm';
 import { spacing } from '../../theme/metrics';
@@ -59,6 +60,7 @@ export function ApplicationForm({
   ...screenProps
 }: ApplicationFormProps) {
   const { values, errors, submitCount } = screenProps.form;
+  const animated = !useReducedMotion();
   const scrollRef = useRef<ScrollViewInstance>(null);
   const sectionViews = useRef<(ViewInstance | null)[]>([]);
 
@@ -67,10 +69,10 @@ export function ApplicationForm({
     const scrollView = scrollRef.current;
     const contentView = scrollView?.getInnerViewRef();
     if (!scrollView || !contentView) return;
-    if (errors.reason) return scrollView.scrollTo({ y: 0 });
+    if (errors.reason) return scrollView.scrollTo({ y: 0, animated });
     const index = SECTIONS.findIndex(({ fieldNames }) => fieldNames.some((name) => errors[name]));
     sectionViews.current[index]?.measureLayout(contentView, (_left, top) =>
-      scrollView.scrollTo({ y: top - spacing.gap }),
+      scrollView.scrollTo({ y: top - spacing.gap, animated }),
     );
   });
   useEffect(() => {

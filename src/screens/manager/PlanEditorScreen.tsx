@@ -4,6 +4,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { CachedDataBanner } from '../../components/common/CachedDataBanner';
 import { IconButton } from '../../components/common/IconButton';
@@ -47,6 +48,7 @@ export function PlanEditorScreen({ navigation, route }: BottomTabScreenProps<Tab
   const { date = today, scope = 'day' } = route.params ?? {};
   const weekStart = getWeekStart(date, useCourse().firstDayOfWeek);
   const isNarrow = useIsNarrowScreen();
+  const animated = !useReducedMotion();
   const listRef = useRef<FlashListRef<Workload>>(null);
   const [openSheet, setOpenSheet] = useState<PlanSheetName | null>(null);
 
@@ -68,12 +70,12 @@ export function PlanEditorScreen({ navigation, route }: BottomTabScreenProps<Tab
 
   const taskCount = range.plans.flatMap(({ tasks }) => tasks).length;
   const subtitle = joinDetails(
-    scope === 'day' && !isNarrow && t(`plans.states.${plan.status}`),
+    scope === 'day' && !isNarrow && taskCount > 0 && t(`plans.states.${plan.status}`),
     t('plans.taskCount', { count: taskCount }),
   );
   const closeSheet = (): void => setOpenSheet(null);
   const selectDate = (selectedDate: string): void => navigation.setParams({ date: selectedDate });
-  const scrollToTop = (): void => listRef.current?.scrollToTop({ animated: true });
+  const scrollToTop = (): void => listRef.current?.scrollToTop({ animated });
 
   function openDay(selectedDate: string): void {
     navigation.setParams({ date: selectedDate, scope: 'day' });
