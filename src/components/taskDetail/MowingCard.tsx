@@ -24,7 +24,7 @@ export function MowingCard({
   const heightText =
     cutHeightMm === null ? null : formatQuantity('height', cutHeightMm, CUT_HEIGHT_FRACTION_DIGITS);
   const details = joinDetails(
-    heightText,
+    heightText && t('mowing.heightSummary', { height: heightText }),
     cleanupPass && t(`mowing.cleanupSummaries.${cleanupPass}`),
   );
 

@@ -184,7 +184,7 @@ test('shows the mowing instructions', async () => {
   await openTask({ cutDirection: 2, cutHeightMm: 3.2, cleanupPass: 'clockwise' });
 
   expect(screen.getByText('2 to 8 o’clock')).toBeVisible();
-  expect(screen.getByText('3.2 mm · clean-up clockwise')).toBeVisible();
+  expect(screen.getByText('Height 3.2 mm · clean-up clockwise')).toBeVisible();
 });
 
 test('shows the height of cut as the manager typed it', async () => {
