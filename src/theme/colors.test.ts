@@ -2,6 +2,7 @@ import { calculateContrast } from '../utils/course/brandColor';
 import { darkTheme, lightTheme, resolveColor } from './colors';
 
 const MIN_TEXT_CONTRAST = 4.5;
+const MIN_CONTROL_CONTRAST = 3;
 const TONES = Object.keys(lightTheme.tones);
 const TEXT_PAIRS = [
   ...['text', 'textSecondary', 'primary', ...TONES].flatMap((name) => [
@@ -20,6 +21,12 @@ describe.each([
     const contrast = calculateContrast(resolveColor(theme, foreground), theme.colors[background]);
 
     expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
+
+  test('an input’s border is visible on its surface', () => {
+    const { inputBorder, surface } = theme.colors;
+
+    expect(calculateContrast(inputBorder, surface)).toBeGreaterThanOrEqual(MIN_CONTROL_CONTRAST);
   });
 
   test.each(TONES)('a %s badge is legible', (tone) => {

@@ -1,5 +1,5 @@
 const SPACE_BEFORE_UNIT =
-  /(\d) (?=(?:h|min|mm|m|km|ha|L|mL|kg|ft|gal|lb|mph|°[CF])(?:$|[\s.,/²]))/g;
+  /(\d) (?=(?:h|min|am|pm|mm|m|km|ha|L|mL|kg|ft|in|gal|lb|mph|°[CF])(?:$|[\s.,/²]))/g;
 const NO_BREAK_SPACE = '\u00A0';
 
 /** Keeps a unit on the line of its number. */

@@ -32,7 +32,7 @@ export function getInputBoxStyle(
   const highlightColor = isInvalid ? tones.danger.foreground : colors.primary;
   return [
     styles.box,
-    { backgroundColor: colors.surface, borderColor: colors.border },
+    { backgroundColor: colors.surface, borderColor: colors.inputBorder },
     (isInvalid || isFocused) && {
       borderColor: highlightColor,
       boxShadow: `0 0 0 1px ${highlightColor}`,

@@ -7,6 +7,8 @@ import type { Option } from './OptionList';
 import { Touchable } from './Touchable';
 
 const INSET = 3;
+/** The most that lets five segments fit in a card on a 320-wide screen. */
+const MIN_SEGMENT_WIDTH = 46;
 
 interface SegmentsProps<Value> {
   options: Option<Value>[];
@@ -52,7 +54,13 @@ export function Segments<Value>({ options, value, onChange, role = 'tab' }: Segm
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.input + INSET },
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: touchTargets.minimum, padding: INSET },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_SEGMENT_WIDTH,
+    minHeight: touchTargets.minimum,
+    padding: INSET,
+  },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useIsNarrowScreen } from '../../hooks/common/useIsNarrowScreen';
 import { radii } from '../../theme/metrics';
 import type { NamedRecord } from '../../types/api';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Row } from '../common/Row';
 
-const MAX_CIRCLE_COUNT = 3;
 const AVATAR_SIZE = 32;
 
 export function AvatarStack({ users }: { users: NamedRecord[] }) {
   const { colors, tones } = useTheme();
-  const visibleUsers =
-    users.length > MAX_CIRCLE_COUNT ? users.slice(0, MAX_CIRCLE_COUNT - 1) : users;
+  const maxCircleCount = useIsNarrowScreen() ? 2 : 3;
+  const visibleUsers = users.length > maxCircleCount ? users.slice(0, maxCircleCount - 1) : users;
   const hiddenCount = users.length - visibleUsers.length;
   const circleStyle = [styles.circle, { borderColor: colors.surface }];
   return (

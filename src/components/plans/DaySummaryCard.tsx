@@ -11,6 +11,7 @@ import type { EditablePlan } from '../../utils/plans/stagedUpdates';
 import { sumDurations } from '../../utils/plans/workload';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
 import { ProgressBar } from '../common/ProgressBar';
 import { Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';

@@ -123,9 +123,9 @@ export const ClockPanel = memo(function ClockPanel() {
 const styles = StyleSheet.create({
   panel: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: 14 },
   // The status takes the spare width, until the button wraps and fills a line of its own.
-  status: { flexGrow: 100, flexBasis: 130, minHeight: touchTargets.minimum },
+  status: { flexGrow: 100, flexBasis: 128, minHeight: touchTargets.minimum },
   figures: { rowGap: 2 },
-  toggle: { flexGrow: 1, paddingHorizontal: spacing.card },
+  toggle: { flexGrow: 1, paddingHorizontal: 14 },
   firstClockIn: { gap: spacing.small },
   largeButton: { minHeight: 68 },
 });

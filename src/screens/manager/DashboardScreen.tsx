@@ -10,9 +10,9 @@ import { HeaderForecast } from '../../components/dashboard/HeaderForecast';
 import { MyDayRow } from '../../components/dashboard/MyDayRow';
 import { RiskBanners } from '../../components/dashboard/RiskBanners';
 import { TurfFigureCards } from '../../components/dashboard/TurfFigureCards';
+import { ReportIssueButton } from '../../components/issues/ReportIssueButton';
 import { GradientScreen } from '../../components/layout/GradientScreen';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
-import { MeasurementButton } from '../../components/today/MeasurementButton';
 import { QuickActions } from '../../components/today/QuickActions';
 import { StaleWeatherBanner } from '../../components/weather/StaleWeatherBanner';
 import { useFormat } from '../../hooks/common/useFormat';
@@ -59,7 +59,7 @@ export function DashboardScreen() {
       <SectionHeader title={t('dashboard.quickActions')} />
       <MyDayRow />
       <QuickActions />
-      <MeasurementButton />
+      <ReportIssueButton variant="outline" />
     </GradientScreen>
   );
 }

@@ -68,15 +68,16 @@ function BatchForm({ areas, initialValues, draftName, rejectedWrite }: BatchForm
   const { scrollRef, hasStarted, hasNextInput, registerInput, handleFocus, focusNextInput } =
     useInputSequence(batchAreas.map(({ id }) => id));
 
+  const progressText = t('measurementBatches.progress', {
+    done: measuredValues.length,
+    total: batchAreas.length,
+  });
   return (
     <FormScreen
       form={form}
       scrollRef={scrollRef}
       title={t('measurementBatches.title')}
-      subtitle={t('measurementBatches.progress', {
-        done: measuredValues.length,
-        total: batchAreas.length,
-      })}
+      subtitle={batchAreas.length > 0 ? progressText : undefined}
       isSubmitDisabled={measuredValues.length === 0 && form.isValid}
       secondaryAction={
         hasNextInput && (

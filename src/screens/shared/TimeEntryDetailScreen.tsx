@@ -51,7 +51,7 @@ export function TimeEntryDetailScreen({ route, navigation }: StackScreenProps<'T
           <IconButton
             icon="trash-can-outline"
             label={t('timeEntries.delete')}
-            color="textSecondary"
+            color="danger"
             onPress={() => setIsDeleteSheetOpen(true)}
           />
         )
