@@ -206,7 +206,7 @@ test('loads on Retry after a failure', async () => {
 test.each([
   [/My day/, 'MyDay'],
   ['Report issue', 'IssueForm'],
-  ['Record a measurement', 'MeasurementForm'],
+  ['Measure turf', 'MeasurementForm'],
   ['Log machine', 'MachineLogForm'],
   ['Log application', 'ApplicationForm'],
 ])('%s opens %s even when the Dashboard cannot load', async (label, expectedRoute) => {
