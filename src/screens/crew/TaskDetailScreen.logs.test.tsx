@@ -18,7 +18,7 @@ import {
 
 const STARTED_AT = '2027-06-15T09:00:00.000Z';
 const FINISHED_AT = '2027-06-15T10:00:00.000Z';
-const MISSING_RECORD_TEXT = 'Foliar feed: no spray record yet';
+const MISSING_RECORD_TEXT = 'Foliar feed: no application logged';
 
 let course;
 beforeEach(() => {
