@@ -32,6 +32,20 @@ test('check 5: a rate of 12 L/ha is blocked by a maximum of 10 L/ha', async ({ p
   await expect(getButton(page, 'Save record')).toBeDisabled();
 });
 
+test('the rate error is above the total on a 320-wide screen', async ({ page }) => {
+  const { crew, allGreens } = await createSprayCourse();
+  await page.setViewportSize({ width: 320, height: 844 });
+  await openApp(page, crew);
+  await openScreen(page, 'ApplicationForm', { areaId: allGreens.id });
+  await addProduct(page, 'Greens fungicide');
+
+  await getField(page, RATE_LABEL).fill('12');
+
+  const errorBox = await getText(page, /^Rate is above/).boundingBox();
+  const totalBox = await getField(page, 'Total, Greens fungicide').boundingBox();
+  expect(errorBox.y).toBeLessThan(totalBox.y);
+});
+
 test('check 6: editing the rate of a record saved 25 h ago creates an amendment', async ({
   page,
 }) => {

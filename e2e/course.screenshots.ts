@@ -17,6 +17,7 @@ import {
   drawVertices,
   openEmptyCourse,
 } from './support/courseSetup';
+import { createCourseWithGreen } from './support/issues';
 import { stallRequests, stubError } from './support/network';
 import { captureScreen } from './support/screenshots';
 
@@ -61,6 +62,11 @@ test('set-up of an empty course', async ({ page }) => {
   await getButton(page, 'Set the location').click();
   await getButton(page, 'Save location').click();
   await captureWithText(page, /^Enter latitude/, 'location-invalid');
+});
+
+test('set-up of a course with areas', async ({ page }) => {
+  await openApp(page, (await createCourseWithGreen()).admin);
+  await captureWithText(page, 'Set up your course', 'setup-checklist-started', 1100);
 });
 
 test('course import', async ({ page, context }) => {
