@@ -6,6 +6,9 @@ import { typography, type TextVariant } from '../../theme/typography';
 import { insertNoBreakSpaces } from '../../utils/lineBreaks';
 
 export const MAX_FONT_SCALE = 2;
+/** Headings start large, and at MAX_FONT_SCALE they would break inside a word. */
+const MAX_HEADING_FONT_SCALE = 1.5;
+const HEADING_VARIANTS: TextVariant[] = ['display', 'title', 'header'];
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -25,7 +28,9 @@ export function AppText({
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'textSecondary' : 'text';
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        HEADING_VARIANTS.includes(variant) ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE
+      }
       {...textProps}
       style={[
         styles.text,
