@@ -32,7 +32,7 @@ BOOLEANS = Choices(
 MACHINE_COLUMNS = (
     TextColumn(
         "name",
-        ("Name", "Nombre", "Machine", "Machine name", "Máquina"),
+        ("Name", "Nombre", "Machine", "Machine name", "Equipment", "Máquina", "Equipo"),
         ("Triplex 1", "Tripleta 1"),
         required=True,
     ),

@@ -45,6 +45,8 @@ RATE_UNITS = Choices(
     }
 )
 WORD_PER = re.compile(r" (per|por) ", re.IGNORECASE)
+# US turf managers abbreviate "per 1000 ft²" as /M, /K or /1000.
+THOUSAND_FT2_SUFFIX = re.compile(r"(oz|lb) ?/ ?(?:m|k|1,?000)$", re.IGNORECASE)
 GROUP_CODE = re.compile(r"\w+")
 GROUP_FILLER_WORDS = {"frac", "hrac", "irac", "wssa", "group", "groups", "grupo", "and", "y"}
 
@@ -55,7 +57,8 @@ def get_default_re_entry_hours(values: FieldValues) -> int | None:
 
 
 def parse_rate_unit(cell: Cell) -> RateUnit:
-    return RATE_UNITS.parse_cell(WORD_PER.sub("/", parse_text(cell)))
+    text = WORD_PER.sub("/", parse_text(cell))
+    return RATE_UNITS.parse_cell(THOUSAND_FT2_SUFFIX.sub(r"\1/1000 ft²", text))
 
 
 def parse_resistance_groups(cell: Cell) -> list[str]:

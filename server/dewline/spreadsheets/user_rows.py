@@ -25,7 +25,7 @@ LANGUAGES = Choices(
 USER_COLUMNS = (
     TextColumn(
         "name",
-        ("Name", "Nombre", "Full name", "Nombre completo"),
+        ("Name", "Nombre", "Full name", "Employee", "Employee name", "Nombre completo", "Empleado"),
         ("Dana Lee", "Ana Ruiz"),
         required=True,
     ),

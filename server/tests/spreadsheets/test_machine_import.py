@@ -79,3 +79,9 @@ def test_other_numbers_resolve_an_ambiguous_separator(admin, other_value, expect
 )
 def test_error_names_its_cell(admin, content, expected_error):
     assert list_errors(admin, "machines", content) == [expected_error]
+
+
+def test_equipment_is_accepted_as_the_name_header(admin):
+    [machine] = import_file(admin, "machines", "Equipment,Hours\nTriplex 1,880")
+
+    assert machine["name"] == "Triplex 1"

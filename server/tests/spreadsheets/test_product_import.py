@@ -15,6 +15,8 @@ HEADER = "Name;Maximum rate;Rate unit;REI"
         ("400;mL/ha", 0.4, "L"),
         ("1;fl oz per 1,000 ft²", 3.1833, "L"),
         ("1;oz/1000 sq ft", 3.0515, "kg"),
+        ("1;fl oz/M", 3.1833, "L"),
+        ("1;lb/1000", 48.8243, "kg"),
     ],
 )
 def test_rate_is_converted_to_hectares(admin, cells, expected_rate, expected_unit):
