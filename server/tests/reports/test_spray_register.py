@@ -54,6 +54,13 @@ def test_period_covers_whole_local_days(
     assert len(read_csv_rows(manager, "sprayRegister")) == expected_row_count
 
 
+def test_pdf_gives_a_total_under_one_gallon_in_fluid_ounces(admin, create_spray):
+    admin.patch("/course", json={"units": "us"})
+    create_spray(rate=0.125, rateUnit="floz/1000ft2")
+
+    assert "0.125 fl oz/1000 ft² 0.67 fl oz" in read_pdf_text(admin, "sprayRegister")
+
+
 def test_uses_the_units_of_the_course(admin, create_spray):
     admin.patch("/course", json={"units": "us"})
     create_spray(tempC=20)
