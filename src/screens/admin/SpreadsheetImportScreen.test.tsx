@@ -49,6 +49,12 @@ describe('a file with an error', () => {
     expect(screen.getByText('“many” isn’t a number.')).toBeVisible();
   });
 
+  test('still offers the template', async () => {
+    await chooseFile();
+
+    expect(screen.getByRole('button', { name: 'Get the template' })).toBeVisible();
+  });
+
   test('cannot be imported', async () => {
     await chooseFile();
 

@@ -80,7 +80,7 @@ export function SpreadsheetImportScreen({
       )}
       {isReading && <Skeleton />}
       {file && preview && <SpreadsheetPreview fileName={file.name} preview={preview} />}
-      {!isReading && !preview && <ImportInstructions kind={kind} />}
+      {!isReading && (!preview || preview.errorCount > 0) && <ImportInstructions kind={kind} />}
     </ScrollScreen>
   );
 }
