@@ -149,12 +149,18 @@ def schedule_day(context: DraftContext, day: DraftDay, proposals: Sequence[Propo
         return draft
     for proposal in sorted(proposals, key=lambda item: (item.job.priority, -item.job.duration_min)):
         job = proposal.job
+        used_machine_ids = set()
         try:
             members = schedule.list_qualified_crew(job)
             for _ in range(job.crew_size):
                 task = schedule.book_task(job, members)
+                used_machine_ids.add(task.machine_id)
                 draft.items.append(build_suggestion(context, day, proposal, task))
         except UnschedulableError as error:
+            # A course with fewer machines than crew_size would get this entry in every draft.
+            uses_every_machine = used_machine_ids == set(job.machine_ids)
+            if error.cause == UnscheduledCause.NO_MACHINE and uses_every_machine:
+                continue
             draft.unscheduled.append(
                 UnscheduledRead(
                     date=day.date, type=job.type, area_id=job.area_id, cause=error.cause

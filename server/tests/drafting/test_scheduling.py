@@ -120,6 +120,15 @@ def test_names_the_missing_certificate_as_the_cause():
     assert list_causes(draft) == ["noCertificate"]
 
 
+def test_does_not_list_a_job_that_uses_every_machine_as_unscheduled():
+    machine = build_machine("fairwayMower")
+    job = Job("Mow fairways", None, 300, crew_size=2, machine_ids=(machine.id,))
+
+    draft = schedule_jobs(build_context(machines=[machine]), job)
+
+    assert (len(draft.items), draft.unscheduled) == (1, [])
+
+
 def test_names_a_machine_out_of_service_as_the_cause():
     machine = build_machine("greensMower")
     day = build_day(unavailable_machine_ids={machine.id})
