@@ -3,11 +3,15 @@
 from collections.abc import AsyncIterator
 from datetime import datetime
 from enum import StrEnum
+from time import monotonic
 from typing import Annotated, Any, ClassVar
 
+import psycopg
 from fastapi import Depends, Request
-from sqlalchemy import URL, DateTime, Double, Enum, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, Double, Engine, Enum, MetaData, Text, event, make_url
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.engine.interfaces import DBAPIConnection
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -15,9 +19,12 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.pool import ConnectionPoolEntry
 
-# With the LISTEN connection and the PDF worker's, 8 processes fit PostgreSQL's default of 100.
+# With LISTEN and two PDF workers, 7 processes fit PostgreSQL's default of 100 connections.
 POOL_SIZE = 10
+# A connection that was in use more recently skips the ping, which is a tenth of a read's cost.
+PING_AFTER_IDLE_SECONDS = 1
 # The default random_page_cost of 4 assumes uncached disks, and makes a join scan a whole table.
 CONNECTION_OPTIONS = "-c timezone=UTC -c random_page_cost=1.1"
 
@@ -55,17 +62,37 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def ping_idle_connections(engine: Engine) -> None:
+    """Make engine's pool replace the connections that a PostgreSQL restart closed."""
+
+    @event.listens_for(engine, "checkin")
+    def record_checkin_time(_connection: object, entry: ConnectionPoolEntry) -> None:
+        entry.info["checkin_time"] = monotonic()
+
+    @event.listens_for(engine, "checkout")
+    def ping_if_idle(
+        connection: DBAPIConnection, entry: ConnectionPoolEntry, _proxy: object
+    ) -> None:
+        checkin_time = entry.info.get("checkin_time")
+        if checkin_time is None or monotonic() - checkin_time < PING_AFTER_IDLE_SECONDS:
+            return
+        try:
+            engine.dialect.do_ping(connection)
+        except psycopg.OperationalError as error:
+            raise DisconnectionError(f"ping failed: {error}") from error
+
+
 def create_database_engine(database_url: str) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         parse_database_url(database_url),
         pool_size=POOL_SIZE,
         max_overflow=0,
-        # Replaces the connections that a PostgreSQL restart closed.
-        pool_pre_ping=True,
         # Parameters include token hashes and positions, which must not reach a log.
         hide_parameters=True,
         connect_args={"options": CONNECTION_OPTIONS, "client_encoding": "utf8"},
     )
+    ping_idle_connections(engine.sync_engine)
+    return engine
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
