@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
-import { openPicker } from '../../../dev/testing/interactions';
+import { openPicker, pressControl } from '../../../dev/testing/interactions';
 import { addDraftTask, addPublishedTask } from '../../../dev/testing/planEditor';
 import {
   advanceTime,
@@ -93,6 +93,17 @@ test("a manager reads next week's plan offline without having opened it", async 
   await openScreen('Tabs', { screen: 'Plan', params: { date: '2027-06-23' } });
 
   expect(await screen.findByText('Paint tee markers')).toBeOnTheScreen();
+});
+
+test('My logs shows a log offline without having been opened', async () => {
+  server.machineLogs.addMachineLog({ userId: server.accounts.crew.id, machineName: 'Cart 2' });
+  await signInAndPrefetch('crew');
+  await setOnline(false);
+
+  await openScreen('Tabs', { screen: 'MyLogs' });
+  await pressControl('tab', 'Machines');
+
+  expect(screen.getByText('Cart 2')).toBeOnTheScreen();
 });
 
 test('Today shows its tasks before the prefetch starts', async () => {
