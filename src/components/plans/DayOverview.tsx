@@ -12,6 +12,7 @@ import { Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
 import { TextLink } from '../common/TextLink';
+import { MissingApplicationBanners } from '../tasks/MissingApplicationBanners';
 import { CarryOverBanner } from './CarryOverBanner';
 import { DaySummaryCard } from './DaySummaryCard';
 import { EmptyPlan } from './EmptyPlan';
@@ -64,6 +65,7 @@ export function DayOverview({ plan, day, data, onOpenSheet }: DayOverviewProps) 
         availableMinutes={sumAvailableMinutes(workloads)}
         warningCount={warningsByTaskId.size}
       />
+      <MissingApplicationBanners tasks={plan.tasks} date={plan.date} />
       <CarryOverBanner plan={plan} onPress={() => onOpenSheet('carryOver')} />
       {plan.tasks.length === 0 && (
         <EmptyPlan onCopy={() => onOpenSheet('copy')} onAddTask={addTask} />

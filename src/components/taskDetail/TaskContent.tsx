@@ -12,9 +12,9 @@ import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { RejectionBanner } from '../common/RejectionBanner';
 import { RowGroup } from '../common/RowGroup';
+import { MissingApplicationBanners } from '../tasks/MissingApplicationBanners';
 import { EditTaskButton } from './EditTaskButton';
 import { LinkedIssueCard } from './LinkedIssueCard';
-import { MissingApplicationBanner } from './MissingApplicationBanner';
 import { MowingCard } from './MowingCard';
 import { TaskAreaCard } from './TaskAreaCard';
 import { TaskInstructionsCard } from './TaskInstructionsCard';
@@ -36,7 +36,7 @@ export function TaskContent({ task, date }: { task: TaskRead; date: string }) {
     <>
       <RejectionBanner recordId={task.id} />
       <TaskStatusBanner task={task} />
-      <MissingApplicationBanner task={task} date={date} />
+      <MissingApplicationBanners tasks={[task]} date={date} />
       {task.areaId && task.status !== 'done' && (
         <RestrictionBanner areaId={task.areaId} at={restrictionTime} />
       )}

@@ -17,7 +17,7 @@ import { MachineLogRow } from '../machineLogs/MachineLogRow';
 export function TaskLogs({ task, date }: { task: TaskRead; date: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { records } = useTaskApplications(task, date);
+  const records = useTaskApplications(task, date).data;
   const machineLogs = useMachineLogs({ userId: task.assigneeId ?? undefined }).data.filter(
     ({ taskId }) => taskId === task.id,
   );

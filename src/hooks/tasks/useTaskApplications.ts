@@ -4,38 +4,40 @@ import { hasSharedMember } from '../../utils/areas/areas';
 import { getLocalDate } from '../../utils/dates';
 import { findTaskTemplate, isSprayingTask } from '../../utils/tasks/tasks';
 import { useApplicationRecords } from '../applications/useApplicationRecords';
-import { useToday } from '../common/useNow';
+import { useArea } from '../areas/useAreas';
+import { useMachines } from '../machines/useMachines';
+import type { SyncedQuery } from '../sync/useSyncedQuery';
 import { useTaskTemplates } from '../taskTemplates/useTaskTemplates';
-import { useTaskResources } from './useTaskResources';
 
-interface TaskApplications {
-  records: ApplicationRecordRead[];
-  /** True for a finished spraying task of today that its assignee has not logged. */
-  isRecordMissing: boolean;
+export function useIsSpraying(): (task: TaskRead) => boolean {
+  const templates = useTaskTemplates().data;
+  const machines = useMachines().data;
+  return ({ type, machineId }) =>
+    isSprayingTask(
+      findTaskTemplate(type, templates),
+      machines.find(({ id }) => id === machineId),
+    );
 }
 
-/** Reads the assignee's latest records, which are also cached for offline use. */
-export function useTaskApplications(task: TaskRead, date: string): TaskApplications {
+/** Filters the assignee's latest records, which are also cached for offline use. */
+export function useTaskApplications(
+  task: TaskRead,
+  date: string,
+): SyncedQuery<ApplicationRecordRead[]> {
   const { timezone } = useCourse();
-  const isToday = date === useToday();
-  const { area, machine } = useTaskResources(task, date);
-  const isSpraying = isSprayingTask(findTaskTemplate(task.type, useTaskTemplates().data), machine);
+  const area = useArea(task.areaId);
+  const isSpraying = useIsSpraying();
   const query = useApplicationRecords({ userId: task.assigneeId ?? undefined });
 
   // A record that was not logged from a task has no taskId, so its date and area are compared.
   function matchesTask(record: ApplicationRecordRead): boolean {
     if (record.taskId) return record.taskId === task.id;
     return (
-      isSpraying &&
+      isSpraying(task) &&
       getLocalDate(record.startAt, timezone) === date &&
       (!area || hasSharedMember(area, record.memberAreaIds))
     );
   }
 
-  const records = query.data.filter(matchesTask);
-  const isRecordDue = isSpraying && isToday && task.status === 'done';
-  return {
-    records,
-    isRecordMissing: isRecordDue && query.status === 'ready' && records.length === 0,
-  };
+  return { ...query, data: query.data.filter(matchesTask) };
 }

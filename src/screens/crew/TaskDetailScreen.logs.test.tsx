@@ -8,6 +8,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../dev/testing/interactions';
+import { openPlanEditor } from '../../../dev/testing/planEditor';
 import {
   advanceTime,
   openScreen,
@@ -157,4 +158,12 @@ describe('the missing record warning on Today', () => {
 
     expect(screen.getByText(MISSING_RECORD_TEXT)).toBeVisible();
   });
+});
+
+test('shows the missing record warning in the Plan Editor', async () => {
+  addSprayTask();
+
+  await openPlanEditor();
+
+  expect(await screen.findByText(MISSING_RECORD_TEXT)).toBeVisible();
 });

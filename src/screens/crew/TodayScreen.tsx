@@ -3,7 +3,7 @@ import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { ReportIssueButton } from '../../components/issues/ReportIssueButton';
 import { GradientScreen } from '../../components/layout/GradientScreen';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
-import { MissingApplicationBanner } from '../../components/taskDetail/MissingApplicationBanner';
+import { MissingApplicationBanners } from '../../components/tasks/MissingApplicationBanners';
 import { ClockBanners } from '../../components/today/ClockBanners';
 import { ClockPanel } from '../../components/today/ClockPanel';
 import { DayNotice } from '../../components/today/DayNotice';
@@ -25,7 +25,6 @@ export function TodayScreen() {
   const greeting = useGreeting();
   const today = useToday();
   const day = useOwnDay(today);
-  const finishedTasks = day.tasks.filter(({ status }) => status === 'done');
   const upcomingPlans = useSevenDayPlans(addLocalDays(today, 1)).data;
   const refetch = useRefetchActiveQueries();
   return (
@@ -43,9 +42,7 @@ export function TodayScreen() {
       query={{ ...day, refetch }}
     >
       <RestrictionBanner />
-      {finishedTasks.map((task) => (
-        <MissingApplicationBanner key={task.id} task={task} date={today} />
-      ))}
+      <MissingApplicationBanners tasks={day.tasks} date={today} />
       <ClockBanners />
       <DayNotice notice={day.notice} />
       <QueryBoundary query={day}>

@@ -43,8 +43,8 @@ export function DashboardScreen() {
       headerContent={dashboard && <HeaderForecast days={dashboard.weather.days} />}
       query={{ ...query, refetch }}
     >
-      <SetupChecklistCard />
       <RestrictionBanner />
+      <SetupChecklistCard />
       <QueryBoundary query={query}>
         {dashboard && (
           <>
