@@ -64,10 +64,12 @@ export function DaySummaryCard({ plan, availableMinutes, warningCount }: DaySumm
     <RowGroup>
       <View style={styles.summary}>
         <Row>
-          <AppText role="heading" variant="cardTitle" style={styles.title}>
-            {formatRelativeDate(plan.date)}
-          </AppText>
-          <DayForecast date={plan.date} />
+          <Row isSpread isWrapping style={styles.heading}>
+            <AppText role="heading" variant="cardTitle">
+              {formatRelativeDate(plan.date)}
+            </AppText>
+            <DayForecast date={plan.date} />
+          </Row>
           {!plan.notice && (
             <View style={styles.noticeButton}>
               <IconButton
@@ -97,7 +99,7 @@ export function DaySummaryCard({ plan, availableMinutes, warningCount }: DaySumm
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.small, padding: spacing.card, paddingTop: spacing.gap },
-  title: { flex: 1 },
+  heading: { flex: 1, rowGap: 0 },
   noticeButton: { margin: -spacing.gap, marginLeft: -spacing.tight },
   progress: { gap: 6 },
   notice: {

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeInDown, LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { useFormat } from '../../hooks/common/useFormat';
+import { useIsNarrowScreen } from '../../hooks/common/useIsNarrowScreen';
 import { useLocationPermission } from '../../hooks/common/useLocationPermission';
 import { useClock } from '../../hooks/timeEntries/useClock';
 import { useCurrentShift } from '../../hooks/timeEntries/useCurrentShift';
@@ -40,6 +41,7 @@ function ShiftPanel({ entry, isLocating, onToggle }: ShiftPanelProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime } = useFormat();
+  const durationVariant = useIsNarrowScreen() ? 'header' : 'title';
   const positionName = isLocating ? 'locating' : getPositionName(entry);
   const statusText = entry.clockOut
     ? t('clock.clockedOutAt', { time: formatTime(entry.clockOut) })
@@ -57,7 +59,7 @@ function ShiftPanel({ entry, isLocating, onToggle }: ShiftPanelProps) {
           {statusText}
         </AppText>
         <Row isWrapping style={styles.figures}>
-          <ShiftDuration entry={entry} variant="title" color="onHeader" />
+          <ShiftDuration entry={entry} variant={durationVariant} color="onHeader" />
           {!isLocating && <SyncBadge recordId={entry.id} />}
         </Row>
       </Touchable>
