@@ -43,7 +43,7 @@ test('points to sharing when the viewer fails', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   await openPreview();
 
-  await pressButton('Fail PDF rendering');
+  await pressButton(/Fail PDF rendering/i);
 
   expect(await screen.findByText(/Share it to open it in another app/)).toBeVisible();
 });
