@@ -107,9 +107,7 @@ test('record details', async ({ page }) => {
   const manager = await getDemoAccount('manager');
   const crewId = (await getDemoAccount('crew')).user.id;
   const [log] = (await callApi(manager, `GET /machine-logs?userId=${crewId}`)).items;
-  const [measurement] = (
-    await callApi(manager, `GET /measurements?type=greenSpeedFt&userId=${crewId}`)
-  ).items;
+  const [measurement] = (await callApi(manager, 'GET /measurements?type=greenSpeedFt')).items;
   await openApp(page, manager);
   await openScreen(page, 'MeasurementDetail', { measurementId: measurement.id });
   await getText(page, 'Other measurements here').waitFor();
