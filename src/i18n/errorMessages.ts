@@ -1,6 +1,6 @@
 import { ApiError, NetworkError } from '../utils/apiError';
 import { logError } from '../utils/logError';
-import { en } from './en';
+import en from './en.json';
 import { i18n } from '.';
 
 function isKnownErrorCode(code: string): code is keyof typeof en.errors {

@@ -3,8 +3,8 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { setLocale } from 'yup';
 
-import { en } from './en';
-import { es } from './es';
+import en from './en.json';
+import es from './es.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -2,8 +2,8 @@ import { MyLogsScreen } from '../screens/crew/MyLogsScreen';
 import { TodayScreen } from '../screens/crew/TodayScreen';
 import { MapScreen } from '../screens/shared/MapScreen';
 import { MoreScreen } from '../screens/shared/MoreScreen';
+import { sharedScreens } from './sharedScreens';
 import { Stack, STACK_OPTIONS } from './stack';
-import { sharedScreens } from './stackScreens';
 import { Tab, TabNavigator } from './TabNavigator';
 
 function CrewTabs() {

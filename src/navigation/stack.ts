@@ -1,5 +1,4 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
 
 import type { StackRoutes } from './routes';
 
@@ -10,6 +9,3 @@ export const Stack = createNativeStackNavigator<StackRoutes>();
  * and pans a map, so only a swipe from the edge goes back.
  */
 export const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
-
-/** Stack.Screen elements, by the lowest role that may open them. */
-export type ScreenGroups = Partial<Record<'shared' | 'manager' | 'admin', ReactElement>>;

@@ -1,6 +1,6 @@
 import type { IconName } from '../components/common/Icon';
 import { i18n } from '../i18n';
-import type { en } from '../i18n/en';
+import type en from '../i18n/en.json';
 import { getResourceName, isDeletion, type Write, type WriteRoute } from '../sync/writes';
 
 interface WriteSubject {

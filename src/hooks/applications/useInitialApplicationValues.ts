@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { ApplicationFormParams } from '../../navigation/groups/sprays';
+import type { ApplicationFormParams } from '../../navigation/routes';
 import type { ApplicationValues } from '../../utils/applications/formValues';
 import {
   buildNewValues,

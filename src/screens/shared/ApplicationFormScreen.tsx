@@ -11,8 +11,7 @@ import { useApplicationContext } from '../../hooks/applications/useApplicationCo
 import { useInitialApplicationValues } from '../../hooks/applications/useInitialApplicationValues';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useForm } from '../../hooks/forms/useForm';
-import type { ApplicationFormParams } from '../../navigation/groups/sprays';
-import type { StackScreenProps } from '../../navigation/routes';
+import type { ApplicationFormParams, StackScreenProps } from '../../navigation/routes';
 import {
   parseTankMix,
   readReEntryHours,

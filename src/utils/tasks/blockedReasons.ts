@@ -1,7 +1,7 @@
 /** A preset reason is stored in English, so that each reader sees it in their own language. */
 
 import { i18n } from '../../i18n';
-import { en } from '../../i18n/en';
+import en from '../../i18n/en.json';
 
 export type BlockedReasonName = keyof typeof en.taskDetail.blockedReasons;
 

@@ -1,6 +1,6 @@
 import type { IconName } from '../../components/common/Icon';
 import { i18n } from '../../i18n';
-import { en } from '../../i18n/en';
+import en from '../../i18n/en.json';
 import type { Tone } from '../../theme/colors';
 import type { MachineRead, TaskIcon, TaskRead, TaskTemplateRead } from '../../types/api';
 import { sortByName } from '../search';
