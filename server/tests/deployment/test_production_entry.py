@@ -1,4 +1,3 @@
-import os
 import subprocess
 import sys
 
@@ -6,7 +5,7 @@ import httpx2
 import pytest
 
 from benchmarks.crash_trial import sign_in_admin
-from benchmarks.server import find_free_port, wait_until_listening
+from benchmarks.server import build_environment, find_free_port, wait_until_listening
 from dev.accounts import DEV_PASSWORD
 from dev.databases import SERVER_DIRECTORY, migrate_database
 from tests.support.time_entries import ON_SITE_POSITION
@@ -21,16 +20,7 @@ def port():
 
 @pytest.fixture
 def environment(settings, port):
-    """Mail and weather requests go to the server's own port."""
-    return os.environ | {
-        "DATABASE_URL": settings.database_url,
-        "MEDIA_DIRECTORY": str(settings.media_directory),
-        "PUBLIC_URL": settings.public_url,
-        "SMTP_HOST": "127.0.0.1",
-        "SMTP_PORT": str(port),
-        "MAIL_FROM": "dewline@example.com",
-        "WEATHER_API_URL": f"http://127.0.0.1:{port}/no-forecast",
-    }
+    return build_environment(settings, port)
 
 
 def evaluate_after_start(environment, expression):
