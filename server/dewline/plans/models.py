@@ -66,7 +66,7 @@ class Task(CourseRecord):
     cleanup_pass: Mapped[CleanupPass | None]
     ai_suggested: Mapped[bool] = mapped_column(default=False)
     # Set on carried-over work: the task as first planned, however often it was carried over.
-    original_task_id: Mapped[UUID | None] = mapped_column(ForeignKey("tasks.id"))
+    original_task_id: Mapped[UUID | None] = mapped_column(ForeignKey("tasks.id"), index=True)
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.TODO)
     blocked_reason: Mapped[str | None]
     started_at: Mapped[datetime | None]

@@ -732,6 +732,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
     )
     op.create_index(op.f("ix_tasks_course_id_type"), "tasks", ["course_id", "type"], unique=False)
+    op.create_index(op.f("ix_tasks_original_task_id"), "tasks", ["original_task_id"], unique=False)
     op.create_index(
         op.f("ix_tasks_plan_id_assignee_id"), "tasks", ["plan_id", "assignee_id"], unique=False
     )
@@ -1174,6 +1175,7 @@ def downgrade() -> None:
     )
     op.drop_table("time_entries")
     op.drop_index(op.f("ix_tasks_plan_id_assignee_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_original_task_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_course_id_type"), table_name="tasks")
     op.drop_table("tasks")
     op.drop_table("task_templates")
