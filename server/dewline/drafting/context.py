@@ -89,7 +89,7 @@ class DraftContext:
     fungicide_statuses: Sequence[FungicideStatusRead] = ()
     regulator_statuses: Sequence[RegulatorStatusRead] = ()
 
-    def share_member(self, first_area_id: UUID | None, second_area_id: UUID | None) -> bool:
+    def has_common_member(self, first_area_id: UUID | None, second_area_id: UUID | None) -> bool:
         """Tell whether two areas overlap. None stands for the whole course."""
         if first_area_id is None or second_area_id is None or first_area_id == second_area_id:
             return True
@@ -109,6 +109,6 @@ class DraftContext:
                 continue
             is_expected = task.date >= self.current_date and task.status != TaskStatus.BLOCKED
             is_counted = is_expected or task.status == TaskStatus.DONE
-            if is_counted and self.share_member(task.area_id, area_id):
+            if is_counted and self.has_common_member(task.area_id, area_id):
                 return task
         return None

@@ -104,10 +104,9 @@ async def load_days(
 
 
 async def load_tasks(
-    session: AsyncSession, *, course: Course, dates: Sequence[date], current_date: date
+    session: AsyncSession, *, course: Course, history_end: date, to_date: date
 ) -> list[DatedTask]:
-    """Return the published history, and every task planned from current_date or in dates."""
-    history_end = min(current_date, dates[0])
+    """Return the published tasks before history_end, and every task from then to to_date."""
     rows = await session.execute(
         select(
             Task.id,
@@ -130,7 +129,7 @@ async def load_tasks(
         .where(
             Plan.course_id == course.id,
             Plan.scope == PlanScope.DAY,
-            Plan.date.between(history_end - HISTORY_PERIOD, dates[-1]),
+            Plan.date.between(history_end - HISTORY_PERIOD, to_date),
             or_(Plan.status == PlanStatus.PUBLISHED, Plan.date >= history_end),
             Task.removed_at.is_(None),
         )
@@ -155,6 +154,7 @@ async def load_context(
     dates = list_covered_dates(plan.scope, plan.date)
     if current_date in dates:
         dates = [day for day in dates if day >= current_date]
+    history_end = min(current_date, dates[0])
 
     select_users = select(User).filter_by(course_id=course.id, active=True)
     users = (await session.scalars(select_users.order_by(User.name))).all()
@@ -166,17 +166,17 @@ async def load_context(
     weather_days = await read_days(
         session,
         course=course,
-        from_date=min(current_date, dates[0]) - HISTORY_PERIOD,
+        from_date=history_end - HISTORY_PERIOD,
         to_date=dates[-1] + timedelta(days=1),
         settings=settings,
     )
     return DraftContext(
-        current_date=min(current_date, dates[0]),
+        current_date=history_end,
         timezone=course.timezone,
         language=manager.language,
         units=course.units,
         days=await load_days(session, course=course, dates=dates, users=users, machines=machines),
-        tasks=await load_tasks(session, course=course, dates=dates, current_date=current_date),
+        tasks=await load_tasks(session, course=course, history_end=history_end, to_date=dates[-1]),
         crew=[
             CrewMember(user.id, user.name, get_minute_of_day(user.shift_start), user.is_manager)
             for user in users

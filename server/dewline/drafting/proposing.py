@@ -12,7 +12,7 @@ from dewline.drafting.routines import Routine
 
 def is_same_work(context: DraftContext, job: Job, other: Job | DatedTask) -> bool:
     is_same_type = job.type.casefold() == other.type.casefold()
-    return is_same_type and context.share_member(job.area_id, other.area_id)
+    return is_same_type and context.has_common_member(job.area_id, other.area_id)
 
 
 def has_other_subject(job: Job, other: Job) -> bool:

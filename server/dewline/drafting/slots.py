@@ -84,7 +84,7 @@ def exclude_work_after_sprays(
         if task.is_spraying != slots[0].is_spraying
         and task.area_id
         and job.area_id
-        and context.share_member(task.area_id, job.area_id)
+        and context.has_common_member(task.area_id, job.area_id)
     ]
     safe_slots = [
         slot

@@ -24,7 +24,7 @@ def find_starter_job(context: DraftContext, starter_key: str) -> Job | None:
 
 
 def covers_any(context: DraftContext, job: Job, area_ids: Sequence[UUID]) -> bool:
-    return any(context.share_member(job.area_id, area_id) for area_id in area_ids)
+    return any(context.has_common_member(job.area_id, area_id) for area_id in area_ids)
 
 
 def is_planned_earlier(context: DraftContext, job: Job, day: date) -> bool:

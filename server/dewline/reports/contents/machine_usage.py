@@ -37,8 +37,12 @@ LOG_COLUMNS = [
 ]
 
 
+def build_log_filter(report_filter: ReportFilter) -> MachineLogFilter:
+    return MachineLogFilter.model_validate(report_filter.model_dump())
+
+
 def select_rows(user: User, report_filter: ReportFilter) -> RowStatement:
-    log_filter = MachineLogFilter.model_validate(report_filter.model_dump())
+    log_filter = build_log_filter(report_filter)
     return (
         select(MachineLog)
         .where(*build_filter_conditions(user=user, record_filter=log_filter))
@@ -87,7 +91,7 @@ def build_log_row(log: MachineLog, formatter: ReportFormatter) -> list[Cell]:
 
 async def build_tables(context: ReportContext, rows: AsyncIterator[ReportRow]) -> list[Table]:
     formatter = context.formatter
-    log_filter = MachineLogFilter.model_validate(context.report_filter.model_dump())
+    log_filter = build_log_filter(context.report_filter)
     summary = await summarize_machines(
         context.session, user=context.author, record_filter=log_filter
     )
