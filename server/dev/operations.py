@@ -173,6 +173,7 @@ OPERATIONS = {
     "GET /notifications": Operation("crew"),
     "POST /notifications/read": Operation("crew", body={"ids": []}),
     "GET /notifications/stream": Operation("crew"),
+    "GET /snapshot": Operation("crew", query={"plansFrom": PLAN_DATE}),
     "GET /dashboard": Operation("manager"),
     "GET /weather": Operation("crew"),
     "GET /weather/hours": Operation("crew"),

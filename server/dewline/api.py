@@ -22,6 +22,7 @@ from dewline.plans.issue_router import router as issue_tasks_router
 from dewline.plans.router import router as plans_router
 from dewline.products.router import router as products_router
 from dewline.reports.router import router as reports_router
+from dewline.snapshot.router import router as snapshot_router
 from dewline.spreadsheets.router import router as spreadsheets_router
 from dewline.summaries.router import router as summaries_router
 from dewline.task_templates.router import router as task_templates_router
@@ -31,6 +32,7 @@ from dewline.weather.router import router as weather_router
 # A request is matched against the routes in order, so those of the app's launch come first.
 ROUTERS = (
     health_router,
+    snapshot_router,
     plans_router,
     notifications_router,
     time_entries_router,

@@ -1,4 +1,4 @@
-"""Whole lists that PostgreSQL serializes, for the reference data that every phone loads at launch.
+"""Whole lists that PostgreSQL serializes, for the reference data that every phone loads.
 
 This skips parsing, validating and serializing each row, which is most of the cost of a polygon.
 """

@@ -10,6 +10,9 @@ import { getMediaPath } from '../utils/media';
 import { useSession } from './SessionContext';
 import { useRequiredContext } from './useRequiredContext';
 
+export const CURRENT_USER_KEY = ['me'];
+export const COURSE_KEY = ['course'];
+
 const AccountContext = createContext<Account | null>(null);
 
 function applyProfileWrite(user: UserRead, write: QueuedWrite): UserRead {
@@ -27,13 +30,13 @@ function applyCourseWrite(course: CourseRead, write: QueuedWrite): CourseRead {
 export function AccountProvider({ children }: PropsWithChildren) {
   const { api, account: initialAccount } = useSession();
   const { data: user } = useSyncedQuery({
-    queryKey: ['me'],
+    queryKey: CURRENT_USER_KEY,
     queryFn: () => fetchCurrentUser(api),
     fallbackData: initialAccount.user,
     applyWrite: applyProfileWrite,
   });
   const { data: course } = useSyncedQuery({
-    queryKey: ['course'],
+    queryKey: COURSE_KEY,
     queryFn: () => fetchCourse(api),
     fallbackData: initialAccount.course,
     applyWrite: applyCourseWrite,

@@ -14,6 +14,7 @@ import { AccountProvider, useCurrentUser } from '../context/AccountContext';
 import { useAuthentication } from '../context/SessionContext';
 import { useTheme } from '../context/ThemeContext';
 import { useOfflinePrefetch } from '../hooks/offline/useOfflinePrefetch';
+import { useSnapshotRefresh } from '../hooks/offline/useSnapshotRefresh';
 import type { Theme } from '../theme/colors';
 import { AdminNavigator } from './AdminNavigator';
 import { AuthNavigator } from './AuthNavigator';
@@ -33,6 +34,7 @@ function buildNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
 }
 
 function RoleNavigator() {
+  useSnapshotRefresh();
   useOfflinePrefetch();
   const Navigator = ROLE_NAVIGATORS[useCurrentUser().role];
   return <Navigator />;

@@ -1,8 +1,8 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createParser } from 'eventsource-parser';
 
 import type { PushService } from '../adapters/push';
 import { calculateRetryDelayMs } from '../sync/retrySchedule';
+import { subscribeToResume } from '../utils/resumeEvents';
 import type { ApiClient } from './apiClient';
 import { registerPushToken } from './notifications';
 
@@ -74,17 +74,11 @@ function subscribeToStream(api: ApiClient, listener: () => void): () => void {
   }
 
   // A socket does not survive suspension or a change of network, and may not report that.
-  function reopenWhenActive(isActive: boolean): void {
-    if (isActive) openStream();
-  }
-  const unsubscribers = [
-    focusManager.subscribe(reopenWhenActive),
-    onlineManager.subscribe(reopenWhenActive),
-  ];
+  const unsubscribeFromResume = subscribeToResume(openStream);
   openStream();
 
   return () => {
-    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    unsubscribeFromResume();
     closeStream();
   };
 }

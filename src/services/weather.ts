@@ -2,7 +2,7 @@ import type { WeatherHourRead, WeatherRead } from '../types/api';
 import type { ApiClient } from './apiClient';
 
 /** Course-local dates, both inclusive. */
-interface DateRange {
+export interface DateRange {
   from: string;
   to: string;
 }

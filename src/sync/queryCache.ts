@@ -11,13 +11,14 @@ import { ApiError } from '../utils/apiError';
 import { MS_PER_DAY, MS_PER_HOUR } from '../utils/dates';
 import { logError } from '../utils/logError';
 import { isReferenceData } from './queryRefresh';
+import { isSetupResource, isSnapshotPending, isSnapshotResource } from './snapshotState';
 
 export const QUERY_CACHE_KEY = 'query-cache';
 /** Change this when a cached response changes shape; the cache is then fetched anew. */
 const CACHE_FORMAT_VERSION = '1';
 const CACHE_LIFETIME_MS = 14 * MS_PER_DAY;
 const STALE_TIME_MS = 30_000;
-/** Resources that change a few times a season. Each launch and pull to refresh refetches them too. */
+/** Resources that change a few times a season. */
 const RARELY_CHANGED_RESOURCES = [
   'areas',
   'certificate-holders',
@@ -34,7 +35,7 @@ const MAX_QUERY_CHARACTERS = 1_200_000;
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 
-function isPaged(data: unknown): data is InfiniteData<unknown> {
+export function isPaged(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
 }
 
@@ -83,26 +84,28 @@ export interface QueryCache {
 }
 
 function createQueryClient(): QueryClient {
+  const canRefetch = ({ queryKey }: Query): boolean =>
+    !(isSnapshotResource(queryKey) && isSnapshotPending(queryClient));
+  const canRefetchOnResume = (query: Query): boolean =>
+    canRefetch(query) &&
+    (!isRarelyChanged(query.queryKey) || query.isStaleByTime(RARELY_CHANGED_STALE_TIME_MS));
+
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
         gcTime: CACHE_LIFETIME_MS,
         retry: (failureCount, error) => failureCount < 1 && !(error instanceof ApiError),
+        refetchOnMount: canRefetch,
+        refetchOnWindowFocus: canRefetchOnResume,
+        refetchOnReconnect: canRefetchOnResume,
       },
       // A mutation needs its answer now, so it fails while offline instead of pausing.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  const isRefetchDue = (query: Query): boolean => query.isStaleByTime(RARELY_CHANGED_STALE_TIME_MS);
-  for (const resourceName of RARELY_CHANGED_RESOURCES) {
-    queryClient.setQueryDefaults([resourceName], {
-      refetchOnWindowFocus: isRefetchDue,
-      refetchOnReconnect: isRefetchDue,
-      // Most screens read the areas, whose polygons are the API's largest response.
-      refetchOnMount: resourceName === 'areas' ? isRefetchDue : true,
-    });
-  }
+  // Most screens read the areas, whose polygons are the API's largest response.
+  queryClient.setQueryDefaults(['areas'], { staleTime: RARELY_CHANGED_STALE_TIME_MS });
   return queryClient;
 }
 
@@ -115,8 +118,8 @@ export async function openQueryCache(userId: string): Promise<QueryCache> {
   });
   const options = { queryClient, persister, buster: `${CACHE_FORMAT_VERSION}:${userId}` };
   await persistQueryClientRestore({ ...options, maxAge: CACHE_LIFETIME_MS }).catch(logError);
-  // Anything may have changed while the app was closed.
-  await queryClient.invalidateQueries();
+  // Anything may have changed while the app was closed. The snapshot checks the setup lists.
+  await queryClient.invalidateQueries({ predicate: ({ queryKey }) => !isSetupResource(queryKey) });
   const stopPersisting = persistQueryClientSubscribe({
     ...options,
     dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },

@@ -3,23 +3,26 @@ import { QueryClient } from '@tanstack/react-query';
 import type { NotificationRead } from '../types/api';
 import { createQueryRefresher, refreshNotifiedQueries } from './queryRefresh';
 
-const RESOURCE_NAMES = [
-  'areas',
-  'dashboard',
-  'notifications',
-  'plans',
-  'restrictions',
-  'time-entries',
+const QUERY_KEYS = [
+  ['areas'],
+  ['dashboard'],
+  ['notifications'],
+  ['plans', '2026-06-15'],
+  ['plans', '2026-06-22'],
+  ['restrictions'],
+  ['time-entries'],
 ];
 
 function createFilledClient() {
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-  for (const name of RESOURCE_NAMES) queryClient.setQueryData([name], []);
+  for (const queryKey of QUERY_KEYS) queryClient.setQueryData(queryKey, []);
   return queryClient;
 }
 
 function listInvalidatedResources(queryClient: QueryClient) {
-  return RESOURCE_NAMES.filter((name) => queryClient.getQueryState([name])?.isInvalidated);
+  return QUERY_KEYS.filter((queryKey) => queryClient.getQueryState(queryKey)?.isInvalidated).map(
+    (queryKey) => queryKey.join(' '),
+  );
 }
 
 function buildNotification(payload: NotificationRead['payload']): NotificationRead {
@@ -43,14 +46,28 @@ test('a clock-in refreshes the shifts and the dashboard, but not the rest of Tod
   expect(listInvalidatedResources(queryClient)).toEqual(['dashboard', 'time-entries']);
 });
 
-test('a changed plan refreshes neither shifts nor restrictions', async () => {
+test('a changed day refreshes its week, but neither shifts nor restrictions', async () => {
   const queryClient = createFilledClient();
 
   await refreshNotifiedQueries(queryClient, [
-    buildNotification({ kind: 'planChanged', date: '2026-06-15', taskCount: 2 }),
+    buildNotification({ kind: 'planChanged', date: '2026-06-21', dayCount: 1, taskCount: 2 }),
   ]);
 
-  expect(listInvalidatedResources(queryClient)).toEqual(['dashboard', 'notifications', 'plans']);
+  expect(listInvalidatedResources(queryClient)).toEqual([
+    'dashboard',
+    'notifications',
+    'plans 2026-06-15',
+  ]);
+});
+
+test('a change to several days also refreshes the following week', async () => {
+  const queryClient = createFilledClient();
+
+  await refreshNotifiedQueries(queryClient, [
+    buildNotification({ kind: 'planChanged', date: '2026-06-21', dayCount: 2, taskCount: 2 }),
+  ]);
+
+  expect(listInvalidatedResources(queryClient)).toContain('plans 2026-06-22');
 });
 
 test('a restricted area refreshes the restrictions', async () => {

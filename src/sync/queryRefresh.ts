@@ -1,6 +1,8 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 
 import type { NotificationRead } from '../types/api';
+import { isInWeek } from '../utils/dates';
+import { getSnapshotSummary, waitForSnapshot } from './snapshotState';
 import { getResourceName, type Write } from './writes';
 
 /** A backlog of writes causes one refetch per interval, not one per write. */
@@ -18,6 +20,8 @@ const REFERENCE_DATA_SOURCES: Record<string, string[]> = {
   users: ['users', 'me'],
   machines: ['machines', 'machine-logs', 'machine-services'],
   products: ['products'],
+  'push-tokens': [],
+  snapshot: [],
   'task-templates': ['task-templates', 'areas'],
   timezones: [],
   weather: ['course'],
@@ -42,8 +46,11 @@ function isAffected(query: Query, resourceName: string): boolean {
 
 function isReportedAsChanged({ queryKey }: Query, { payload }: NotificationRead): boolean {
   if (isReferenceData(queryKey)) return payload.kind === 'riskAlert' && queryKey[0] === 'weather';
-  const isAboutPlan = payload.kind === 'planPublished' || payload.kind === 'planChanged';
-  return !(isAboutPlan && PLAN_INDEPENDENT_RESOURCES.includes(String(queryKey[0])));
+  if (payload.kind !== 'planPublished' && payload.kind !== 'planChanged') return true;
+  // The payload names only the first of several days.
+  if (queryKey[0] === 'plans')
+    return payload.dayCount > 1 || isInWeek(payload.date, String(queryKey[1]));
+  return !PLAN_INDEPENDENT_RESOURCES.includes(String(queryKey[0]));
 }
 
 /** Returns the function to call after the API has stored a write. */
@@ -72,8 +79,18 @@ export async function refreshNotifiedQueries(
   queryClient: QueryClient,
   notifications: NotificationRead[],
 ): Promise<void> {
-  const predicate = (query: Query): boolean =>
-    notifications.some((notification) => isReportedAsChanged(query, notification));
-  await queryClient.cancelQueries({ predicate, type: 'active' });
-  await queryClient.invalidateQueries({ predicate });
+  await waitForSnapshot(queryClient);
+  const snapshot = getSnapshotSummary(queryClient);
+  const laterNotifications = notifications.filter(
+    ({ id }) => !snapshot?.notificationIds.includes(id),
+  );
+
+  function isOutdated(query: Query): boolean {
+    const hasSnapshotData = query.state.dataUpdatedAt === snapshot?.requestedAtMs;
+    return (hasSnapshotData ? laterNotifications : notifications).some((notification) =>
+      isReportedAsChanged(query, notification),
+    );
+  }
+  await queryClient.cancelQueries({ predicate: isOutdated, type: 'active' });
+  await queryClient.invalidateQueries({ predicate: isOutdated });
 }

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import type { Adapters } from '../adapters';
 import { ApiClient } from '../services/apiClient';
 import type { ApiError } from '../utils/apiError';
+import { subscribeToResume } from '../utils/resumeEvents';
 import { openQueryCache } from './queryCache';
 import { createQueryRefresher } from './queryRefresh';
 import { deleteSession, type Account, type StoredSession } from './storedSession';
@@ -40,11 +41,7 @@ export async function openSession(
     createId: randomUUID,
     onWriteSent: createQueryRefresher(queryClient),
   });
-  const flushWhenActive = (isActive: boolean): void => {
-    if (isActive) queue.flushQueue();
-  };
-  const unsubscribeFromNetwork = onlineManager.subscribe(flushWhenActive);
-  const unsubscribeFromFocus = focusManager.subscribe(flushWhenActive);
+  const unsubscribeFromResume = subscribeToResume(() => queue.flushQueue());
 
   const session: Session = {
     account,
@@ -52,8 +49,7 @@ export async function openSession(
     queue,
     queryClient,
     closeSession() {
-      unsubscribeFromNetwork();
-      unsubscribeFromFocus();
+      unsubscribeFromResume();
       queue.stopQueue();
       closeCache();
     },

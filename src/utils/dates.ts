@@ -112,6 +112,14 @@ export function getWeekStart(localDate: string, firstDayOfWeek: number): string 
   return addLocalDays(localDate, -dayIndex);
 }
 
+export function getWeekEnd(weekStart: string): string {
+  return addLocalDays(weekStart, DAYS_PER_WEEK - 1);
+}
+
+export function isInWeek(localDate: string, weekStart: string): boolean {
+  return weekStart <= localDate && localDate <= getWeekEnd(weekStart);
+}
+
 export function getMinuteOfDay(localTime: string): number {
   const [hours = 0, minutes = 0] = localTime.split(':').map(Number);
   return hours * MINUTES_PER_HOUR + minutes;

@@ -5,7 +5,7 @@ import { ApiError } from '../../../src/utils/apiError';
 export interface FakeRequest<Route extends ApiRoute> {
   /** The value of the route's last path parameter. */
   id: string;
-  query: NonNullable<QueryParams<Route>>;
+  query: QueryParams<Route> extends undefined ? object : NonNullable<QueryParams<Route>>;
   body: RequestBody<Route>;
   formData: FormData | undefined;
   /** Throws the API's 401 or 403 unless the request has an active session. */

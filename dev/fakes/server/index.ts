@@ -17,6 +17,7 @@ import { NotificationStore } from './notifications';
 import { PlanStore } from './plans';
 import { ProductStore } from './products';
 import { ReportStore } from './reports';
+import { createSnapshotHandler } from './snapshot';
 import { SpreadsheetStore } from './spreadsheets';
 import { SummaryStore } from './summaries';
 import { TaskTemplateStore } from './taskTemplates';
@@ -73,6 +74,7 @@ export function createInMemoryServer() {
     weather,
   };
   const handlers: RouteHandlers = Object.assign({}, ...Object.values(stores).map((store) => store.handlers));
+  handlers['GET /snapshot'] = createSnapshotHandler(handlers);
   const failures: Partial<Record<ApiRoute, Failure>> = {};
   const requests: ReceivedRequest[] = [];
   return {

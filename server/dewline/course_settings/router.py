@@ -2,7 +2,6 @@ from dewline.auth.dependencies import CurrentAdmin, CurrentUser
 from dewline.auth.routing import create_router
 from dewline.course_settings import service
 from dewline.course_settings.schemas import CITY_TIMEZONES, CourseRead, CourseUpdate
-from dewline.courses.service import load_boundary
 from dewline.database import DatabaseSession
 from dewline.media.service import get_course_media
 from dewline.pagination import Page
@@ -12,8 +11,7 @@ router = create_router("course")
 
 @router.get("/course")
 async def get_course(session: DatabaseSession, user: CurrentUser) -> CourseRead:
-    await load_boundary(session, course=user.course)
-    return CourseRead.model_validate(user.course)
+    return await service.read_course(session, course=user.course)
 
 
 @router.patch("/course")
@@ -23,8 +21,7 @@ async def update_course(
     if body.logo_key:
         await get_course_media(session, course_id=admin.course_id, key=body.logo_key)
     service.update_course(course=admin.course, changes=body)
-    await load_boundary(session, course=admin.course)
-    return CourseRead.model_validate(admin.course)
+    return await service.read_course(session, course=admin.course)
 
 
 @router.get("/timezones")

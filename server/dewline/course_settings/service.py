@@ -1,8 +1,15 @@
-from dewline.course_settings.schemas import CourseUpdate
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dewline.course_settings.schemas import CourseRead, CourseUpdate
 from dewline.courses.models import Course
 from dewline.courses.outlines import parse_outline
-from dewline.courses.service import set_boundary
+from dewline.courses.service import load_boundary, set_boundary
 from dewline.schemas import apply_changes
+
+
+async def read_course(session: AsyncSession, *, course: Course) -> CourseRead:
+    await load_boundary(session, course=course)
+    return CourseRead.model_validate(course)
 
 
 def update_course(*, course: Course, changes: CourseUpdate) -> None:

@@ -5,9 +5,9 @@ from fastapi import Response
 from dewline.auth.dependencies import CurrentAdmin, CurrentManager, CurrentUser
 from dewline.auth.routing import create_router
 from dewline.database import DatabaseSession
-from dewline.json_lists import fetch_json_list, select_json_items
+from dewline.json_lists import fetch_json_list
 from dewline.machines import service, service_history
-from dewline.machines.models import Machine
+from dewline.machines.queries import SELECT_MACHINES
 from dewline.machines.schemas import (
     MachineCreate,
     MachineRead,
@@ -18,8 +18,6 @@ from dewline.machines.schemas import (
 from dewline.pagination import Page
 
 router = create_router("machines")
-
-SELECT_MACHINES = select_json_items(Machine, MachineRead, Machine.name)
 
 
 @router.get("/machines", response_model=Page[MachineRead])

@@ -37,11 +37,7 @@ async def create_push_token(push_token: PushToken) -> PushTokenRead:
 async def list_notifications(
     session: DatabaseSession, user: CurrentUser, query: Annotated[NotificationQuery, Query()]
 ) -> Page[NotificationRead]:
-    notifications, next_cursor = await service.list_notifications(
-        session, user_id=user.id, query=query
-    )
-    items = [NotificationRead.model_validate(notification) for notification in notifications]
-    return Page(items=items, next_cursor=next_cursor)
+    return await service.list_notifications(session, user_id=user.id, query=query)
 
 
 @router.post("/notifications/read", status_code=204)

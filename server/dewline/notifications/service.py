@@ -8,8 +8,8 @@ from dewline.clock import get_current_time
 from dewline.notifications.dispatcher import dispatch_after_commit
 from dewline.notifications.models import Notification
 from dewline.notifications.payloads import NotificationPayload
-from dewline.notifications.schemas import NotificationQuery
-from dewline.pagination import fetch_page
+from dewline.notifications.schemas import NotificationQuery, NotificationRead
+from dewline.pagination import Page, fetch_page
 
 
 def notify(
@@ -30,17 +30,19 @@ def notify(
 
 async def list_notifications(
     session: AsyncSession, *, user_id: UUID, query: NotificationQuery
-) -> tuple[list[Notification], str | None]:
+) -> Page[NotificationRead]:
     statement = select(Notification).where(Notification.user_id == user_id)
     if query.unread:
         statement = statement.where(Notification.read_at.is_(None))
-    return await fetch_page(
+    notifications, next_cursor = await fetch_page(
         session,
         statement,
         sort_column=Notification.created_at,
         id_column=Notification.id,
         query=query,
     )
+    items = [NotificationRead.model_validate(notification) for notification in notifications]
+    return Page(items=items, next_cursor=next_cursor)
 
 
 async def mark_notifications_read(

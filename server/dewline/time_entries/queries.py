@@ -7,11 +7,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dewline.audit.corrections import require_record_access
 from dewline.clock import get_current_date, get_current_time
-from dewline.pagination import RecordFilter, build_date_conditions, fetch_page
+from dewline.pagination import Page, RecordFilter, build_date_conditions, fetch_page
 from dewline.scoping import get_course_record
 from dewline.time_entries.models import TimeEntry
 from dewline.time_entries.rules import OVERNIGHT_SHIFT_LIMIT
-from dewline.time_entries.schemas import TimeEntryQuery
+from dewline.time_entries.schemas import TimeEntryQuery, TimeEntryRead
 from dewline.users.models import User
 
 
@@ -51,19 +51,21 @@ def build_clocked_in_condition(timezone: str) -> ColumnElement[bool]:
 
 async def list_time_entries(
     session: AsyncSession, *, user: User, query: TimeEntryQuery
-) -> tuple[list[TimeEntry], str | None]:
+) -> Page[TimeEntryRead]:
     conditions = build_time_entry_conditions(user=user, record_filter=query)
     if query.needs_review:
         conditions.append(build_needs_review_condition())
     if query.clocked_in:
         conditions.append(build_clocked_in_condition(user.course.timezone))
-    return await fetch_page(
+    entries, next_cursor = await fetch_page(
         session,
         select(TimeEntry).where(*conditions),
         sort_column=TimeEntry.clock_in,
         id_column=TimeEntry.id,
         query=query,
     )
+    items = [TimeEntryRead.model_validate(entry) for entry in entries]
+    return Page(items=items, next_cursor=next_cursor)
 
 
 async def get_time_entry(session: AsyncSession, *, user: User, entry_id: UUID) -> TimeEntry:

@@ -31,9 +31,7 @@ DeviceTime = Annotated[
 async def list_time_entries(
     session: DatabaseSession, user: CurrentUser, query: Annotated[TimeEntryQuery, Query()]
 ) -> Page[TimeEntryRead]:
-    entries, next_cursor = await queries.list_time_entries(session, user=user, query=query)
-    items = [TimeEntryRead.model_validate(entry) for entry in entries]
-    return Page(items=items, next_cursor=next_cursor)
+    return await queries.list_time_entries(session, user=user, query=query)
 
 
 @router.post("/time-entries", status_code=201)

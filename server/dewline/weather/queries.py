@@ -7,7 +7,13 @@ from uuid import UUID
 from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dewline.clock import get_current_time, get_day_end, get_day_start
+from dewline.clock import (
+    get_current_date,
+    get_current_time,
+    get_day_end,
+    get_day_start,
+    validate_range_length,
+)
 from dewline.courses.models import Course
 from dewline.settings import Settings
 from dewline.turf_models.dollar_spot import COEFFICIENTS
@@ -15,9 +21,17 @@ from dewline.turf_models.guidance import DRYING_HOUR_COUNT
 from dewline.weather import model_outputs
 from dewline.weather.models import WeatherDay, WeatherFetchState, WeatherHour
 from dewline.weather.provider import WeatherSample
-from dewline.weather.schemas import ConditionsRead, WeatherDayRead, WeatherHourRead, WeatherRead
+from dewline.weather.schemas import (
+    ConditionsRead,
+    WeatherDayRead,
+    WeatherHourRead,
+    WeatherQuery,
+    WeatherRead,
+)
 
 STALE_AGE = timedelta(hours=12)
+DEFAULT_RANGE = timedelta(days=7)
+MAX_DAILY_RANGE_DAYS = 366
 
 # Built once, because every phone runs them each morning.
 SELECT_DAYS = (
@@ -121,4 +135,16 @@ async def read_weather(
         ),
         fetched_at=state.fetched_at,
         is_stale=current_time - state.fetched_at > STALE_AGE,
+    )
+
+
+async def read_requested_weather(
+    session: AsyncSession, *, course: Course, query: WeatherQuery, settings: Settings
+) -> WeatherRead:
+    """Apply the defaults and the length limit to query's range."""
+    from_date = query.from_date or get_current_date(course.timezone)
+    to_date = query.to_date or from_date + DEFAULT_RANGE
+    validate_range_length(from_date, to_date, MAX_DAILY_RANGE_DAYS)
+    return await read_weather(
+        session, course=course, from_date=from_date, to_date=to_date, settings=settings
     )

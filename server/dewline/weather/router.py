@@ -1,22 +1,16 @@
-from datetime import timedelta
 from typing import Annotated
 
 from fastapi import Query
 
 from dewline.auth.dependencies import CurrentUser
 from dewline.auth.routing import create_router
-from dewline.clock import (
-    get_current_date,
-    validate_range_length,
-)
+from dewline.clock import get_current_date, validate_range_length
 from dewline.database import DatabaseSession
 from dewline.pagination import Page
 from dewline.settings import AppSettings
 from dewline.weather import queries
 from dewline.weather.schemas import WeatherHourRead, WeatherQuery, WeatherRead
 
-DEFAULT_RANGE = timedelta(days=7)
-MAX_DAILY_RANGE_DAYS = 366
 MAX_HOURLY_RANGE_DAYS = 16
 
 router = create_router("weather")
@@ -30,11 +24,8 @@ async def get_weather(
     query: Annotated[WeatherQuery, Query()],
 ) -> WeatherRead:
     """from defaults to the current date, and to defaults to 7 days after from."""
-    from_date = query.from_date or get_current_date(user.course.timezone)
-    to_date = query.to_date or from_date + DEFAULT_RANGE
-    validate_range_length(from_date, to_date, MAX_DAILY_RANGE_DAYS)
-    return await queries.read_weather(
-        session, course=user.course, from_date=from_date, to_date=to_date, settings=settings
+    return await queries.read_requested_weather(
+        session, course=user.course, query=query, settings=settings
     )
 
 

@@ -6,7 +6,7 @@ import { useCourse } from '../../context/AccountContext';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useToday } from '../../hooks/common/useNow';
 import { spacing, touchTargets } from '../../theme/metrics';
-import { addLocalDays, DAYS_PER_WEEK, getWeekStart } from '../../utils/dates';
+import { addLocalDays, DAYS_PER_WEEK, getWeekEnd, getWeekStart } from '../../utils/dates';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -28,7 +28,7 @@ export function WeekNavigator({ date, onChange }: WeekNavigatorProps) {
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const weekStart = getWeekStart(date, firstDayOfWeek);
-  const weekLabel = formatDateRange(weekStart, addLocalDays(weekStart, DAYS_PER_WEEK - 1));
+  const weekLabel = formatDateRange(weekStart, getWeekEnd(weekStart));
 
   return (
     <Row gap={0} style={styles.row}>

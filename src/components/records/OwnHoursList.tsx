@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { usePeriod } from '../../hooks/records/usePeriod';
 import { useTimeEntries } from '../../hooks/timeEntries/useTimeEntries';
 import type { TimeEntryRead } from '../../types/api';
-import { addLocalDays, DAYS_PER_WEEK, getWeekStart, listLocalDates } from '../../utils/dates';
+import { DAYS_PER_WEEK, getWeekEnd, getWeekStart, listLocalDates } from '../../utils/dates';
 import { joinDetails } from '../../utils/lists';
 import { countMinutesByDate, sumWeekMinutes } from '../../utils/summaries/workedMinutes';
 import { Card } from '../common/Card';
@@ -69,7 +69,7 @@ export function OwnHoursList({ userId }: { userId: string }) {
   function getWeekTitle({ workDate }: TimeEntryRead): string {
     const weekStart = getWeekStart(workDate, firstDayOfWeek);
     return joinDetails(
-      formatDateRange(weekStart, addLocalDays(weekStart, DAYS_PER_WEEK - 1)),
+      formatDateRange(weekStart, getWeekEnd(weekStart)),
       isWeekLoaded(weekStart) && formatDuration(sumWeekMinutes(minutesByDate, weekStart)),
     );
   }

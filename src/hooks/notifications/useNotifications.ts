@@ -1,8 +1,9 @@
 import { useApi } from '../../context/SessionContext';
+import type { ApiClient } from '../../services/apiClient';
 import { fetchNotifications } from '../../services/notifications';
 import type { QueuedWrite } from '../../sync/writes';
 import type { NotificationRead } from '../../types/api';
-import { useSyncedPages, type SyncedPages } from '../sync/useSyncedPages';
+import { useSyncedPages, type PagesDefinition, type SyncedPages } from '../sync/useSyncedPages';
 
 function applyReadReceipt(
   notifications: NotificationRead[],
@@ -16,12 +17,18 @@ function applyReadReceipt(
   );
 }
 
+export function buildNotificationsQuery(api: ApiClient): PagesDefinition<NotificationRead> {
+  return {
+    queryKey: ['notifications', 'list'],
+    fetchPage: (cursor) => fetchNotifications(api, cursor),
+  };
+}
+
 /** Returns the user's notifications, newest first. unreadIds covers the loaded pages. */
 export function useNotifications(): SyncedPages<NotificationRead> & { unreadIds: string[] } {
   const api = useApi();
   const query = useSyncedPages({
-    queryKey: ['notifications', 'list'],
-    fetchPage: (cursor) => fetchNotifications(api, cursor),
+    ...buildNotificationsQuery(api),
     applyWrite: applyReadReceipt,
   });
   return { ...query, unreadIds: query.data.filter(({ readAt }) => !readAt).map(({ id }) => id) };

@@ -47,8 +47,9 @@ export function usePushDelivery(onAlert: (notification: NotificationRead) => voi
     }
 
     const service = push.createService(api);
-    // If this fails, the server registers the token when the stream first connects.
-    service.register().catch(logDeviceError);
+    // The token lasts as long as the session. If this fails, the first stream registers it.
+    const registration = { queryKey: ['push-tokens'], queryFn: () => service.register() };
+    void Promise.allSettled([queryClient.query({ ...registration, staleTime: 'static' })]);
     push.startBackgroundPolling().catch(logError);
     const unsubscribe = service.onReceive(handlePush);
     return () => {
@@ -56,5 +57,5 @@ export function usePushDelivery(onAlert: (notification: NotificationRead) => voi
       clearTimeout(retryTimer);
       unsubscribe();
     };
-  }, [push, api]);
+  }, [push, api, queryClient]);
 }

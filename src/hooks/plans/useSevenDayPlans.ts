@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { PlanRead } from '../../types/api';
-import { addLocalDays, DAYS_PER_WEEK } from '../../utils/dates';
+import { getWeekEnd } from '../../utils/dates';
 import { indexById } from '../../utils/records';
 import { combineQueryStates } from '../sync/queryState';
 import type { SyncedQuery } from '../sync/useSyncedQuery';
@@ -9,7 +9,7 @@ import { useWeekPlan } from './useWeekPlan';
 
 /** Returns, in date order, the day plans of the seven days from startDate, on any weekday. */
 export function useSevenDayPlans(startDate: string): SyncedQuery<PlanRead[]> {
-  const endDate = addLocalDays(startDate, DAYS_PER_WEEK - 1);
+  const endDate = getWeekEnd(startDate);
   const firstWeek = useWeekPlan(startDate);
   const lastWeek = useWeekPlan(endDate);
   const data = useMemo(() => {

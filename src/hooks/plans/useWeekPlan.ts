@@ -6,7 +6,7 @@ import type { ApiClient } from '../../services/apiClient';
 import { fetchDayPlans } from '../../services/plans';
 import type { QueuedWrite } from '../../sync/writes';
 import type { PlanRead } from '../../types/api';
-import { addLocalDays, DAYS_PER_WEEK, getWeekStart } from '../../utils/dates';
+import { getWeekEnd, getWeekStart } from '../../utils/dates';
 import {
   NO_ITEMS,
   useSyncedQuery,
@@ -22,7 +22,7 @@ export interface PlanQueryOptions {
 export function buildWeekPlanQuery(api: ApiClient, weekStart: string): QueryDefinition<PlanRead[]> {
   return {
     queryKey: ['plans', weekStart],
-    queryFn: () => fetchDayPlans(api, weekStart, addLocalDays(weekStart, DAYS_PER_WEEK - 1)),
+    queryFn: () => fetchDayPlans(api, weekStart, getWeekEnd(weekStart)),
   };
 }
 

@@ -1,10 +1,18 @@
-import { infiniteQueryOptions, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { getQueryState } from './queryState';
 import { useDataWithWrites, type ApplyWrite, type SyncedQuery } from './useSyncedQuery';
 
-interface Page<Item> {
+/** The first page has no cursor. */
+const FIRST_PAGE_PARAM = '';
+
+export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }
@@ -29,9 +37,14 @@ export function buildInfiniteQueryOptions<Item>({ queryKey, fetchPage }: PagesDe
   return infiniteQueryOptions({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
-    initialPageParam: '',
+    initialPageParam: FIRST_PAGE_PARAM,
     getNextPageParam: (page) => page.nextCursor,
   });
+}
+
+/** Returns the cache data of a list whose first page was fetched by other means. */
+export function buildFirstPageData<Item>(page: Page<Item>): InfiniteData<Page<Item>> {
+  return { pages: [page], pageParams: [FIRST_PAGE_PARAM] };
 }
 
 /** The paginated counterpart of useSyncedQuery: data holds the items of every loaded page. */

@@ -1,6 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useCourse, useCurrentUser } from '../../context/AccountContext';
+import { isSnapshotPending } from '../../sync/snapshotState';
 import type { TaskRead } from '../../types/api';
 import { NetworkError } from '../../utils/apiError';
 import { getLocalDate } from '../../utils/dates';
@@ -24,6 +26,7 @@ function getUncachedStatus(error: Error | null, isOnline: boolean): QueryState['
 
 /** The user's part of the published plan of date. */
 export function useOwnDay(date: string): OwnDay {
+  const queryClient = useQueryClient();
   const { timezone } = useCourse();
   const userId = useCurrentUser().id;
   const today = useToday();
@@ -36,8 +39,8 @@ export function useOwnDay(date: string): OwnDay {
     query.status === 'ready' && !isPublished && getLocalDate(query.updatedAtMs, timezone) < today;
   const { refetch } = query;
   useEffect(() => {
-    if (isOutdated) void refetch();
-  }, [isOutdated, refetch]);
+    if (isOutdated && !isSnapshotPending(queryClient)) void refetch();
+  }, [isOutdated, queryClient, refetch]);
 
   return {
     ...query,

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useCourse } from '../../context/AccountContext';
 import { useApi } from '../../context/SessionContext';
 import type { ApiClient } from '../../services/apiClient';
-import { fetchWeather, fetchWeatherHours } from '../../services/weather';
+import { fetchWeather, fetchWeatherHours, type DateRange } from '../../services/weather';
 import type { WeatherHourRead, WeatherRead } from '../../types/api';
 import { addLocalDays, DAYS_PER_WEEK, MS_PER_MINUTE } from '../../utils/dates';
 import { NO_WEATHER } from '../../utils/weather/weather';
@@ -19,14 +19,14 @@ import {
 // The query keys hold no date, so that yesterday's forecast is still found offline.
 const REFETCH_INTERVAL_MS = 15 * MS_PER_MINUTE;
 
+export function getWeatherRange(today: string): DateRange {
+  return { from: addLocalDays(today, -DAYS_PER_WEEK), to: addLocalDays(today, DAYS_PER_WEEK) };
+}
+
 export function buildWeatherQuery(api: ApiClient, today: string): QueryDefinition<WeatherRead> {
   return {
     queryKey: ['weather', 'days'],
-    queryFn: () =>
-      fetchWeather(api, {
-        from: addLocalDays(today, -DAYS_PER_WEEK),
-        to: addLocalDays(today, DAYS_PER_WEEK),
-      }),
+    queryFn: () => fetchWeather(api, getWeatherRange(today)),
   };
 }
 

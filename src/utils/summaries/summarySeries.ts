@@ -1,5 +1,5 @@
 import type { WeekMinutes } from '../../types/api';
-import { addLocalDays, countDaysBetween, DAYS_PER_WEEK } from '../dates';
+import { addLocalDays, countDaysBetween, DAYS_PER_WEEK, getWeekEnd } from '../dates';
 import { groupItems } from '../lists';
 import { sumValues } from '../numbers';
 import type { DateRange } from '../periods';
@@ -21,7 +21,7 @@ export function listWeekTotals(weeks: WeekMinutes[], range: DateRange): WeekTota
   const weekCount = countDaysBetween(firstDate, lastDate) / DAYS_PER_WEEK + 1;
   return Array.from({ length: weekCount }, (_, index) => {
     const startDate = addLocalDays(firstDate, index * DAYS_PER_WEEK);
-    const endDate = addLocalDays(startDate, DAYS_PER_WEEK - 1);
+    const endDate = getWeekEnd(startDate);
     return {
       from: startDate < range.from ? range.from : startDate,
       to: endDate > range.to ? range.to : endDate,
