@@ -1,6 +1,6 @@
 /** Checks the output of `npm run export:phone -- --source-maps`. */
 
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 
 import devAccounts from './accounts.json';
 
@@ -8,10 +8,12 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 const MAX_BUNDLE_MEGABYTES = 7;
 /** Three weights of Inter and one icon set. An import from a font package's index adds them all. */
 const EXPECTED_FONT_COUNT = 4;
+/** The whole icon font would add 1.3 MB. */
+const MAX_FONT_MEGABYTES = 1.2;
 
 interface PlatformExport {
   bundle: string;
-  assets: { ext: string }[];
+  assets: { ext: string; path: string }[];
 }
 
 function listExportErrors({ bundle: bundlePath, assets }: PlatformExport): string[] {
@@ -19,9 +21,12 @@ function listExportErrors({ bundle: bundlePath, assets }: PlatformExport): strin
   const sourceMap = readFileSync(`dist/${bundlePath}.map`, 'utf8');
   const { sources }: { sources: string[] } = JSON.parse(sourceMap);
   const megabytes = bundle.length / BYTES_PER_MEGABYTE;
-  const fontCount = assets.filter(({ ext }) => ext === 'ttf').length;
+  const fonts = assets.filter(({ ext }) => ext === 'ttf');
+  const fontCount = fonts.length;
+  const fontBytes = fonts.reduce((total, { path }) => total + statSync(`dist/${path}`).size, 0);
+  const fontMegabytes = fontBytes / BYTES_PER_MEGABYTE;
   console.info(
-    `${bundlePath}: ${megabytes.toFixed(2)} MB, ${sources.length} modules, ${fontCount} fonts`,
+    `${bundlePath}: ${megabytes.toFixed(2)} MB, ${sources.length} modules, ${fontCount} fonts of ${fontMegabytes.toFixed(2)} MB`,
   );
 
   const devModules = sources.filter((source) => source.startsWith('/dev/'));
@@ -35,6 +40,7 @@ function listExportErrors({ bundle: bundlePath, assets }: PlatformExport): strin
   if (fontCount !== EXPECTED_FONT_COUNT) {
     errors.push(`has ${fontCount} fonts, expected ${EXPECTED_FONT_COUNT}`);
   }
+  if (fontMegabytes > MAX_FONT_MEGABYTES) errors.push(`has over ${MAX_FONT_MEGABYTES} MB of fonts`);
   return errors.map((error) => `${bundlePath} ${error}`);
 }
 

@@ -1,11 +1,14 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 
 import { useTheme } from '../../context/ThemeContext';
 import { resolveColor, type ColorName } from '../../theme/colors';
+import { ICON_CODE_POINTS } from '../../theme/iconCodePoints';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+const FontIcon = createIconSet(ICON_CODE_POINTS, 'icons', require('../../../assets/icons.ttf'));
 
-export const iconFontAssets = MaterialCommunityIcons.font;
+export type IconName = keyof typeof ICON_CODE_POINTS;
+
+export const iconFontAssets = FontIcon.font;
 
 interface IconProps {
   name: IconName;
@@ -16,12 +19,5 @@ interface IconProps {
 /** An icon is decorative: the control or text beside it carries the label. */
 export function Icon({ name, size = 24, color = 'text' }: IconProps) {
   const theme = useTheme();
-  return (
-    <MaterialCommunityIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={resolveColor(theme, color)}
-    />
-  );
+  return <FontIcon aria-hidden name={name} size={size} color={resolveColor(theme, color)} />;
 }
