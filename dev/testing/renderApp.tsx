@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { App } from '../../App';
@@ -47,6 +48,12 @@ export async function restartApp() {
   await advanceTime(CACHE_PERSISTENCE_DELAY_MS);
   await screen.unmount();
   await launchApp();
+}
+
+/** Lets the cache save first, so that the failure reaches the write that the test causes. */
+export async function failNextStorageWrite() {
+  await advanceTime(CACHE_PERSISTENCE_DELAY_MS);
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
 }
 
 export async function openScreen(name: string, params?: object) {

@@ -1,4 +1,6 @@
-import { serializeCache } from './queryCache';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { openQueryCache, serializeCache } from './queryCache';
 
 function buildQuery(resourceName, data, dataUpdatedAt = 0) {
   return { queryKey: [resourceName], state: { data, dataUpdatedAt } };
@@ -26,4 +28,23 @@ test('keeps only the first page of a list', () => {
   );
 
   expect(query.state.data.pages).toEqual(['first']);
+});
+
+test('saves responses that arrive together once', async () => {
+  const { queryClient } = await openQueryCache('user-1');
+
+  queryClient.setQueryData(['plans'], []);
+  queryClient.setQueryData(['machines'], []);
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(AsyncStorage.setItem).toHaveBeenCalledTimes(1);
+});
+
+test('saves nothing when a request starts', async () => {
+  const { queryClient } = await openQueryCache('user-1');
+
+  void queryClient.query({ queryKey: ['plans'], queryFn: () => new Promise(() => {}) });
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 });

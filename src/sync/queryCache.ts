@@ -3,8 +3,9 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
+  type PersistedQueryClientSaveOptions,
 } from '@tanstack/react-query-persist-client';
 
 import { ApiError } from '../utils/apiError';
@@ -18,6 +19,8 @@ export const QUERY_CACHE_KEY = 'query-cache';
 const CACHE_FORMAT_VERSION = '1';
 const CACHE_LIFETIME_MS = 14 * MS_PER_DAY;
 const STALE_TIME_MS = 30_000;
+/** Serializing the cache takes several frames, so it waits until a screen transition has ended. */
+const SAVE_DELAY_MS = 500;
 /** Resources that change a few times a season. */
 const RARELY_CHANGED_RESOURCES = [
   'areas',
@@ -61,16 +64,26 @@ function comparePriority(first: StoredQuery, second: StoredQuery): number {
 }
 
 /** Keeps reference data, then the most recently fetched queries that fit. */
-export function serializeCache(client: PersistedClient): string {
+function selectFittingQueries(allQueries: StoredQuery[]): StoredQuery[] {
   const queries: StoredQuery[] = [];
   let remainingCharacters = MAX_CACHE_CHARACTERS;
-  for (const query of client.clientState.queries.map(trimQuery).sort(comparePriority)) {
+  for (const query of [...allQueries].sort(comparePriority)) {
     const characterCount = JSON.stringify(query).length;
     if (characterCount > Math.min(remainingCharacters, MAX_QUERY_CHARACTERS)) continue;
     remainingCharacters -= characterCount;
     queries.push(query);
   }
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  return queries;
+}
+
+export function serializeCache(client: PersistedClient): string {
+  const serializeQueries = (queries: StoredQuery[]): string =>
+    JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  const allQueries = client.clientState.queries.map(trimQuery);
+  const json = serializeQueries(allQueries);
+  return json.length <= MAX_QUERY_CHARACTERS
+    ? json
+    : serializeQueries(selectFittingQueries(allQueries));
 }
 
 export function isRarelyChanged(queryKey: QueryKey): boolean {
@@ -109,6 +122,26 @@ function createQueryClient(): QueryClient {
   return queryClient;
 }
 
+/** Saves the cache after each response or invalidation. Returns the function that stops this. */
+function startPersisting(options: PersistedQueryClientSaveOptions): () => void {
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function saveCache(): void {
+    saveTimer = undefined;
+    persistQueryClientSave(options).catch(logError);
+  }
+
+  const unsubscribe = options.queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === 'updated' && ['success', 'invalidate'].includes(event.action.type)) {
+      saveTimer ??= setTimeout(saveCache, SAVE_DELAY_MS);
+    }
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(saveTimer);
+  };
+}
+
 export async function openQueryCache(userId: string): Promise<QueryCache> {
   const queryClient = createQueryClient();
   const persister = createAsyncStoragePersister({
@@ -120,7 +153,7 @@ export async function openQueryCache(userId: string): Promise<QueryCache> {
   await persistQueryClientRestore({ ...options, maxAge: CACHE_LIFETIME_MS }).catch(logError);
   // Anything may have changed while the app was closed. The snapshot checks the setup lists.
   await queryClient.invalidateQueries({ predicate: ({ queryKey }) => !isSetupResource(queryKey) });
-  const stopPersisting = persistQueryClientSubscribe({
+  const stopPersisting = startPersisting({
     ...options,
     dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
   });

@@ -1,9 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, within } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
 import { pressButton } from '../../../dev/testing/interactions';
-import { openScreen, renderApp, server } from '../../../dev/testing/renderApp';
+import {
+  failNextStorageWrite,
+  openScreen,
+  renderApp,
+  server,
+} from '../../../dev/testing/renderApp';
 
 async function openStatusSheet() {
   const issueId = server.issues.addIssue().id;
@@ -25,7 +29,7 @@ test('closes the keyboard when it opens', async () => {
 test('shows an error toast inside its own modal', async () => {
   const sheet = await openStatusSheet();
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+  await failNextStorageWrite();
 
   await pressButton('Mark resolved');
 

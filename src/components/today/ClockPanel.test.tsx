@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
@@ -7,6 +6,7 @@ import { pressButton } from '../../../dev/testing/interactions';
 import {
   adapters,
   advanceTime,
+  failNextStorageWrite,
   renderApp,
   restartApp,
   server,
@@ -78,7 +78,7 @@ describe('clocking in', () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     await renderApp({ role: 'crew' });
     await advanceTime(3000);
-    AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+    await failNextStorageWrite();
 
     await pressButton('Clock in');
 
