@@ -6,7 +6,6 @@
 import { UTCDate } from '@date-fns/utc';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { getISODay } from 'date-fns/getISODay';
 import { lightFormat } from 'date-fns/lightFormat';
 
 export const DAYS_PER_WEEK = 7;
@@ -65,8 +64,12 @@ export function parseLocalDate(localDate: string): Date {
   return new UTCDate(`${localDate}T12:00:00Z`);
 }
 
+function formatLocalDate(date: Date): string {
+  return date.toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
 export function getLocalDate(instant: Instant, timezone: string): string {
-  return lightFormat(convertToZone(instant, timezone), 'yyyy-MM-dd');
+  return formatLocalDate(convertToZone(instant, timezone));
 }
 
 export function getLocalTime(instant: Instant, timezone: string): string {
@@ -90,7 +93,7 @@ export function combineLocalTime(localDate: string, localTime: string, timezone:
 }
 
 export function addLocalDays(localDate: string, dayCount: number): string {
-  return lightFormat(addDays(parseLocalDate(localDate), dayCount), 'yyyy-MM-dd');
+  return formatLocalDate(addDays(parseLocalDate(localDate), dayCount));
 }
 
 /** Negative when endDate precedes startDate. */
@@ -104,7 +107,7 @@ export function listLocalDates(startDate: string, dayCount: number): string[] {
 
 /** 1 is Monday and 7 is Sunday. */
 export function getIsoWeekday(localDate: string): number {
-  return getISODay(parseLocalDate(localDate));
+  return new Date(localDate).getUTCDay() || DAYS_PER_WEEK;
 }
 
 export function getWeekStart(localDate: string, firstDayOfWeek: number): string {

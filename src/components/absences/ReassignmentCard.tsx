@@ -48,7 +48,7 @@ function ReassignmentRow({ task, reassignment, data }: ReassignmentCardProps & {
   return (
     <View style={styles.row}>
       <Row gap={spacing.gap}>
-        <TaskTile task={task} />
+        <TaskTile task={task} templates={data.templates} />
         <FlexColumn>
           <AppText variant="strong">{title}</AppText>
           <AppText variant="secondary">

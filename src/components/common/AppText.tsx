@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
@@ -16,7 +17,7 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color,
   isCentered,
@@ -34,7 +35,7 @@ export function AppText({
       {...textProps}
       style={[
         styles.text,
-        typography[variant],
+        styles[variant],
         { color: resolveColor(theme, color ?? defaultColor) },
         isCentered && styles.centered,
         style,
@@ -43,9 +44,10 @@ export function AppText({
       {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
+  ...typography,
   text: { flexShrink: 1 },
   centered: { textAlign: 'center' },
 });

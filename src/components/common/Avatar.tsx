@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
@@ -24,7 +25,7 @@ function selectTone(name: string): Tone {
   return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'neutral';
 }
 
-export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
+export const Avatar = memo(function Avatar({ name, size = 40 }: { name: string; size?: number }) {
   const tone = selectTone(name);
   const backgroundColor = useTheme().tones[tone].background;
   return (
@@ -39,7 +40,7 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
@@ -13,7 +14,7 @@ export interface BadgeProps {
 }
 
 /** Place it in a Row, where it takes the width of its label. */
-export function Badge({ label, icon, tone }: BadgeProps) {
+export const Badge = memo(function Badge({ label, icon, tone }: BadgeProps) {
   const backgroundColor = useTheme().tones[tone].background;
   return (
     <View style={[styles.badge, { backgroundColor }]}>
@@ -23,7 +24,7 @@ export function Badge({ label, icon, tone }: BadgeProps) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,4 +1,5 @@
 import createIconSet from '@expo/vector-icons/createIconSet';
+import { memo } from 'react';
 
 import { useTheme } from '../../context/ThemeContext';
 import { resolveColor, type ColorName } from '../../theme/colors';
@@ -17,7 +18,7 @@ interface IconProps {
 }
 
 /** An icon is decorative: the control or text beside it carries the label. */
-export function Icon({ name, size = 24, color = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 24, color = 'text' }: IconProps) {
   const theme = useTheme();
   return <FontIcon aria-hidden name={name} size={size} color={resolveColor(theme, color)} />;
-}
+});

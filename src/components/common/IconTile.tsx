@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
@@ -10,7 +11,11 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({ icon, tone = 'success', size = 40 }: IconTileProps) {
+export const IconTile = memo(function IconTile({
+  icon,
+  tone = 'success',
+  size = 40,
+}: IconTileProps) {
   const backgroundColor = useTheme().tones[tone].background;
   return (
     <View
@@ -22,7 +27,7 @@ export function IconTile({ icon, tone = 'success', size = 40 }: IconTileProps) {
       <Icon name={icon} size={Math.round(size * 0.56)} color={tone} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

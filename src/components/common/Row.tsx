@@ -9,13 +9,13 @@ interface RowProps extends ViewProps {
   isWrapping?: boolean;
 }
 
-export function Row({ gap = spacing.small, isSpread, isWrapping, style, ...viewProps }: RowProps) {
+export function Row({ gap, isSpread, isWrapping, style, ...viewProps }: RowProps) {
   return (
     <View
       {...viewProps}
       style={[
         styles.row,
-        { rowGap: gap, columnGap: gap },
+        gap !== undefined && { rowGap: gap, columnGap: gap },
         isSpread && styles.spread,
         isWrapping && styles.wrapping,
         style,
@@ -30,7 +30,12 @@ export function FlexColumn({ style, ...viewProps }: ViewProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    rowGap: spacing.small,
+    columnGap: spacing.small,
+  },
   spread: { justifyContent: 'space-between' },
   wrapping: { flexWrap: 'wrap' },
   column: { flex: 1 },

@@ -83,7 +83,7 @@ export function SuggestionCard({ draft, scope, data }: SuggestionCardProps) {
             <AppText variant="cardTitle">{label}</AppText>
             <AppText variant="secondary">{description}</AppText>
           </FlexColumn>
-          <TaskTile task={suggestion} size={44} />
+          <TaskTile task={suggestion} templates={data.templates} size={44} />
         </Row>
         <NoteBox tone="suggestion" text={suggestion.reason} />
         {suggestion.notes ? <NoteBox text={suggestion.notes} /> : null}

@@ -52,7 +52,7 @@ export function UnscheduledWork({ items, data }: { items: UnscheduledRead[]; dat
           {items.map((item, index) => (
             <ListRow
               key={index}
-              leading={<TaskTile task={item} />}
+              leading={<TaskTile task={item} templates={data.templates} />}
               title={getTaskTypeLabel(item.type)}
               subtitle={joinDetails(formatDate(item.date), getTaskNames(item, data).areaName)}
               badges={

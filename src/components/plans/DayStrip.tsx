@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,6 +19,49 @@ const HALF_GAP = 2.5;
 /** Seven columns cannot widen, so their text grows less than other text. */
 const MAX_FONT_SCALE = 1.3;
 
+interface DayCellProps {
+  plan: EditablePlan;
+  isLoaded: boolean;
+  isSelected: boolean;
+  onSelect: (date: string) => void;
+}
+
+const DayCell = memo(function DayCell({ plan, isLoaded, isSelected, onSelect }: DayCellProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatDate, formatRelativeDate } = useFormat();
+  const today = useToday();
+  const state = getPlanState(plan);
+  const { icon, tone } = PLAN_STATE_APPEARANCES[state];
+  const selectedColor = isSelected ? 'onPrimary' : undefined;
+  const surfaceStyle = {
+    backgroundColor: isSelected ? colors.primary : colors.surface,
+    borderColor: isSelected || plan.date === today ? colors.primary : colors.surface,
+  };
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={joinDetails(
+        formatRelativeDate(plan.date, 'long'),
+        isLoaded && t(`plans.states.${state}`),
+      )}
+      onPress={() => onSelect(plan.date)}
+      style={styles.target}
+    >
+      <View style={[styles.day, surfaceStyle]}>
+        <AppText variant="caption" color={selectedColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {formatDate(plan.date, 'shortWeekday')}
+        </AppText>
+        <AppText variant="cardTitle" color={selectedColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {formatDate(plan.date, 'dayOfMonth')}
+        </AppText>
+        <Icon name={isLoaded ? icon : 'dots-horizontal'} size={14} color={selectedColor ?? tone} />
+      </View>
+    </Touchable>
+  );
+});
+
 interface DayStripProps {
   plans: EditablePlan[];
   /** Until then, no day shows a state. */
@@ -26,53 +70,17 @@ interface DayStripProps {
   onSelect: (date: string) => void;
 }
 
-export function DayStrip({ plans, isLoaded, selectedDate, onSelect }: DayStripProps) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { formatDate, formatRelativeDate } = useFormat();
-  const today = useToday();
-
-  function renderDay(plan: EditablePlan) {
-    const state = getPlanState(plan);
-    const { icon, tone } = PLAN_STATE_APPEARANCES[state];
-    const isSelected = plan.date === selectedDate;
-    const selectedColor = isSelected ? 'onPrimary' : undefined;
-    const surfaceStyle = {
-      backgroundColor: isSelected ? colors.primary : colors.surface,
-      borderColor: isSelected || plan.date === today ? colors.primary : colors.surface,
-    };
-    return (
-      <Touchable
-        key={plan.date}
-        role="tab"
-        aria-selected={isSelected}
-        aria-label={joinDetails(
-          formatRelativeDate(plan.date, 'long'),
-          isLoaded && t(`plans.states.${state}`),
-        )}
-        onPress={() => onSelect(plan.date)}
-        style={styles.target}
-      >
-        <View style={[styles.day, surfaceStyle]}>
-          <AppText variant="caption" color={selectedColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {formatDate(plan.date, 'shortWeekday')}
-          </AppText>
-          <AppText variant="cardTitle" color={selectedColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {formatDate(plan.date, 'dayOfMonth')}
-          </AppText>
-          <Icon
-            name={isLoaded ? icon : 'dots-horizontal'}
-            size={14}
-            color={selectedColor ?? tone}
-          />
-        </View>
-      </Touchable>
-    );
-  }
-
+export function DayStrip({ plans, selectedDate, ...cellProps }: DayStripProps) {
   return (
     <Row role="tablist" gap={0} style={styles.strip}>
-      {plans.map(renderDay)}
+      {plans.map((plan) => (
+        <DayCell
+          key={plan.date}
+          {...cellProps}
+          plan={plan}
+          isSelected={plan.date === selectedDate}
+        />
+      ))}
     </Row>
   );
 }

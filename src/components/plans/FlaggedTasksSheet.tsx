@@ -44,7 +44,7 @@ export function FlaggedTasksSheet({
         {tasks.map((task) => (
           <ListRow
             key={task.id}
-            leading={<TaskTile task={task} />}
+            leading={<TaskTile task={task} templates={data.templates} />}
             title={getTaskTypeLabel(task.type)}
             subtitle={joinDetails(
               `${formatDate(task.date, 'shortWeekday')} ${formatLocalTime(task.start)}`,

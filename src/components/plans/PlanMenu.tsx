@@ -1,25 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/common/useFormat';
 import type { PlanScope } from '../../types/api';
 import { REPORT_ICONS } from '../../utils/reports/reports';
 import { ActionSheet, type SheetAction } from '../common/ActionSheet';
+import { IconButton } from '../common/IconButton';
 
-export type PlanSheetName = 'menu' | 'copy' | 'carryOver' | 'delay';
+export type PlanSheetName = 'copy' | 'carryOver' | 'delay';
 
 interface PlanMenuProps {
-  isOpen: boolean;
   scope: PlanScope;
   date: string;
+  isDisabled: boolean;
   onOpenSheet: (name: PlanSheetName) => void;
-  onClose: () => void;
 }
 
-export function PlanMenu({ scope, date, onOpenSheet, ...sheetProps }: PlanMenuProps) {
+export function PlanMenu({ scope, date, isDisabled, onOpenSheet }: PlanMenuProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const navigation = useNavigation();
+  const [isOpen, setIsOpen] = useState(false);
 
   const copyAction: SheetAction = {
     icon: 'content-copy',
@@ -68,10 +70,19 @@ export function PlanMenu({ scope, date, onOpenSheet, ...sheetProps }: PlanMenuPr
   ];
 
   return (
-    <ActionSheet
-      {...sheetProps}
-      title={scope === 'day' ? formatDate(date, 'long') : t('plans.scopes.week')}
-      actions={[...(scope === 'day' ? dayActions : [copyAction, absenceAction]), ...listActions]}
-    />
+    <>
+      <IconButton
+        icon="dots-vertical"
+        label={t('common.moreActions')}
+        isDisabled={isDisabled}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        isOpen={isOpen}
+        title={scope === 'day' ? formatDate(date, 'long') : t('plans.scopes.week')}
+        actions={[...(scope === 'day' ? dayActions : [copyAction, absenceAction]), ...listActions]}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
   );
 }

@@ -75,7 +75,7 @@ export function PlanTaskRow({ plan, task, warnings = [], data }: PlanTaskRowProp
             </AppText>
           ) : null}
         </FlexColumn>
-        <TaskTile task={task} size={36} />
+        <TaskTile task={task} templates={data.templates} size={36} />
       </Row>
       {hasBadges && (
         <Row gap={spacing.tight} isWrapping style={{ marginLeft: timeWidth + spacing.small }}>

@@ -1,4 +1,5 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -17,7 +18,7 @@ interface ScopeToggleProps {
   onChange: (scope: PlanScope) => void;
 }
 
-export function ScopeToggle({ scope, onChange }: ScopeToggleProps) {
+export const ScopeToggle = memo(function ScopeToggle({ scope, onChange }: ScopeToggleProps) {
   const { t } = useTranslation();
   const { colors, tones, isDark } = useTheme();
   const labels = PLAN_SCOPES.map((value) => t(`plans.scopes.${value}`));
@@ -49,7 +50,7 @@ export function ScopeToggle({ scope, onChange }: ScopeToggleProps) {
       style={styles.control}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   control: { width: 144, height: touchTargets.minimum, borderRadius: radii.input + 2 },

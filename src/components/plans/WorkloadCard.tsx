@@ -17,7 +17,7 @@ import { FlexColumn, Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
 import { PlanTaskRow } from './PlanTaskRow';
 
-interface WorkloadCardProps {
+export interface WorkloadCardProps {
   workload: Workload;
   warningsByTaskId: Map<string, PlanWarning[]>;
   plan: EditablePlan;

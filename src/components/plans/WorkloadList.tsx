@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { useDeferredValue, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DayWorkloads } from '../../hooks/plans/useDayWorkloads';
@@ -11,7 +11,23 @@ import type { EditablePlan } from '../../utils/plans/stagedUpdates';
 import type { Workload } from '../../utils/plans/workload';
 import { PullToRefresh } from '../layout/PullToRefresh';
 import { CrewWithoutTasks } from './CrewWithoutTasks';
-import { WorkloadCard } from './WorkloadCard';
+import { WorkloadCard, type WorkloadCardProps } from './WorkloadCard';
+
+/** A day is chosen in the list's header, under which about this many cards fit. */
+const IMMEDIATE_CARD_COUNT = 2;
+
+/** When the day changes, the first cards update with the header and the others follow. */
+function WorkloadItem({ index, ...cardProps }: WorkloadCardProps & { index: number }) {
+  const deferredCardProps = useDeferredValue(cardProps);
+  // Only a new date is deferred: an item that scrolling recycles must update at once.
+  const isDeferred =
+    index >= IMMEDIATE_CARD_COUNT && deferredCardProps.plan.date !== cardProps.plan.date;
+  return (
+    <View style={styles.section}>
+      <WorkloadCard {...(isDeferred ? deferredCardProps : cardProps)} />
+    </View>
+  );
+}
 
 interface WorkloadListProps {
   ref: Ref<FlashListRef<Workload>>;
@@ -30,16 +46,15 @@ export function WorkloadList({ ref, query, header, day, plan, data }: WorkloadLi
       ref={ref}
       data={day?.visibleWorkloads ?? NO_ITEMS}
       keyExtractor={({ user }) => user.id}
-      renderItem={({ item }) =>
+      renderItem={({ item, index }) =>
         day && (
-          <View style={styles.section}>
-            <WorkloadCard
-              workload={item}
-              warningsByTaskId={day.warningsByTaskId}
-              plan={plan}
-              data={data}
-            />
-          </View>
+          <WorkloadItem
+            index={index}
+            workload={item}
+            warningsByTaskId={day.warningsByTaskId}
+            plan={plan}
+            data={data}
+          />
         )
       }
       maintainVisibleContentPosition={{ disabled: true }}

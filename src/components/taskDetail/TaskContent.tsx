@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser, useIsManager } from '../../context/AccountContext';
@@ -18,7 +19,8 @@ import { LinkedIssueCard } from './LinkedIssueCard';
 import { MowingCard } from './MowingCard';
 import { TaskAreaCard } from './TaskAreaCard';
 import { TaskInstructionsCard } from './TaskInstructionsCard';
-import { TaskLogs } from './TaskLogs';
+import { TaskLogButtons } from './TaskLogButtons';
+import { TaskLogList } from './TaskLogList';
 import { TaskStatusBanner } from './TaskStatusBanner';
 
 export function TaskContent({ task, date }: { task: TaskRead; date: string }) {
@@ -32,6 +34,8 @@ export function TaskContent({ task, date }: { task: TaskRead; date: string }) {
   const isManager = useIsManager();
   const userId = useCurrentUser().id;
   const otherAssignee = useUsers().data.find(({ id }) => id === task.assigneeId && id !== userId);
+  // The log list starts several requests, so the screen appears first and it follows.
+  const isLogListMounted = useDeferredValue(true, false);
   return (
     <>
       <RejectionBanner recordId={task.id} />
@@ -54,7 +58,8 @@ export function TaskContent({ task, date }: { task: TaskRead; date: string }) {
       )}
       <MowingCard task={task} />
       <TaskInstructionsCard machine={machine} notes={task.notes} />
-      <TaskLogs task={task} date={date} />
+      <TaskLogButtons task={task} />
+      {isLogListMounted && <TaskLogList task={task} date={date} />}
       {(task.status === 'inProgress' || task.status === 'blocked') && (
         <Button
           label={t('taskDetail.reset')}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../hooks/common/useFormat';
 import { useTaskResources } from '../../hooks/tasks/useTaskResources';
+import { useTaskTemplates } from '../../hooks/taskTemplates/useTaskTemplates';
 import { spacing } from '../../theme/metrics';
 import type { TaskRead } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
@@ -21,6 +22,7 @@ export function TaskCard({ task, date }: { task: TaskRead; date: string }) {
   const navigation = useNavigation();
   const { formatLocalTime } = useFormat();
   const { area, machine, restrictionTime } = useTaskResources(task, date);
+  const templates = useTaskTemplates().data;
   const isDone = task.status === 'done';
   return (
     <Card
@@ -41,7 +43,7 @@ export function TaskCard({ task, date }: { task: TaskRead; date: string }) {
             <AppText variant="secondary">{joinDetails(area?.name, machine?.name)}</AppText>
           )}
         </FlexColumn>
-        <TaskTile task={task} size={48} />
+        <TaskTile task={task} templates={templates} size={48} />
       </Row>
       {task.blockedReason ? (
         <NoteBox text={getBlockedReasonLabel(task.blockedReason)} tone="danger" />

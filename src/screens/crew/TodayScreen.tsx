@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { RestrictionBanner } from '../../components/applications/RestrictionBanner';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { ReportIssueButton } from '../../components/issues/ReportIssueButton';
@@ -27,7 +29,7 @@ export function TodayScreen() {
   const day = useOwnDay(today);
   const upcomingPlans = useSevenDayPlans(addLocalDays(today, 1)).data;
   const refetch = useRefetchActiveQueries();
-  return (
+  const content = (
     <GradientScreen
       overline={formatDate(today, 'long')}
       title={greeting}
@@ -52,4 +54,6 @@ export function TodayScreen() {
       <UpcomingDays plans={upcomingPlans} />
     </GradientScreen>
   );
+  // Task Detail covers this screen and shows the same task, so it renders a change first.
+  return useDeferredValue(content);
 }

@@ -16,6 +16,7 @@ import {
   restartApp,
   server,
   setOnline,
+  user,
 } from '../../../dev/testing/renderApp';
 
 describe('day view', () => {
@@ -35,6 +36,38 @@ describe('day view', () => {
     await pressControl('tab', 'Tomorrow · Draft');
 
     expect(screen.getByText('Mow rough')).toBeOnTheScreen();
+  });
+
+  test('keeps the chosen day while another tab is open', async () => {
+    await openPlanEditor({ date: TODAY });
+    await pressControl('tab', /^Tomorrow/);
+
+    await user.press(screen.getByLabelText('Dashboard'));
+    await user.press(screen.getByLabelText('Plan'));
+
+    expect(screen.getByRole('tab', { name: /^Tomorrow/ })).toBeSelected();
+  });
+
+  test('returns to a day that another screen opens a second time', async () => {
+    await openPlanEditor({ date: TODAY });
+    await pressControl('tab', /^Tomorrow/);
+
+    await openScreen('Tabs', { screen: 'Plan', params: { date: TODAY } });
+
+    expect(screen.getByRole('tab', { name: /^Today/ })).toBeSelected();
+  });
+
+  test("replaces everyone's tasks when another day is chosen", async () => {
+    const { crew, manager, admin } = server.accounts;
+    for (const { id: assigneeId } of [crew, manager, admin]) {
+      addDraftTask({ assigneeId });
+      addDraftTask({ assigneeId, date: TOMORROW, type: 'Mow rough' });
+    }
+    await openPlanEditor();
+
+    await pressControl('tab', /^Tomorrow/);
+
+    expect(screen.getAllByText('Mow rough')).toHaveLength(3);
   });
 
   test("shows the crew's progress without a manual refresh", async () => {

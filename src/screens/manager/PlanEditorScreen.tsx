@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CachedDataBanner } from '../../components/common/CachedDataBanner';
-import { IconButton } from '../../components/common/IconButton';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { Row } from '../../components/common/Row';
 import { DraftReview } from '../../components/drafting/DraftReview';
@@ -31,6 +30,7 @@ import { useDraft } from '../../hooks/drafting/useDraft';
 import { useDayWorkloads } from '../../hooks/plans/useDayWorkloads';
 import { useEditablePlan, useEditablePlans } from '../../hooks/plans/useEditablePlans';
 import { usePlanningData } from '../../hooks/plans/usePlanningData';
+import { usePlanSelection } from '../../hooks/plans/usePlanSelection';
 import { combineQueryStates } from '../../hooks/sync/queryState';
 import type { TabRoutes } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
@@ -42,15 +42,17 @@ import type { Workload } from '../../utils/plans/workload';
 /** How often today's task statuses are refreshed while the editor is focused. */
 const STATUS_POLL_INTERVAL_MS = 15_000;
 
-export function PlanEditorScreen({ navigation, route }: BottomTabScreenProps<TabRoutes, 'Plan'>) {
+export function PlanEditorScreen({ route }: BottomTabScreenProps<TabRoutes, 'Plan'>) {
   const { t } = useTranslation();
   const today = useToday();
-  const { date = today, scope = 'day' } = route.params ?? {};
+  const { date, scope, selectDate, selectScope } = usePlanSelection(route.params);
   const weekStart = getWeekStart(date, useCourse().firstDayOfWeek);
   const isNarrow = useIsNarrowScreen();
   const animated = !useReducedMotion();
   const listRef = useRef<FlashListRef<Workload>>(null);
-  const [openSheet, setOpenSheet] = useState<PlanSheetName | null>(null);
+  // The name outlasts isSheetOpen, so that the sheet stays mounted while it slides away.
+  const [sheetName, setSheetName] = useState<PlanSheetName | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const isPolling = useIsFocused() && date === today;
   const plan = useEditablePlan(date, {
@@ -73,12 +75,17 @@ export function PlanEditorScreen({ navigation, route }: BottomTabScreenProps<Tab
     scope === 'day' && !isNarrow && taskCount > 0 && t(`plans.states.${plan.status}`),
     t('plans.taskCount', { count: taskCount }),
   );
-  const closeSheet = (): void => setOpenSheet(null);
-  const selectDate = (selectedDate: string): void => navigation.setParams({ date: selectedDate });
+  const sheetProps = { isOpen: isSheetOpen, onClose: () => setIsSheetOpen(false) };
   const scrollToTop = (): void => listRef.current?.scrollToTop({ animated });
 
+  function openSheet(name: PlanSheetName): void {
+    setSheetName(name);
+    setIsSheetOpen(true);
+  }
+
   function openDay(selectedDate: string): void {
-    navigation.setParams({ date: selectedDate, scope: 'day' });
+    selectDate(selectedDate);
+    selectScope('day');
     scrollToTop();
   }
 
@@ -93,13 +100,13 @@ export function PlanEditorScreen({ navigation, route }: BottomTabScreenProps<Tab
         <StagedChangesBanners openDate={scope === 'day' ? date : null} onOpenDay={openDay} />
         <DraftReview draft={draft} scope={scope} data={data} />
         {scope === 'day' ? (
-          <DayOverview plan={plan} day={day} data={data} onOpenSheet={setOpenSheet} />
+          <DayOverview plan={plan} day={day} data={data} onOpenSheet={openSheet} />
         ) : (
           <WeekPlanView
             plans={week.data}
             data={data}
             onOpenDay={openDay}
-            onCopy={() => setOpenSheet('copy')}
+            onCopy={() => openSheet('copy')}
           />
         )}
       </QueryBoundary>
@@ -112,16 +119,8 @@ export function PlanEditorScreen({ navigation, route }: BottomTabScreenProps<Tab
       subtitle={isReady ? subtitle : undefined}
       headerAction={
         <Row gap={0} style={styles.headerActions}>
-          <ScopeToggle
-            scope={scope}
-            onChange={(selectedScope) => navigation.setParams({ scope: selectedScope })}
-          />
-          <IconButton
-            icon="dots-vertical"
-            label={t('common.moreActions')}
-            isDisabled={!isReady}
-            onPress={() => setOpenSheet('menu')}
-          />
+          <ScopeToggle scope={scope} onChange={selectScope} />
+          <PlanMenu scope={scope} date={date} isDisabled={!isReady} onOpenSheet={openSheet} />
         </Row>
       }
       actions={
@@ -144,21 +143,9 @@ export function PlanEditorScreen({ navigation, route }: BottomTabScreenProps<Tab
         plan={plan}
         data={data}
       />
-      <PlanMenu
-        isOpen={openSheet === 'menu'}
-        scope={scope}
-        date={date}
-        onOpenSheet={setOpenSheet}
-        onClose={closeSheet}
-      />
-      <CopySheet {...range} isOpen={openSheet === 'copy'} data={data} onClose={closeSheet} />
-      <CarryOverSheet
-        isOpen={openSheet === 'carryOver'}
-        plan={plan}
-        data={data}
-        onClose={closeSheet}
-      />
-      <DelaySheet isOpen={openSheet === 'delay'} plan={plan} onClose={closeSheet} />
+      {sheetName === 'copy' && <CopySheet {...sheetProps} {...range} data={data} />}
+      {sheetName === 'carryOver' && <CarryOverSheet {...sheetProps} plan={plan} data={data} />}
+      {sheetName === 'delay' && <DelaySheet {...sheetProps} plan={plan} />}
     </Screen>
   );
 }

@@ -21,6 +21,9 @@ export const WORLD_BOUNDS: Bounds = { south: -50, west: -130, north: 60, east: 4
 /** On the mean sphere. */
 export const METERS_PER_LATITUDE_DEGREE = 111_195;
 
+// Every screen with a map or an outline needs the bounds of all of the course's polygons.
+const boundsByGeometry = new WeakMap<Geometry, Bounds>();
+
 export function getMetersPerLongitudeDegree(lat: number): number {
   return METERS_PER_LATITUDE_DEGREE * Math.cos((lat * Math.PI) / 180);
 }
@@ -34,17 +37,25 @@ export function listPolygons(geometry: Geometry): Position[][][] {
   return geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
 }
 
-export function getGeometryBounds(geometries: Geometry[]): Bounds | null {
-  const positions = geometries.flatMap(listPolygons).flat(2);
-  if (positions.length === 0) return null;
+function calculateBounds(geometry: Geometry): Bounds {
   const bounds = { south: Infinity, west: Infinity, north: -Infinity, east: -Infinity };
-  for (const [lon, lat] of positions) {
+  for (const [lon, lat] of listPolygons(geometry).flat(2)) {
     bounds.south = Math.min(bounds.south, lat);
     bounds.west = Math.min(bounds.west, lon);
     bounds.north = Math.max(bounds.north, lat);
     bounds.east = Math.max(bounds.east, lon);
   }
   return bounds;
+}
+
+function getCachedBounds(geometry: Geometry): Bounds {
+  const bounds = boundsByGeometry.get(geometry) ?? calculateBounds(geometry);
+  boundsByGeometry.set(geometry, bounds);
+  return bounds;
+}
+
+export function getGeometryBounds(geometries: Geometry[]): Bounds | null {
+  return geometries.length > 0 ? geometries.map(getCachedBounds).reduce(mergeBounds) : null;
 }
 
 export function getBoundsCenter({ south, west, north, east }: Bounds): Coordinates {

@@ -17,6 +17,7 @@ import {
   getMinuteOfDay,
   MINUTES_PER_DAY,
 } from '../dates';
+import { groupItems } from '../lists';
 import { findTaskTemplate, isSprayingTask } from '../tasks/tasks';
 import { getShiftMinutes } from '../users/users';
 import type { LocalWeatherHour } from '../weather/weatherHours';
@@ -125,9 +126,16 @@ export function indexWarnings(day: DayTasks, data: PlanningData): Map<string, Pl
   if (day.date < data.today) return new Map();
   const conditions = buildDayConditions(day.date, data);
   const tasks = day.tasks.map((task) => buildScheduledTask(task, data));
+  const tasksByAssigneeId = groupItems(tasks, (task) => task.assigneeId);
+  const tasksByMachineId = groupItems(tasks, (task) => task.machineId);
   const warningsByTaskId = new Map<string, PlanWarning[]>();
   for (const task of tasks) {
-    const warnings = listTaskWarnings(task, tasks, conditions);
+    // Only tasks with the same assignee or machine can conflict.
+    const relatedTasks = new Set([
+      ...((task.assigneeId && tasksByAssigneeId.get(task.assigneeId)) || []),
+      ...((task.machineId && tasksByMachineId.get(task.machineId)) || []),
+    ]);
+    const warnings = listTaskWarnings(task, [...relatedTasks], conditions);
     if (warnings.length > 0) warningsByTaskId.set(task.id, warnings);
   }
   return warningsByTaskId;
