@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useIsNarrowScreen } from '../../hooks/common/useIsNarrowScreen';
 import { useToday } from '../../hooks/common/useNow';
-import { radii } from '../../theme/metrics';
+import { radii, spacing } from '../../theme/metrics';
 import { joinDetails } from '../../utils/lists';
 import { getPlanState, type EditablePlan } from '../../utils/plans/stagedUpdates';
 import { AppText } from '../common/AppText';
@@ -71,8 +72,9 @@ interface DayStripProps {
 }
 
 export function DayStrip({ plans, selectedDate, ...cellProps }: DayStripProps) {
+  const isNarrow = useIsNarrowScreen();
   return (
-    <Row role="tablist" gap={0} style={styles.strip}>
+    <Row role="tablist" gap={0} style={[styles.strip, isNarrow && styles.fullWidthStrip]}>
       {plans.map((plan) => (
         <DayCell
           key={plan.date}
@@ -87,6 +89,8 @@ export function DayStrip({ plans, selectedDate, ...cellProps }: DayStripProps) {
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -HALF_GAP },
+  // At 320 points, seven targets of 44 need the screen's margins too.
+  fullWidthStrip: { marginHorizontal: spacing.tight - spacing.margin },
   target: { flex: 1, paddingHorizontal: HALF_GAP },
   day: { alignItems: 'center', paddingVertical: 5, borderRadius: radii.input, borderWidth: 1.5 },
 });
