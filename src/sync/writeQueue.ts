@@ -2,7 +2,13 @@ import { isRejection } from '../utils/apiError';
 import { logError } from '../utils/logError';
 import { RetrySchedule } from './retrySchedule';
 import { iterateUnblockedWrites } from './writeOrder';
-import { isUnsent, WRITE_FORMAT_VERSION, type QueuedWrite, type Write } from './writes';
+import {
+  isUnsent,
+  listCreatedIds,
+  WRITE_FORMAT_VERSION,
+  type QueuedWrite,
+  type Write,
+} from './writes';
 import type { WriteSender } from './writeSender';
 import type { WriteStorage } from './writeStorage';
 
@@ -102,17 +108,17 @@ export class WriteQueue {
 
   /**
    * Sends replacement at the rejected write's position in the queue.
-   * mergedWrites are blocked by that write and contained in replacement, so they are deleted.
+   * obsoleteWrites are blocked by that write and superseded by replacement, so they are deleted.
    */
   async replaceRejectedWrite(
     writeId: string,
     replacement: Write,
-    mergedWrites: QueuedWrite[] = [],
+    obsoleteWrites: QueuedWrite[] = [],
   ): Promise<void> {
     const rejectedWrite = this.getRejectedWrite(writeId);
     const queuedWrite = buildQueuedWrite(replacement, rejectedWrite);
     await this.dependencies.storage.saveWrite(queuedWrite);
-    await this.deleteWrites(mergedWrites);
+    await this.deleteWrites(obsoleteWrites);
     this.setWrite(queuedWrite);
     this.sendDueWrites();
     await this.deleteFiles(
@@ -120,13 +126,20 @@ export class WriteQueue {
     );
   }
 
-  /** Discarding a record's creation also discards the later changes to that record. */
+  /** write must be blocked by a rejected write, so that it has never been attempted. */
+  async reviseBlockedWrite(write: QueuedWrite): Promise<void> {
+    await this.dependencies.storage.saveWrite(write);
+    this.setWrite(write);
+  }
+
+  /** Discarding a creation also discards the later changes to its records. */
   async discardRejectedWrite(writeId: string): Promise<void> {
     const rejectedWrite = this.getRejectedWrite(writeId);
-    const isCreation = /^POST [^{]+$/.test(rejectedWrite.route);
-    const discardedWrites = isCreation
-      ? this.writes.filter((write) => isUnsent(write) && write.recordId === rejectedWrite.recordId)
-      : [rejectedWrite];
+    const createdIds = listCreatedIds(rejectedWrite);
+    const discardedWrites = this.writes.filter(
+      (write) =>
+        write === rejectedWrite || (isUnsent(write) && createdIds.includes(write.recordId)),
+    );
     await this.deleteWrites(discardedWrites);
     this.sendDueWrites();
   }

@@ -60,6 +60,12 @@ export function listChangedIds(write: Write): string[] {
   return [write.recordId, ...(write.includedIds ?? [])];
 }
 
+export function listCreatedIds(write: Write): string[] {
+  // A week plan adopts its days, which may exist without it.
+  if (write.route === 'POST /plans') return [write.recordId];
+  return /^POST [^{]+$/.test(write.route) ? listChangedIds(write) : [];
+}
+
 /** Returns the first segment of the route's path: 'tasks' for 'PATCH /tasks/{id}'. */
 export function getResourceName(route: ApiRoute): string {
   return route.split('/')[1] ?? '';

@@ -6,7 +6,7 @@ import {
   buildApplicationUpdate,
   buildTankMixCreation,
 } from '../../services/applications';
-import { saveWrite } from '../../sync/recordEdits';
+import { listChangedFields, saveCorrection, saveMergedCorrection } from '../../sync/corrections';
 import type { Write } from '../../sync/writes';
 import type {
   AmendmentCreate,
@@ -14,7 +14,9 @@ import type {
   ApplicationRecordUpdate,
   TankMixCreate,
 } from '../../types/api';
+import { buildTankRecords } from '../../utils/applications/recordChanges';
 import { useUnsentWrite, useWriteQueue } from '../sync/useQueuedWrites';
+import { useApplicationReferences } from './useApplicationReferences';
 
 interface ApplicationActions {
   saveTankMix: (tank: TankMixCreate, summary: string) => Promise<void>;
@@ -28,24 +30,32 @@ interface ApplicationActions {
 export function useApplicationActions(editedId: string | undefined): ApplicationActions {
   const queue = useWriteQueue();
   const unsentWrite = useUnsentWrite(editedId);
+  // A rejected write that only creates the record, such as its tank mix, must stay queued.
+  const rejectedWrite =
+    unsentWrite?.rejection && unsentWrite.recordId === editedId ? unsentWrite : undefined;
+  const references = useApplicationReferences();
 
-  function saveApplicationWrite(write: Write): Promise<void> {
-    // A rejected write that only creates the record, such as its tank mix, must stay queued.
-    const isReplacement = unsentWrite?.rejection && unsentWrite.recordId === editedId;
-    return saveWrite(queue, write, isReplacement ? unsentWrite : undefined);
+  function saveRecordWrite(write: Write): Promise<void> {
+    if (!rejectedWrite) return queue.enqueueWrite(write);
+    return saveMergedCorrection(queue, rejectedWrite, write);
   }
 
   return {
-    saveTankMix: (tank, summary) =>
-      saveApplicationWrite(buildTankMixCreation(editedId ?? randomUUID(), tank, summary)),
-    updateRecord: (record, changes) =>
-      saveApplicationWrite(buildApplicationUpdate(record, changes)),
+    saveTankMix(tank, summary) {
+      const write = buildTankMixCreation(editedId ?? randomUUID(), tank, summary);
+      if (rejectedWrite?.route !== 'POST /tank-mixes') return queue.enqueueWrite(write);
+      const rejectedRecords = buildTankRecords(rejectedWrite, references);
+      const records = buildTankRecords({ ...rejectedWrite, body: tank }, references);
+      return saveCorrection(queue, rejectedWrite, write, (id) =>
+        listChangedFields(rejectedRecords, records, id),
+      );
+    },
+    updateRecord: (record, changes) => saveRecordWrite(buildApplicationUpdate(record, changes)),
     async amendRecord(record, changes) {
       const amendmentId = randomUUID();
-      await saveApplicationWrite(buildApplicationAmendment(record, amendmentId, changes));
+      await saveRecordWrite(buildApplicationAmendment(record, amendmentId, changes));
       return amendmentId;
     },
-    deleteRecord: (record, reason) =>
-      saveApplicationWrite(buildApplicationDeletion(record, reason)),
+    deleteRecord: (record, reason) => saveRecordWrite(buildApplicationDeletion(record, reason)),
   };
 }

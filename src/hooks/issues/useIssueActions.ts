@@ -6,6 +6,7 @@ import {
   buildIssueDeletion,
   buildIssueUpdate,
 } from '../../services/issues';
+import { saveCorrection } from '../../sync/corrections';
 import { saveRecordEdit, saveWrite } from '../../sync/recordEdits';
 import type { QueuedWrite, WriteRoute } from '../../sync/writes';
 import type { IssueCreate, IssueRead, IssueStatus, IssueTaskCreate } from '../../types/api';
@@ -39,7 +40,8 @@ export function useIssueActions(): IssueActions {
       const rejectedCreation = findRejectedWrite(issue, 'POST /issues');
       if (rejectedCreation) {
         const creation = buildIssueCreation(issue.id, { ...fields, createdAt: issue.createdAt });
-        return queue.replaceRejectedWrite(rejectedCreation.id, creation);
+        // The form shows the blocked edits, so creation contains them.
+        return saveCorrection(queue, rejectedCreation, creation, () => Object.keys(fields));
       }
       const changes = { ...pickChangedFields(issue, fields), reason: reason.trim() || null };
       return saveRecordEdit(queue, buildIssueUpdate(issue, changes));

@@ -7,7 +7,8 @@ import {
   buildMeasurementDeletion,
   buildMeasurementUpdate,
 } from '../../services/measurements';
-import { saveRecordEdit, saveWrite } from '../../sync/recordEdits';
+import { listChangedFields, saveCorrection } from '../../sync/corrections';
+import { saveRecordEdit } from '../../sync/recordEdits';
 import type { QueuedWrite } from '../../sync/writes';
 import type { MeasurementCreate, MeasurementRead, MeasurementType } from '../../types/api';
 import { joinDetails } from '../../utils/lists';
@@ -52,10 +53,9 @@ export function useMeasurementActions(): MeasurementActions {
         buildMeasurementCreation({ ...fields, id: randomUUID() }, summarizeMeasurement(fields)),
       ),
     createBatch(type, measurements, rejectedWrite) {
+      const rejectedItems = listBatchItems(rejectedWrite);
       // Edits queued behind a rejected batch refer to its ids.
-      const idsByAreaId = new Map(
-        listBatchItems(rejectedWrite).map(({ areaId, id }) => [areaId, id]),
-      );
+      const idsByAreaId = new Map(rejectedItems.map(({ areaId, id }) => [areaId, id]));
       const items = measurements.map((fields) => ({
         ...fields,
         id: idsByAreaId.get(fields.areaId) ?? randomUUID(),
@@ -65,7 +65,10 @@ export function useMeasurementActions(): MeasurementActions {
         t('measurementBatches.count', { count: items.length }),
       );
       const write = buildMeasurementBatchCreation(randomUUID(), items, summary);
-      return saveWrite(queue, write, rejectedWrite);
+      if (!rejectedWrite) return queue.enqueueWrite(write);
+      return saveCorrection(queue, rejectedWrite, write, (id) =>
+        listChangedFields(rejectedItems, items, id),
+      );
     },
     updateMeasurement(measurement, fields, reason) {
       const changes = { ...pickChangedFields(measurement, fields), reason };
