@@ -4,6 +4,7 @@ import { expect, test } from '@playwright/test';
 import { boundary } from '../dev/rule-cases/geofence.json';
 import { callApi, createCourse } from './support/accounts';
 import { getButton, getText, openApp, openScreen, pickDateOrTime } from './support/app';
+import { stallRequests } from './support/network';
 import { listTodaysTasks, publishTask, startSwipe } from './support/today';
 
 const EXTERNAL_DATA_DIRECTORY = process.env.EXTERNAL_DATA_DIRECTORY;
@@ -154,4 +155,19 @@ test.describe('on Hollow Brook', () => {
       await expect.poll(() => listTodaysTasks(crew)).toMatchObject([{ status: 'done' }]);
     });
   });
+});
+
+test('a launch gets a task published in the meantime from the snapshot', async ({ page }) => {
+  const { manager, crew } = await createCourse();
+  await openApp(page, crew);
+  await page.waitForFunction(() =>
+    ['"me"', '"plans"'].every((key) => localStorage.getItem('query-cache')?.includes(key)),
+  );
+  await page.goto('about:blank');
+  await publishTask(manager, { assigneeId: crew.user.id });
+  await stallRequests(page, 'GET /plans');
+
+  await page.goto('/');
+
+  await expect(getText(page, 'Mow greens')).toBeVisible();
 });
