@@ -11,6 +11,7 @@ import { useMemo } from 'react';
 import { PasswordLinkHost } from '../components/auth/PasswordLinkHost';
 import { NotificationHost } from '../components/notifications/NotificationHost';
 import { AccountProvider, useCurrentUser } from '../context/AccountContext';
+import { FormatterProvider } from '../context/FormatterContext';
 import { useAuthentication } from '../context/SessionContext';
 import { useTheme } from '../context/ThemeContext';
 import { useOfflinePrefetch } from '../hooks/offline/useOfflinePrefetch';
@@ -50,8 +51,10 @@ export function RootNavigator() {
       {session ? (
         <QueryClientProvider key={session.account.user.id} client={session.queryClient}>
           <AccountProvider>
-            <RoleNavigator />
-            <NotificationHost />
+            <FormatterProvider>
+              <RoleNavigator />
+              <NotificationHost />
+            </FormatterProvider>
           </AccountProvider>
         </QueryClientProvider>
       ) : (

@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
+import { Children, Fragment, isValidElement, memo, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
@@ -6,9 +6,9 @@ import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { Card } from './Card';
 
-export function Divider() {
+export const Divider = memo(function Divider() {
   return <View style={[styles.divider, { backgroundColor: useTheme().colors.border }]} />;
-}
+});
 
 /** A card of rows with a divider between each two. */
 export function RowGroup({ children, outlineTone }: PropsWithChildren<{ outlineTone?: Tone }>) {
