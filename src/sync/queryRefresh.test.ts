@@ -53,11 +53,7 @@ test('a changed day refreshes its week, but neither shifts nor restrictions', as
     buildNotification({ kind: 'planChanged', date: '2026-06-21', dayCount: 1, taskCount: 2 }),
   ]);
 
-  expect(listInvalidatedResources(queryClient)).toEqual([
-    'dashboard',
-    'notifications',
-    'plans 2026-06-15',
-  ]);
+  expect(listInvalidatedResources(queryClient)).toEqual(['dashboard', 'plans 2026-06-15']);
 });
 
 test('a change to several days also refreshes the following week', async () => {

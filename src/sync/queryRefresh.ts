@@ -1,7 +1,8 @@
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { Query, QueryClient, QueryFilters } from '@tanstack/react-query';
 
 import type { NotificationRead } from '../types/api';
 import { isInWeek } from '../utils/dates';
+import { addToInbox } from './inboxCache';
 import { getSnapshotSummary, waitForSnapshot } from './snapshotState';
 import { getResourceName, type Write } from './writes';
 
@@ -45,12 +46,22 @@ function isAffected(query: Query, resourceName: string): boolean {
 }
 
 function isReportedAsChanged({ queryKey }: Query, { payload }: NotificationRead): boolean {
+  if (queryKey[0] === 'notifications') return false;
   if (isReferenceData(queryKey)) return payload.kind === 'riskAlert' && queryKey[0] === 'weather';
   if (payload.kind !== 'planPublished' && payload.kind !== 'planChanged') return true;
   // The payload names only the first of several days.
   if (queryKey[0] === 'plans')
     return payload.dayCount > 1 || isInWeek(payload.date, String(queryKey[1]));
   return !PLAN_INDEPENDENT_RESOURCES.includes(String(queryKey[0]));
+}
+
+/** A list of shifts applies a sent clock-in by itself, unless a response replaces its data. */
+function showsOnlyShiftLists(queryClient: QueryClient, filters: QueryFilters): boolean {
+  const activeQueries = queryClient.getQueryCache().findAll({ ...filters, type: 'active' });
+  return (
+    queryClient.isFetching(filters) === 0 &&
+    activeQueries.every(({ queryKey }) => queryKey[0] === 'time-entries')
+  );
 }
 
 /** Returns the function to call after the API has stored a write. */
@@ -67,8 +78,13 @@ export function createQueryRefresher(queryClient: QueryClient): (write: Write) =
 
   return (write) => {
     const resourceName = getResourceName(write.route);
+    const filters = { predicate: (query: Query) => isAffected(query, resourceName) };
+    if (write.route === 'POST /time-entries' && showsOnlyShiftLists(queryClient, filters)) {
+      void queryClient.invalidateQueries({ ...filters, refetchType: 'none' });
+      return;
+    }
     // A response already on its way may predate the write, and would hide it.
-    void queryClient.cancelQueries({ predicate: (query) => isAffected(query, resourceName) });
+    void queryClient.cancelQueries(filters);
     if (changedResourceNames.size === 0) setTimeout(refreshQueries, REFRESH_DELAY_MS);
     changedResourceNames.add(resourceName);
   };
@@ -91,6 +107,7 @@ export async function refreshNotifiedQueries(
       isReportedAsChanged(query, notification),
     );
   }
+  void addToInbox(queryClient, notifications);
   await queryClient.cancelQueries({ predicate: isOutdated, type: 'active' });
   await queryClient.invalidateQueries({ predicate: isOutdated });
 }

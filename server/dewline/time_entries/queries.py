@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
 from dewline.audit.corrections import require_record_access
 from dewline.clock import get_current_date, get_current_time
@@ -13,6 +14,11 @@ from dewline.time_entries.models import TimeEntry
 from dewline.time_entries.rules import OVERNIGHT_SHIFT_LIMIT
 from dewline.time_entries.schemas import TimeEntryQuery, TimeEntryRead
 from dewline.users.models import User
+
+# A list shows only each user's name, so it joins neither their other columns nor their course.
+SELECT_LISTED_ENTRIES = select(TimeEntry).options(
+    joinedload(TimeEntry.user).load_only(User.name).lazyload(User.course)
+)
 
 
 def build_time_entry_conditions(
@@ -59,7 +65,7 @@ async def list_time_entries(
         conditions.append(build_clocked_in_condition(user.course.timezone))
     entries, next_cursor = await fetch_page(
         session,
-        select(TimeEntry).where(*conditions),
+        SELECT_LISTED_ENTRIES.where(*conditions),
         sort_column=TimeEntry.clock_in,
         id_column=TimeEntry.id,
         query=query,

@@ -7,7 +7,7 @@ from psycopg.errors import UniqueViolation
 from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
+from sqlalchemy.orm import aliased, lazyload
 
 from dewline.clock import get_local_date
 from dewline.errors import ConflictError
@@ -31,9 +31,13 @@ HAS_OVERLAP = exists().where(
     OTHER_ENTRY.clock_in < func.coalesce(TimeEntry.clock_out, TimeEntry.clock_in),
     func.coalesce(OTHER_ENTRY.clock_out, OTHER_ENTRY.clock_in) > TimeEntry.clock_in,
 )
-SELECT_OVERLAPS = select(TimeEntry, HAS_OVERLAP).where(
-    TimeEntry.user_id == bindparam("user_id"),
-    TimeEntry.clock_in.between(bindparam("start"), bindparam("end")),
+SELECT_OVERLAPS = (
+    select(TimeEntry, HAS_OVERLAP)
+    .options(lazyload(TimeEntry.user))
+    .where(
+        TimeEntry.user_id == bindparam("user_id"),
+        TimeEntry.clock_in.between(bindparam("start"), bindparam("end")),
+    )
 )
 
 

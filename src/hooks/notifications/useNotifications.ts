@@ -1,6 +1,7 @@
 import { useApi } from '../../context/SessionContext';
 import type { ApiClient } from '../../services/apiClient';
 import { fetchNotifications } from '../../services/notifications';
+import { INBOX_KEY } from '../../sync/inboxCache';
 import type { QueuedWrite } from '../../sync/writes';
 import type { NotificationRead } from '../../types/api';
 import { useSyncedPages, type PagesDefinition, type SyncedPages } from '../sync/useSyncedPages';
@@ -19,7 +20,7 @@ function applyReadReceipt(
 
 export function buildNotificationsQuery(api: ApiClient): PagesDefinition<NotificationRead> {
   return {
-    queryKey: ['notifications', 'list'],
+    queryKey: INBOX_KEY,
     fetchPage: (cursor) => fetchNotifications(api, cursor),
   };
 }

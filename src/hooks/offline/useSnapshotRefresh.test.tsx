@@ -71,27 +71,34 @@ describe("a crew member's morning requests", () => {
     expect(listRequestedRoutes()).toEqual(['GET /notifications', 'GET /snapshot']);
   });
 
-  test('a clock-in refetches only the shifts', async () => {
+  test('a clock-in refetches nothing', async () => {
     await renderAppWithCache();
 
     await pressButton('Clock in');
     await advanceTime(SETTLE_TIME_MS);
 
-    expect(listRequestedRoutes()).toEqual(['GET /time-entries', 'POST /time-entries']);
+    expect(listRequestedRoutes()).toEqual(['POST /time-entries']);
   });
 
-  test('a published day fetches the notification, the inbox and one week', async () => {
+  test('a published day fetches the notification and one week', async () => {
     await renderAppWithCache();
 
     await act(async () => server.notifications.addNotification(server.accounts.crew));
     await advanceTime(SETTLE_TIME_MS);
 
-    expect(listRequestedRoutes()).toEqual([
-      'GET /notifications',
-      'GET /notifications',
-      'GET /plans',
-    ]);
+    expect(listRequestedRoutes()).toEqual(['GET /notifications', 'GET /plans']);
   });
+});
+
+test('a clock-in that was sent is still shown after an offline restart', async () => {
+  await renderAppWithCache();
+  await pressButton('Clock in');
+  await advanceTime(SETTLE_TIME_MS);
+
+  await setOnline(false);
+  await restartApp();
+
+  expect(screen.getByRole('button', { name: 'Clock out' })).toBeOnTheScreen();
 });
 
 test('a launch shows a plan that was published overnight', async () => {
