@@ -43,7 +43,7 @@ test('an edit loses the fields that depend on a corrected field', async () => {
   expect(bodies).toEqual([{ areaId: 'area-2' }]);
 });
 
-test('an edit of a record that the correction removes is not sent', async () => {
+test('an edit of a record that the correction removes is left for the server to reject', async () => {
   const bodies = await listEditsSentAfterCorrection({
     creation: buildMeasurementBatchCreation('batch', [FIRST_ITEM, SECOND_ITEM], ''),
     edit: buildMeasurementUpdate('second', { value: 21 }, ''),
@@ -51,7 +51,7 @@ test('an edit of a record that the correction removes is not sent', async () => 
     fieldNames: [],
   });
 
-  expect(bodies).toEqual([]);
+  expect(bodies).toEqual([{ value: 21 }]);
 });
 
 test('an edit whose every change is corrected is not sent', async () => {

@@ -2,7 +2,7 @@
 
 import { pickChangedFields } from '../utils/records';
 import type { WriteQueue } from './writeQueue';
-import { isUnsent, listChangedIds, listCreatedIds, type QueuedWrite, type Write } from './writes';
+import { isUnsent, listChangedIds, type QueuedWrite, type Write } from './writes';
 
 /** Each of these values is valid only together with the others of its group. */
 const DEPENDENT_FIELD_GROUPS = [
@@ -24,15 +24,12 @@ export function listChangedFields(
   return Object.keys(pickChangedFields(previous ?? {}, next ?? {}));
 }
 
-function listBlockedWrites(queue: WriteQueue, rejectedWrite: QueuedWrite): QueuedWrite[] {
+function listBlockedEdits(queue: WriteQueue, rejectedWrite: QueuedWrite): QueuedWrite[] {
   return queue
     .getWrites()
     .filter((write) => isUnsent(write) && write.sequenceNumber > rejectedWrite.sequenceNumber)
-    .filter(({ recordId }) => listChangedIds(rejectedWrite).includes(recordId));
-}
-
-function isEdit(write: Write): boolean {
-  return write.route.startsWith('PATCH');
+    .filter(({ recordId }) => listChangedIds(rejectedWrite).includes(recordId))
+    .filter(({ route }) => route.startsWith('PATCH'));
 }
 
 function omitFields(body: object, fieldNames: string[]): object {
@@ -53,19 +50,12 @@ export async function saveCorrection(
   correction: Write,
   listCorrectedFields: (recordId: string) => string[],
 ): Promise<void> {
-  const removedIds = listCreatedIds(rejectedWrite).filter(
-    (id) => !listChangedIds(correction).includes(id),
-  );
   const obsoleteWrites: QueuedWrite[] = [];
-  for (const write of listBlockedWrites(queue, rejectedWrite)) {
-    if (removedIds.includes(write.recordId)) {
-      obsoleteWrites.push(write);
-    } else if (isEdit(write)) {
-      const body = omitFields(write.body ?? {}, listCorrectedFields(write.recordId));
-      const hasChanges = Object.keys(body).some((name) => !METADATA_FIELDS.includes(name));
-      if (hasChanges) await queue.reviseBlockedWrite(Object.assign({}, write, { body }));
-      else obsoleteWrites.push(write);
-    }
+  for (const write of listBlockedEdits(queue, rejectedWrite)) {
+    const body = omitFields(write.body ?? {}, listCorrectedFields(write.recordId));
+    const hasChanges = Object.keys(body).some((name) => !METADATA_FIELDS.includes(name));
+    if (hasChanges) await queue.reviseBlockedWrite(Object.assign({}, write, { body }));
+    else obsoleteWrites.push(write);
   }
   await queue.replaceRejectedWrite(rejectedWrite.id, correction, obsoleteWrites);
 }
@@ -79,7 +69,7 @@ export function saveMergedCorrection(
   rejectedWrite: QueuedWrite,
   correction: Write,
 ): Promise<void> {
-  const blockedEdits = listBlockedWrites(queue, rejectedWrite).filter(isEdit);
+  const blockedEdits = listBlockedEdits(queue, rejectedWrite);
   const bodies = [...blockedEdits, correction].map((write) => write.body);
   const body = correction.body && Object.assign({}, ...bodies);
   return queue.replaceRejectedWrite(rejectedWrite.id, { ...correction, body }, blockedEdits);

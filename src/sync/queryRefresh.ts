@@ -46,12 +46,14 @@ function isAffected(query: Query, resourceName: string): boolean {
 }
 
 function isReportedAsChanged({ queryKey }: Query, { payload }: NotificationRead): boolean {
+  // addToInbox updates this query without a request.
   if (queryKey[0] === 'notifications') return false;
   if (isReferenceData(queryKey)) return payload.kind === 'riskAlert' && queryKey[0] === 'weather';
   if (payload.kind !== 'planPublished' && payload.kind !== 'planChanged') return true;
   // The payload names only the first of several days.
-  if (queryKey[0] === 'plans')
+  if (queryKey[0] === 'plans') {
     return payload.dayCount > 1 || isInWeek(payload.date, String(queryKey[1]));
+  }
   return !PLAN_INDEPENDENT_RESOURCES.includes(String(queryKey[0]));
 }
 
