@@ -34,9 +34,13 @@ export async function takePhoto(page: Page) {
 }
 
 export async function chooseImage(page: Page, buttonName: string, buffer: Buffer) {
+  const images = page.locator('img');
+  const initialImageCount = await images.count();
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, buttonName).click();
   await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  // The imported image moves the controls under it, which would make a click miss.
+  await images.nth(initialImageCount).waitFor({ state: 'attached' });
 }
 
 export async function sendReport(page: Page, category = 'Irrigation') {
