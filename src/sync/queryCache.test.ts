@@ -7,7 +7,8 @@ function buildQuery(resourceName, data, dataUpdatedAt = 0) {
 }
 
 function listPersistedQueries(...queries) {
-  return JSON.parse(serializeCache({ clientState: { queries } })).clientState.queries;
+  const client = { buster: '1:user-1', timestamp: 0, clientState: { queries } };
+  return JSON.parse(serializeCache(client)).clientState.queries;
 }
 
 test('drops the oldest daily data first when the cache is over its size limit', () => {

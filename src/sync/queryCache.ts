@@ -12,7 +12,12 @@ import { ApiError } from '../utils/apiError';
 import { MS_PER_DAY, MS_PER_HOUR } from '../utils/dates';
 import { logError } from '../utils/logError';
 import { isReferenceData } from './queryRefresh';
-import { isSetupResource, isSnapshotPending, isSnapshotResource } from './snapshotState';
+import {
+  isSetupResource,
+  isSnapshotPending,
+  isSnapshotResource,
+  SETUP_RESOURCES,
+} from './snapshotState';
 
 export const QUERY_CACHE_KEY = 'query-cache';
 /** Change this when a cached response changes shape; the cache is then fetched anew. */
@@ -23,11 +28,9 @@ const STALE_TIME_MS = 30_000;
 const SAVE_DELAY_MS = 500;
 /** Resources that change a few times a season. */
 const RARELY_CHANGED_RESOURCES = [
-  'areas',
+  ...SETUP_RESOURCES,
   'certificate-holders',
   'measurement-targets',
-  'products',
-  'task-templates',
   'users',
 ];
 export const RARELY_CHANGED_STALE_TIME_MS = MS_PER_HOUR;
@@ -64,26 +67,18 @@ function comparePriority(first: StoredQuery, second: StoredQuery): number {
 }
 
 /** Keeps reference data, then the most recently fetched queries that fit. */
-function selectFittingQueries(allQueries: StoredQuery[]): StoredQuery[] {
-  const queries: StoredQuery[] = [];
+export function serializeCache({ buster, timestamp, clientState }: PersistedClient): string {
+  const serializedQueries: string[] = [];
   let remainingCharacters = MAX_CACHE_CHARACTERS;
-  for (const query of [...allQueries].sort(comparePriority)) {
-    const characterCount = JSON.stringify(query).length;
-    if (characterCount > Math.min(remainingCharacters, MAX_QUERY_CHARACTERS)) continue;
-    remainingCharacters -= characterCount;
-    queries.push(query);
+  for (const query of clientState.queries.map(trimQuery).sort(comparePriority)) {
+    const json = JSON.stringify(query);
+    if (json.length > Math.min(remainingCharacters, MAX_QUERY_CHARACTERS)) continue;
+    remainingCharacters -= json.length;
+    serializedQueries.push(json);
   }
-  return queries;
-}
-
-export function serializeCache(client: PersistedClient): string {
-  const serializeQueries = (queries: StoredQuery[]): string =>
-    JSON.stringify({ ...client, clientState: { mutations: [], queries } });
-  const allQueries = client.clientState.queries.map(trimQuery);
-  const json = serializeQueries(allQueries);
-  return json.length <= MAX_QUERY_CHARACTERS
-    ? json
-    : serializeQueries(selectFittingQueries(allQueries));
+  // Joining the measured strings avoids serializing each query a second time.
+  const stateJson = `{"mutations":[],"queries":[${serializedQueries.join(',')}]}`;
+  return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":${stateJson}}`;
 }
 
 export function isRarelyChanged(queryKey: QueryKey): boolean {
