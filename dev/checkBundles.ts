@@ -2,6 +2,7 @@
 
 import { readFileSync, statSync } from 'node:fs';
 
+import { sumValues } from '../src/utils/numbers';
 import devAccounts from './accounts.json';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
@@ -23,7 +24,7 @@ function listExportErrors({ bundle: bundlePath, assets }: PlatformExport): strin
   const megabytes = bundle.length / BYTES_PER_MEGABYTE;
   const fonts = assets.filter(({ ext }) => ext === 'ttf');
   const fontCount = fonts.length;
-  const fontBytes = fonts.reduce((total, { path }) => total + statSync(`dist/${path}`).size, 0);
+  const fontBytes = sumValues(fonts.map(({ path }) => statSync(`dist/${path}`).size));
   const fontMegabytes = fontBytes / BYTES_PER_MEGABYTE;
   console.info(
     `${bundlePath}: ${megabytes.toFixed(2)} MB, ${sources.length} modules, ${fontCount} fonts of ${fontMegabytes.toFixed(2)} MB`,
@@ -40,7 +41,9 @@ function listExportErrors({ bundle: bundlePath, assets }: PlatformExport): strin
   if (fontCount !== EXPECTED_FONT_COUNT) {
     errors.push(`has ${fontCount} fonts, expected ${EXPECTED_FONT_COUNT}`);
   }
-  if (fontMegabytes > MAX_FONT_MEGABYTES) errors.push(`has over ${MAX_FONT_MEGABYTES} MB of fonts`);
+  if (fontMegabytes > MAX_FONT_MEGABYTES) {
+    errors.push(`has ${fontMegabytes} MB of fonts, expected at most ${MAX_FONT_MEGABYTES}`);
+  }
   return errors.map((error) => `${bundlePath} ${error}`);
 }
 

@@ -1,11 +1,6 @@
 import type { WeatherHourRead, WeatherRead } from '../types/api';
+import type { DateRange } from '../utils/periods';
 import type { ApiClient } from './apiClient';
-
-/** Course-local dates, both inclusive. */
-export interface DateRange {
-  from: string;
-  to: string;
-}
 
 export function fetchWeather(api: ApiClient, range: DateRange): Promise<WeatherRead> {
   return api.sendRequest('GET /weather', { query: range });

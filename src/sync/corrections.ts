@@ -24,7 +24,8 @@ export function listChangedFields(
   return Object.keys(pickChangedFields(previous ?? {}, next ?? {}));
 }
 
-function listBlockedEdits(queue: WriteQueue, rejectedWrite: QueuedWrite): QueuedWrite[] {
+/** Returns the later PATCH writes of the records that rejectedWrite changes. */
+export function listBlockedEdits(queue: WriteQueue, rejectedWrite: QueuedWrite): QueuedWrite[] {
   return queue
     .getWrites()
     .filter((write) => isUnsent(write) && write.sequenceNumber > rejectedWrite.sequenceNumber)

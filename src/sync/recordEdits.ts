@@ -1,3 +1,4 @@
+import { listBlockedEdits } from './corrections';
 import type { WriteQueue } from './writeQueue';
 import { getResourceName, isDeletion, isUnsent, type QueuedWrite, type Write } from './writes';
 
@@ -46,8 +47,8 @@ export async function saveRecordEdit(queue: WriteQueue, edit: Write): Promise<vo
   if (![creationRoute, edit.route].includes(rejectedWrite.route)) return enqueueEdit(queue, edit);
 
   // The form showed the blocked edits too, and one of them may hold the correction.
-  const blockedEdits = unsentWrites.filter(
-    ({ rejection, route }) => !rejection && route === edit.route,
+  const blockedEdits = listBlockedEdits(queue, rejectedWrite).filter(
+    ({ route }) => route === edit.route,
   );
   await queue.replaceRejectedWrite(rejectedWrite.id, mergeEdits(rejectedWrite, blockedEdits, edit));
   // They stay queued, since a creation ignores some of their fields, and must not overwrite edit.

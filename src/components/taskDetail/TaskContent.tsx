@@ -34,7 +34,7 @@ export function TaskContent({ task, date }: { task: TaskRead; date: string }) {
   const isManager = useIsManager();
   const userId = useCurrentUser().id;
   const otherAssignee = useUsers().data.find(({ id }) => id === task.assigneeId && id !== userId);
-  // The log list starts several requests, so the screen appears first and it follows.
+  // The log list starts several requests, so it mounts after the screen's first frame.
   const isLogListMounted = useDeferredValue(true, false);
   return (
     <>

@@ -14,12 +14,18 @@ import type {
   ApplicationRecordUpdate,
   TankMixCreate,
 } from '../../types/api';
-import { buildTankRecords } from '../../utils/applications/recordChanges';
+import {
+  buildTankRecords,
+  type ApplicationReferences,
+} from '../../utils/applications/recordChanges';
 import { useUnsentWrite, useWriteQueue } from '../sync/useQueuedWrites';
-import { useApplicationReferences } from './useApplicationReferences';
 
 interface ApplicationActions {
-  saveTankMix: (tank: TankMixCreate, summary: string) => Promise<void>;
+  saveTankMix: (
+    tank: TankMixCreate,
+    summary: string,
+    references: ApplicationReferences,
+  ) => Promise<void>;
   updateRecord: (record: ApplicationRecordRead, changes: ApplicationRecordUpdate) => Promise<void>;
   /** Resolves to the amendment's id. */
   amendRecord: (record: ApplicationRecordRead, changes: AmendmentCreate) => Promise<string>;
@@ -33,7 +39,6 @@ export function useApplicationActions(editedId: string | undefined): Application
   // A rejected write that only creates the record, such as its tank mix, must stay queued.
   const rejectedWrite =
     unsentWrite?.rejection && unsentWrite.recordId === editedId ? unsentWrite : undefined;
-  const references = useApplicationReferences();
 
   function saveRecordWrite(write: Write): Promise<void> {
     if (!rejectedWrite) return queue.enqueueWrite(write);
@@ -41,7 +46,7 @@ export function useApplicationActions(editedId: string | undefined): Application
   }
 
   return {
-    saveTankMix(tank, summary) {
+    saveTankMix(tank, summary, references) {
       const write = buildTankMixCreation(editedId ?? randomUUID(), tank, summary);
       if (rejectedWrite?.route !== 'POST /tank-mixes') return queue.enqueueWrite(write);
       const rejectedRecords = buildTankRecords(rejectedWrite, references);

@@ -25,7 +25,7 @@ import { buildNotificationsQuery } from '../notifications/useNotifications';
 import { buildWeekPlanQuery } from '../plans/useWeekPlan';
 import { buildFirstPageData, type Page, type PagesDefinition } from '../sync/useSyncedPages';
 import type { QueryDefinition } from '../sync/useSyncedQuery';
-import { RECENT_ENTRY_COUNT } from '../timeEntries/useCurrentShift';
+import { buildRecentEntryFilters, RECENT_ENTRY_COUNT } from '../timeEntries/useCurrentShift';
 import { buildTimeEntriesQuery } from '../timeEntries/useTimeEntries';
 import { buildWeatherQuery, getWeatherRange } from '../weather/useWeather';
 
@@ -48,7 +48,7 @@ function listEntries(
   today: string,
   weekStarts: string[],
 ): CacheEntry[] {
-  const recentEntryFilters = { userId: snapshot.user.id, limit: RECENT_ENTRY_COUNT };
+  const recentEntryFilters = buildRecentEntryFilters(snapshot.user.id);
   return [
     { queryKey: CURRENT_USER_KEY, data: snapshot.user },
     { queryKey: COURSE_KEY, data: snapshot.course },

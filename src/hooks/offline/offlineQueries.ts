@@ -18,7 +18,7 @@ import { buildProductsQuery } from '../products/useProducts';
 import type { PagesDefinition } from '../sync/useSyncedPages';
 import type { QueryDefinition } from '../sync/useSyncedQuery';
 import { buildTaskTemplatesQuery } from '../taskTemplates/useTaskTemplates';
-import { RECENT_ENTRY_COUNT } from '../timeEntries/useCurrentShift';
+import { buildRecentEntryFilters } from '../timeEntries/useCurrentShift';
 import { buildTimeEntriesQuery } from '../timeEntries/useTimeEntries';
 import { buildUsersQuery } from '../users/useUsers';
 import { buildWeatherHoursQuery, buildWeatherQuery } from '../weather/useWeather';
@@ -33,7 +33,7 @@ export function listOfflineQueries(api: ApiClient, { user, course }: Account): O
   const sharedQueries = [
     buildWeekPlanQuery(api, weekStart),
     buildWeekPlanQuery(api, addLocalDays(weekStart, DAYS_PER_WEEK)),
-    buildTimeEntriesQuery(api, { ...ownRecordsFilter, limit: RECENT_ENTRY_COUNT }),
+    buildTimeEntriesQuery(api, buildRecentEntryFilters(user.id)),
     buildRestrictionsQuery(api),
     buildAreasQuery(api),
     buildMachinesQuery(api),

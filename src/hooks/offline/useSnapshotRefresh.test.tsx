@@ -19,7 +19,7 @@ const SETTLE_TIME_MS = 5000;
 
 afterEach(() => focusManager.setFocused(undefined));
 
-/** Leaves the app open with the cache of a second launch, and forgets the requests so far. */
+/** Leaves the app open with the cache of a second launch, and clears server.requests. */
 async function renderAppWithCache(role = 'crew') {
   await renderApp({ role });
   await advanceTime(SETTLE_TIME_MS);

@@ -1,4 +1,5 @@
 import { useCourse, useCurrentUser } from '../../context/AccountContext';
+import type { TimeEntryFilters } from '../../services/timeEntries';
 import type { TimeEntryRead } from '../../types/api';
 import { getLocalDate } from '../../utils/dates';
 import { isClockedIn } from '../../utils/timeEntries/shifts';
@@ -8,9 +9,13 @@ import { useTimeEntries } from './useTimeEntries';
 
 export const RECENT_ENTRY_COUNT = 10;
 
-/** The query has no date filter, so its cache still holds an overnight shift the next day. */
+/** There is no date filter, so the cached query still holds an overnight shift the next day. */
+export function buildRecentEntryFilters(userId: string): TimeEntryFilters {
+  return { userId, limit: RECENT_ENTRY_COUNT };
+}
+
 export function useOwnRecentEntries(): SyncedQuery<TimeEntryRead[]> {
-  return useTimeEntries({ userId: useCurrentUser().id, limit: RECENT_ENTRY_COUNT });
+  return useTimeEntries(buildRecentEntryFilters(useCurrentUser().id));
 }
 
 interface CurrentShift {

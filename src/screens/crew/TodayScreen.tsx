@@ -54,6 +54,6 @@ export function TodayScreen() {
       <UpcomingDays plans={upcomingPlans} />
     </GradientScreen>
   );
-  // Task Detail covers this screen and shows the same task, so it renders a change first.
+  // Updates have low priority, so that Task Detail renders a changed task before this screen does.
   return useDeferredValue(content);
 }

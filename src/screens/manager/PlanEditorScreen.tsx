@@ -50,7 +50,7 @@ export function PlanEditorScreen({ route }: BottomTabScreenProps<TabRoutes, 'Pla
   const isNarrow = useIsNarrowScreen();
   const animated = !useReducedMotion();
   const listRef = useRef<FlashListRef<Workload>>(null);
-  // The name outlasts isSheetOpen, so that the sheet stays mounted while it slides away.
+  // Closing does not reset sheetName, so the sheet stays mounted for its closing animation.
   const [sheetName, setSheetName] = useState<PlanSheetName | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

@@ -62,7 +62,7 @@ function TankMixForm({ params, initialValues, context }: TankMixFormProps) {
         joinProductNames(tank.products, context),
         joinAreaNames(tank.areaIds, context),
       );
-      await saveTankMix(tank, summary);
+      await saveTankMix(tank, summary, context);
       const isRestrictionUnsent = !isOnline && readReEntryHours(values, context) > 0;
       showToast(
         isRestrictionUnsent
